@@ -1,0 +1,15 @@
+import type { SecureStorage } from '../../src/shared/services';
+
+export function createMemorySecureStorage(): SecureStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async deleteItem(key) {
+      items.delete(key);
+    },
+    deleteAllItems: async () => items.clear(),
+  };
+}

@@ -1,0 +1,15 @@
+import type { FileSystem, PickedFile } from '../../src/shared/services';
+
+export interface NamedBytes {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export function createPickedFile(fileSystem: FileSystem, { name, bytes }: NamedBytes): PickedFile {
+  return {
+    name,
+    sizeBytes: bytes.length,
+    copyTo: destinationPath => fileSystem.writeFile(destinationPath, bytes),
+    release: () => Promise.resolve(),
+  };
+}

@@ -1,0 +1,12 @@
+/** The user cancelled a long-running task. */
+export class CancellationError extends Error {}
+
+/** Passed to a long-running function, so that its caller can show progress and cancel it. */
+export interface TaskContext {
+  signal: AbortSignal;
+  reportProgress: (completedCount: number, totalCount: number) => void;
+}
+
+export function throwIfCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw new CancellationError('signal was aborted');
+}
