@@ -1,0 +1,3 @@
+export * from './navigationHooks';
+export * from './routes';
+export * from './toolDefinition';

@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+import type { Locales } from '../i18n';
+import { createRequiredContext } from '../lib';
+import type { IconName } from '../ui';
+import type { ScreenProps } from './navigationHooks';
+import type { RouteName, RouteTarget } from './routes';
+
+/** Components from `React.lazy`, so that a screen's code is evaluated when it is first opened. */
+export type ScreenMap = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+
+/** All that the rest of the app knows about a tool. */
+export interface ToolDefinition {
+  id: string;
+  icon: IconName;
+  /** If true, each of `screens` shows the Lifetime page until Lifetime is owned. */
+  isPaid: boolean;
+  /** The `title` message is the tool's name. */
+  locales: Locales<{ title: string }>;
+  initialRoute: RouteTarget;
+  screens: ScreenMap;
+  /** Shown at the top of Home, in place of the tool's tile. */
+  HomePanel?: ComponentType<{ isLocked: boolean }>;
+}
+
+export const [ToolsContext, useTools] = createRequiredContext<ToolDefinition[]>('ToolsContext');

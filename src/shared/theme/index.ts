@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './themeContext';
+export * from './themes';
+export * from './tokens';

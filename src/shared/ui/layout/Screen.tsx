@@ -1,0 +1,145 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, sizes, spacing, useColors } from '../../theme';
+import { useIsOverlayOpen } from '../overlays/OverlayProvider';
+import { ToastOutlet } from '../overlays/ToastOutlet';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useIsScreenFocused } from './useIsScreenFocused';
+
+interface ScreenProps extends Partial<ScreenHeaderProps> {
+  children: ReactNode;
+  /**
+   * 'scroll' scrolls inside the gutter and keeps the focused field above the keyboard.
+   * 'fixed' fills the screen inside the gutter, and 'fullBleed' fills it from edge to edge; both
+   * shrink when the keyboard opens.
+   */
+  layout?: 'scroll' | 'fixed' | 'fullBleed';
+  /** Stays under the header: a search field or tabs. */
+  subheader?: ReactNode;
+  /** The main actions. They stay at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Like `footer`, but from edge to edge. */
+  bottomBar?: ReactNode;
+  floatingAction?: ReactNode;
+}
+
+/** The root of every screen. It alone handles safe areas, the keyboard and the toast's position. */
+export function Screen({
+  children,
+  title,
+  layout = 'scroll',
+  subheader,
+  footer,
+  bottomBar,
+  floatingAction,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { isDark } = useColors();
+  const isFocused = useIsScreenFocused();
+  const isOverlayOpen = useIsOverlayOpen();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const isTopmost = isFocused && !isOverlayOpen;
+  const isScrollable = layout === 'scroll';
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const stickyProps = { enabled: isScrollable && isTopmost, offset: { opened: bottomInset } };
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingBottom: bottomInset,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isScrollable}
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.root}
+    >
+      {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
+      <View style={[styles.fullBleed, safeAreaStyle]}>
+        {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
+        {subheader && <View style={styles.subheader}>{subheader}</View>}
+        <View style={styles.fullBleed}>
+          {isScrollable ? (
+            <KeyboardAwareScrollView
+              enabled={isTopmost}
+              bottomOffset={footerHeight + spacing.xxl}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.scroll,
+                Boolean(floatingAction) && styles.floatingActionClearance,
+              ]}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          ) : (
+            <View style={styles[layout]}>{children}</View>
+          )}
+          <KeyboardStickyView
+            {...stickyProps}
+            pointerEvents="box-none"
+            style={styles.floatingLayer}
+          >
+            {isTopmost && <ToastOutlet />}
+            {floatingAction && <View style={styles.floatingAction}>{floatingAction}</View>}
+          </KeyboardStickyView>
+        </View>
+        <KeyboardStickyView
+          {...stickyProps}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={styles.bottomArea}
+        >
+          {footer && <View style={styles.footer}>{footer}</View>}
+          {bottomBar}
+        </KeyboardStickyView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  root: { flex: 1, backgroundColor: colors.background },
+  subheader: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  scroll: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  fixed: {
+    flex: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+  fullBleed: { flex: 1 },
+  floatingActionClearance: { paddingBottom: sizes.floatingButton + spacing.xxl },
+  floatingLayer: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.md,
+    gap: spacing.lg,
+  },
+  floatingAction: { alignSelf: 'flex-end' },
+  bottomArea: { backgroundColor: colors.background },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+}));
