@@ -1,0 +1,39 @@
+'worklet';
+
+import type { Corners, RgbaImage } from '../types';
+import { detectPageCorners, type DetectionModel } from './detectPageCorners';
+import { isFlatScan } from './flatScan';
+import { getRectangleCorners, normalizeCorners } from './geometry';
+import { createColorPlanes } from './planes';
+import { refineCorners } from './refineCorners';
+import { COLOR_WEIGHTS } from './weights';
+
+/** Long side of `detectionImage` in pixels. At this size, text is thin enough to suppress. */
+export const DETECTION_DIMENSION = 256;
+/** Long side of `refinementImage` in pixels. */
+export const REFINEMENT_DIMENSION = 1024;
+
+export const PHOTO_MODEL: DetectionModel = { lineCount: 28, weights: COLOR_WEIGHTS };
+
+/** `detectPhotoCorners` with `model` as a parameter, which cross-validation varies. */
+export function detectCornersWithModel(
+  detectionImage: RgbaImage,
+  refinementImage: RgbaImage,
+  model: DetectionModel,
+): Corners | null {
+  const planes = createColorPlanes(detectionImage);
+  if (isFlatScan(planes)) return getRectangleCorners({ width: 1, height: 1 });
+  const corners = detectPageCorners(planes, model);
+  return corners && normalizeCorners(refineCorners(refinementImage, corners), refinementImage);
+}
+
+/**
+ * Returns the convex corners of the page in a photo, the image's corners for a flat scan, or null
+ * without confidence. Both images are reductions of the same upright photo.
+ */
+export function detectPhotoCorners(
+  detectionImage: RgbaImage,
+  refinementImage: RgbaImage,
+): Corners | null {
+  return detectCornersWithModel(detectionImage, refinementImage, PHOTO_MODEL);
+}

@@ -1,0 +1,84 @@
+'worklet';
+
+import type { Point } from '../types';
+import type { EdgeMap } from './edges';
+import { computePoint, type Line } from './geometry';
+import { computeMoments, fitLine, type Moments } from './moments';
+
+/** A straight run of edge pixels of equal polarity. */
+export interface Segment {
+  line: Line;
+  start: Point;
+  end: Point;
+  moments: Moments;
+  /** Grows with length and, far more slowly, with contrast. */
+  salience: number;
+}
+
+/** Shorter runs are mostly texture, and their direction is unreliable. */
+const MIN_SEGMENT_PIXEL_COUNT = 8;
+/** cos 20°: accepts the gradient noise of a faint edge, and stops at a rounded corner. */
+const MIN_LINK_ALIGNMENT = 0.94;
+/** Keeps a faint page edge competitive with the shorter, darker edges of its print. */
+const CONTRAST_EXPONENT = 0.2;
+
+/** Collects the connected edge pixels that share a gradient direction, and clears them in `isUnlinked`. */
+function linkPixels(
+  edges: EdgeMap,
+  seedIndex: number,
+  isUnlinked: Uint8Array,
+  neighborStrides: number[],
+): number[] {
+  const { normalX, normalY } = edges;
+  const pixelIndices = [seedIndex];
+  let sumX = normalX[seedIndex];
+  let sumY = normalY[seedIndex];
+  isUnlinked[seedIndex] = 0;
+  for (let queueIndex = 0; queueIndex < pixelIndices.length; queueIndex++) {
+    const pixelIndex = pixelIndices[queueIndex];
+    for (const stride of neighborStrides) {
+      const index = pixelIndex + stride;
+      if (isUnlinked[index] === 0) continue;
+      const alignment = (normalX[index] * sumX + normalY[index] * sumY) / pixelIndices.length;
+      if (alignment < MIN_LINK_ALIGNMENT) continue;
+      isUnlinked[index] = 0;
+      sumX += normalX[index];
+      sumY += normalY[index];
+      pixelIndices.push(index);
+    }
+  }
+  return pixelIndices;
+}
+
+function createSegment({ width, contrast }: EdgeMap, pixelIndices: number[]): Segment {
+  const moments = computeMoments(pixelIndices, width);
+  const line = fitLine(moments);
+  // A thin edge has one pixel per step along its major axis.
+  const length = moments.count / Math.max(Math.abs(line.direction.x), Math.abs(line.direction.y));
+  let contrastSum = 0;
+  for (const index of pixelIndices) contrastSum += contrast[index];
+  return {
+    line,
+    start: computePoint(line, -length / 2, 0),
+    end: computePoint(line, length / 2, 0),
+    moments,
+    salience:
+      (length - MIN_SEGMENT_PIXEL_COUNT / 2) * (contrastSum / moments.count) ** CONTRAST_EXPONENT,
+  };
+}
+
+export function findSegments(edges: EdgeMap): Segment[] {
+  const { width, height } = edges;
+  const neighborStrides = [-1, 1, -width, width, -width - 1, -width + 1, width - 1, width + 1];
+  const isUnlinked = new Uint8Array(width * height);
+  for (const index of edges.pixelIndices) isUnlinked[index] = 1;
+
+  const segments: Segment[] = [];
+  for (const seedIndex of edges.pixelIndices) {
+    if (isUnlinked[seedIndex] === 0) continue;
+    const pixelIndices = linkPixels(edges, seedIndex, isUnlinked, neighborStrides);
+    if (pixelIndices.length >= MIN_SEGMENT_PIXEL_COUNT)
+      segments.push(createSegment(edges, pixelIndices));
+  }
+  return segments;
+}
