@@ -1,0 +1,80 @@
+'worklet';
+
+import { isShadowColor } from './colorCast';
+import { findSmoothRegions, type Region } from './findSmoothRegions';
+import { closePlane, fillHoles } from './morphology';
+import type { Color, ColorGrid } from './planes';
+
+/** A smaller smooth region at the border is more likely a part of a picture than a shadow. */
+const MIN_SHADOW_AREA_FRACTION = 0.004;
+/** With less visible paper than this, the page is a picture, and its lighting is unknown. */
+const MIN_PAPER_AREA_FRACTION = 0.15;
+/** Half the width, in cells, of the widest penumbra that is steep enough to count as an edge. */
+const PENUMBRA_RADIUS = 6;
+/** Smooth paper is at least this bright relative to what encloses it; creases are shallow. */
+const MIN_CREASE_BRIGHTNESS = 0.82;
+/** A penumbra is not darker than what encloses it, except for noise. */
+const MIN_PENUMBRA_BRIGHTNESS = 0.95;
+
+export interface PaperSegmentation {
+  /** 255 for bare paper, lit or shadowed; 0 for pictures, fills and background. */
+  mask: Uint8Array;
+  color: Color;
+}
+
+/** Brightness is squared, so that a white margin outranks a larger dark fill. */
+function scorePaperRegion({ cellIndices, meanColor }: Region): number {
+  const brightness = Math.min(meanColor[0], meanColor[1], meanColor[2]) + meanColor[1];
+  return cellIndices.length * brightness * brightness;
+}
+
+/** The caster of a shadow is outside the page, so the shadow crosses the border. Print does not. */
+function isShadowRegion(region: Region, paperColor: Color, cellCount: number): boolean {
+  return (
+    region.touchesBorder &&
+    region.cellIndices.length >= MIN_SHADOW_AREA_FRACTION * cellCount &&
+    isShadowColor(region.meanColor, paperColor)
+  );
+}
+
+/** Returns each cell's darkest channel relative to the level that encloses it: 1 outside holes. */
+function computeEnclosedBrightness(grid: ColorGrid): Float32Array {
+  const [red, green, blue] = grid.planes;
+  const darkestPlane = red.map((value, index) => Math.min(value, green[index], blue[index]));
+  const filledPlane = fillHoles(darkestPlane, grid);
+  return new Float32Array(darkestPlane).map((value, index) => value / filledPlane[index]);
+}
+
+/** Adds the penumbras between paper regions, and removes pictures that fade into the paper. */
+function refineMask(grid: ColorGrid, regionMask: Uint8Array, paperColor: Color): Uint8Array {
+  const enclosedBrightness = computeEnclosedBrightness(grid);
+  const isPaper = (index: number): boolean => {
+    if (regionMask[index] > 0) return enclosedBrightness[index] >= MIN_CREASE_BRIGHTNESS;
+    const color = grid.planes.map(plane => plane[index]);
+    return enclosedBrightness[index] >= MIN_PENUMBRA_BRIGHTNESS && isShadowColor(color, paperColor);
+  };
+  return closePlane(regionMask, grid, PENUMBRA_RADIUS).map((value, index) =>
+    value > 0 && isPaper(index) ? 255 : 0,
+  );
+}
+
+/** Finds the bare paper in `grid`, a page without its text. Returns null if there is too little. */
+export function segmentPaper(grid: ColorGrid): PaperSegmentation | null {
+  const cellCount = grid.width * grid.height;
+  const regions = findSmoothRegions(grid);
+  if (regions.length === 0) return null;
+  const mainRegion = regions.reduce((best, region) =>
+    scorePaperRegion(region) > scorePaperRegion(best) ? region : best,
+  );
+  const color = mainRegion.meanColor;
+
+  const regionMask = new Uint8Array(cellCount);
+  let paperCellCount = 0;
+  for (const region of regions) {
+    if (region !== mainRegion && !isShadowRegion(region, color, cellCount)) continue;
+    for (const index of region.cellIndices) regionMask[index] = 255;
+    paperCellCount += region.cellIndices.length;
+  }
+  if (paperCellCount < MIN_PAPER_AREA_FRACTION * cellCount) return null;
+  return { mask: refineMask(grid, regionMask, color), color };
+}

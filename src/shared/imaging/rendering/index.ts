@@ -1,0 +1,3 @@
+export { analyzePhoto } from './analyzePhoto';
+export { renderPages } from './renderPages';
+export { resizeImage } from './resizeImage';
