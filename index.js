@@ -1,0 +1,4 @@
+import { App } from './src/app';
+import { platformServices, registerApp } from './src/platform';
+
+registerApp(App, platformServices);

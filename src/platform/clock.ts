@@ -1,0 +1,3 @@
+import type { Clock } from '../shared/services';
+
+export const clock: Clock = { getTime: () => Date.now() };
