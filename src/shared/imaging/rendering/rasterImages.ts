@@ -1,8 +1,8 @@
 'worklet';
 
-import type { ImageInfo, SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
+import type { ImageInfo, SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 import type { RgbaImage, Size } from '../types';
-import { ALPHA_UNPREMULTIPLIED, COLOR_RGBA_8888, FILTER_LINEAR, MIPMAP_LINEAR } from './skiaEnums';
+import { ALPHA_UNPREMULTIPLIED, COLOR_RGBA_8888, FILTER_LINEAR, MIPMAP_NEAREST } from './skiaEnums';
 import { runInSkiaScope, type SkiaScope } from './skiaScope';
 
 export function getImageSize(image: SkImage): Size {
@@ -32,10 +32,15 @@ export function createImage(
   });
 }
 
-export function renderShader(scope: SkiaScope, shader: SkShader, size: Size): SkImage {
+export function clearToWhite(canvas: SkCanvas): void {
+  canvas.clear(Float32Array.of(1, 1, 1, 1));
+}
+
+export function createShaderPaint(scope: SkiaScope, shader: SkShader): SkPaint {
   const paint = scope.track(scope.skia.Paint());
   paint.setShader(shader);
-  return createImage(scope, size, canvas => canvas.drawPaint(paint));
+  paint.setAntiAlias(false);
+  return paint;
 }
 
 /** Mipmaps are box-filtered, so every source pixel contributes at any reduction. */
@@ -44,9 +49,9 @@ export function drawResized(canvas: SkCanvas, image: SkImage, size: Size): void 
     canvas.drawImage(image, 0, 0);
     return;
   }
-  const sourceRect = { x: 0, y: 0, width: image.width(), height: image.height() };
-  const targetRect = { x: 0, y: 0, width: size.width, height: size.height };
-  canvas.drawImageRectOptions(image, sourceRect, targetRect, FILTER_LINEAR, MIPMAP_LINEAR);
+  // The native `drawImageRectOptions` passes a strict source constraint, which disables mipmaps.
+  canvas.scale(size.width / image.width(), size.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, FILTER_LINEAR, MIPMAP_NEAREST);
 }
 
 export function reduceImage(scope: SkiaScope, image: SkImage, size: Size): SkImage {

@@ -14,7 +14,7 @@ import { warpPage } from './warp/warpPage';
 
 /** Tone curves need resolved lines of text, so a thumbnail is filtered at this size, then reduced. */
 const MIN_FILTER_PIXEL_COUNT = 200_000;
-/** Bilinear sampling aliases when it reduces by more, so the photo is reduced first. */
+/** The warp aliases when it reduces by more, so the photo is reduced first. */
 const MAX_WARP_REDUCTION = 1.7;
 /** A reduced photo keeps this much more resolution than the page, so that the warp does not blur. */
 const WARP_OVERSAMPLING = 1.25;

@@ -11,9 +11,8 @@ import type {
 
 export const ALPHA_UNPREMULTIPLIED: AlphaType.Unpremul = 3;
 export const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
-export const FILTER_NEAREST: FilterMode.Nearest = 0;
 export const FILTER_LINEAR: FilterMode.Linear = 1;
 export const FORMAT_JPEG: ImageFormat.JPEG = 3;
 export const MIPMAP_NONE: MipmapMode.None = 0;
-export const MIPMAP_LINEAR: MipmapMode.Linear = 2;
+export const MIPMAP_NEAREST: MipmapMode.Nearest = 1;
 export const TILE_CLAMP: TileMode.Clamp = 0;

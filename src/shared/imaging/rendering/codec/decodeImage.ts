@@ -2,7 +2,13 @@
 
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Size } from '../../types';
-import { createImage, drawResized, getImageSize, readCanvasPixels } from '../rasterImages';
+import {
+  clearToWhite,
+  createImage,
+  drawResized,
+  getImageSize,
+  readCanvasPixels,
+} from '../rasterImages';
 import { runInSkiaScope, type SkiaScope } from '../skiaScope';
 import { isCompleteImage, isJpeg } from './imageFormats';
 
@@ -49,7 +55,7 @@ export function decodeImage(
     const targetSize = getTargetSize(originalSize);
     let isDrawn = false;
     const image = createImage(scope, targetSize, canvas => {
-      if (!isJpeg(bytes)) canvas.clear(Float32Array.of(1, 1, 1, 1));
+      if (!isJpeg(bytes)) clearToWhite(canvas);
       drawResized(canvas, lazyImage, targetSize);
       // A failed decoder draws nothing, which leaves the canvas of a JPEG transparent.
       isDrawn = readCanvasPixels(canvas, { width: 1, height: 1 })[3] > 0;

@@ -1,23 +1,24 @@
 'worklet';
 
-import type { SkImage, SkShader } from '@shopify/react-native-skia';
+import type { SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 import type { RgbaImage, Size } from '../../types';
-import { createImageFromPixels, getImageSize, renderShader } from '../rasterImages';
-import { FILTER_LINEAR, FILTER_NEAREST, MIPMAP_NONE, TILE_CLAMP } from '../skiaEnums';
+import {
+  clearToWhite,
+  createImage,
+  createImageFromPixels,
+  createShaderPaint,
+  getImageSize,
+} from '../rasterImages';
+import { FILTER_LINEAR, MIPMAP_NONE, TILE_CLAMP } from '../skiaEnums';
 import type { SkiaScope } from '../skiaScope';
+import { buildWhiteMap } from './buildWhiteMap';
+import { listContentRects } from './contentMask';
 import type { Lighting } from './estimateLighting';
-import { FILTER_SHADER_SOURCES, PICTURE_ALPHA, type CleanupFilter } from './filterShaders';
+import { FILTER_SHADER_SOURCES, type CleanupFilter } from './filterShaders';
 
-function buildPaperMap({ paperGrid, paperMask }: Lighting): RgbaImage {
-  const [red, green, blue] = paperGrid.planes;
-  const pixels = new Uint8Array(paperMask.length * 4);
-  for (let index = 0; index < paperMask.length; index++) {
-    pixels[index * 4] = red[index];
-    pixels[index * 4 + 1] = green[index];
-    pixels[index * 4 + 2] = blue[index];
-    pixels[index * 4 + 3] = paperMask[index] > 0 ? 255 : PICTURE_ALPHA;
-  }
-  return { width: paperGrid.width, height: paperGrid.height, pixels };
+/** The cubic B-spline (B = 1, C = 0) is a 3 × 3 blur for the cost of one sample. */
+function createBlurredShader(scope: SkiaScope, image: SkImage): SkShader {
+  return scope.track(image.makeShaderCubic(TILE_CLAMP, TILE_CLAMP, 1, 0));
 }
 
 function createStretchedShader(scope: SkiaScope, source: RgbaImage, size: Size): SkShader {
@@ -29,6 +30,18 @@ function createStretchedShader(scope: SkiaScope, source: RgbaImage, size: Size):
   );
 }
 
+function createFilterPaint(
+  scope: SkiaScope,
+  filter: CleanupFilter,
+  uniforms: number[],
+  children: SkShader[],
+): SkPaint {
+  const effect = scope.skia.RuntimeEffect.Make(FILTER_SHADER_SOURCES[filter]);
+  if (effect === null) throw new Error(`shader of filter ${filter} does not compile`);
+  scope.track(effect);
+  return createShaderPaint(scope, scope.track(effect.makeShaderWithChildren(uniforms, children)));
+}
+
 /** Divides `page` by its lighting, then applies the tone curve of `filter`. */
 export function applyFilter(
   scope: SkiaScope,
@@ -36,21 +49,23 @@ export function applyFilter(
   lighting: Lighting,
   filter: CleanupFilter,
 ): SkImage {
-  const effect = scope.skia.RuntimeEffect.Make(FILTER_SHADER_SOURCES[filter]);
-  if (effect === null) throw new Error(`shader of filter ${filter} does not compile`);
-  scope.track(effect);
-
   const size = getImageSize(page);
+  const isWhitePaper = lighting.paperTint === null;
+  const whiteMap = buildWhiteMap(lighting, filter === 'color' && !isWhitePaper);
   const children = [
-    scope.track(page.makeShaderOptions(TILE_CLAMP, TILE_CLAMP, FILTER_NEAREST, MIPMAP_NONE)),
-    createStretchedShader(scope, buildPaperMap(lighting), size),
+    scope.track(page.makeShaderOptions(TILE_CLAMP, TILE_CLAMP, FILTER_LINEAR, MIPMAP_NONE)),
+    createBlurredShader(scope, page),
+    createStretchedShader(scope, whiteMap, size),
   ];
-  const { blackPoint, whitePoint, paperTint } = lighting;
-  const uniforms = [
-    blackPoint,
-    whitePoint,
-    paperTint === null ? 1 : 0,
-    ...(paperTint ?? [1, 1, 1]),
-  ];
-  return renderShader(scope, scope.track(effect.makeShaderWithChildren(uniforms, children)), size);
+  const uniforms = [lighting.blackPoint / lighting.whitePoint, 1 + lighting.sharpeningAmount];
+  const paint = createFilterPaint(scope, filter, uniforms, children);
+  if (!isWhitePaper) return createImage(scope, size, canvas => canvas.drawPaint(paint));
+
+  // Most of a page is blank. Skipping it saves most of the time, and leaves no noise to encode.
+  return createImage(scope, size, canvas => {
+    clearToWhite(canvas);
+    for (const rect of listContentRects(lighting.contentMask, lighting.paperGrid, size)) {
+      canvas.drawRect(rect, paint);
+    }
+  });
 }

@@ -19,8 +19,12 @@ const INK_BLUR_OFFSET = 0.25;
 const MIN_BLACK_POINT = 0.1;
 const MAX_BLACK_POINT = 0.4;
 
-/** The reflectances, relative to the paper, that become black and white. */
+/** Sharpening of a noiseless page. It falls to 0 as noise takes the white point to its minimum. */
+const MAX_SHARPENING_AMOUNT = 1.5;
+
 export interface Levels {
+  sharpeningAmount: number;
+  /** The reflectances, relative to the paper, that become black and white. */
   blackPoint: number;
   whitePoint: number;
 }
@@ -47,5 +51,10 @@ export function estimateLevels(page: RgbaImage, paperGrid: ColorGrid, mask: Uint
   const whitePoint = Math.max(MIN_WHITE_POINT, 1 - PAPER_GRAIN - NOISE_GAP_COUNT * medianGap);
   const inkHistogram = histogram.subarray(0, Math.floor(whitePoint * PAPER_BIN));
   const inkLevel = findQuantile(inkHistogram, INK_QUANTILE) / PAPER_BIN - INK_BLUR_OFFSET;
-  return { whitePoint, blackPoint: Math.min(MAX_BLACK_POINT, Math.max(MIN_BLACK_POINT, inkLevel)) };
+  const noiseMargin = (whitePoint - MIN_WHITE_POINT) / (1 - PAPER_GRAIN - MIN_WHITE_POINT);
+  return {
+    sharpeningAmount: MAX_SHARPENING_AMOUNT * noiseMargin,
+    whitePoint,
+    blackPoint: Math.min(MAX_BLACK_POINT, Math.max(MIN_BLACK_POINT, inkLevel)),
+  };
 }

@@ -3,10 +3,11 @@
 import type { RgbaImage, Size } from '../../types';
 import { limitPixelCount, scaleSize } from '../sizes';
 import { isWhitePaperColor } from './colorCast';
+import { buildContentMask } from './contentMask';
 import { estimateLevels, type Levels } from './estimateLevels';
 import { inpaintGrid } from './inpaintGrid';
 import { closePlane } from './morphology';
-import { findQuantile, poolMaximum, type Color, type ColorGrid } from './planes';
+import { findQuantile, poolPixels, type Color, type ColorGrid } from './planes';
 import { segmentPaper } from './segmentPaper';
 
 /** About one cell for each millimetre of A4, which resolves the edge of a hard shadow. */
@@ -25,6 +26,8 @@ export interface Lighting extends Levels {
   paperGrid: ColorGrid;
   /** Nonzero for text on bare paper, and 0 for pictures and fills. */
   paperMask: Uint8Array;
+  /** 0 for blank paper. */
+  contentMask: Uint8Array;
   /** The paper's colour in the output, 0..1. Null for white paper. */
   paperTint: Color | null;
 }
@@ -59,7 +62,9 @@ function estimatePictureLighting(grid: ColorGrid): Lighting {
   return {
     paperGrid: createUniformGrid(grid, Math.max(MIN_HIGHLIGHT_LEVEL, highlightLevel)),
     paperMask: new Uint8Array(grid.width * grid.height),
+    contentMask: new Uint8Array(grid.width * grid.height).fill(255),
     paperTint: null,
+    sharpeningAmount: 0,
     blackPoint: 0,
     whitePoint: 1,
   };
@@ -73,7 +78,8 @@ function estimatePaperTint(paperColor: Color, highlightLevel: number): Color | n
 
 /** `page` is the warped page at the size that `getLightingSampleSize` returns. */
 export function estimateLighting(page: RgbaImage): Lighting {
-  const grid = poolMaximum(page);
+  // The brightest pixel of a cell is the paper between lines of text.
+  const grid = poolPixels(page, Math.max);
   const textlessGrid = {
     ...grid,
     planes: grid.planes.map(plane => closePlane(plane, grid, TEXT_RADIUS)),
@@ -82,10 +88,12 @@ export function estimateLighting(page: RgbaImage): Lighting {
   if (paper === null) return estimatePictureLighting(grid);
 
   const paperGrid = inpaintGrid(textlessGrid, paper.mask, paper.color);
+  const levels = estimateLevels(page, paperGrid, paper.mask);
   return {
+    ...levels,
     paperGrid,
     paperMask: paper.mask,
+    contentMask: buildContentMask(poolPixels(page, Math.min), paperGrid, levels.whitePoint),
     paperTint: estimatePaperTint(paper.color, findHighlightLevel(grid, paperGrid, paper.color)),
-    ...estimateLevels(page, paperGrid, paper.mask),
   };
 }

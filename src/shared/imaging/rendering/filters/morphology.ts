@@ -24,7 +24,11 @@ function dilateRowsAndTranspose(plane: Uint8Array, width: number, radius: number
   return output;
 }
 
-function dilatePlane(plane: Uint8Array, { width, height }: Size, radius: number): Uint8Array {
+export function dilatePlane(
+  plane: Uint8Array,
+  { width, height }: Size,
+  radius: number,
+): Uint8Array {
   return dilateRowsAndTranspose(dilateRowsAndTranspose(plane, width, radius), height, radius);
 }
 

@@ -10,8 +10,11 @@ export interface ColorGrid extends Size {
   planes: Uint8Array[];
 }
 
-/** Halves `image`, keeping each channel's maximum, which is the paper between lines of text. */
-export function poolMaximum(image: RgbaImage): ColorGrid {
+/** Halves `image`, reducing each channel of each 2 × 2 block with `selectValue`. No result is 0. */
+export function poolPixels(
+  image: RgbaImage,
+  selectValue: (...values: number[]) => number,
+): ColorGrid {
   const { pixels } = image;
   const width = image.width / 2;
   const height = image.height / 2;
@@ -21,14 +24,14 @@ export function poolMaximum(image: RgbaImage): ColorGrid {
     for (let y = 0; y < height; y++) {
       for (let x = 0; x < width; x++) {
         const offset = 2 * (y * rowBytes + x * 4) + channel;
-        plane[y * width + x] = Math.max(
-          // Later steps divide by these values.
-          1,
+        const value = selectValue(
           pixels[offset],
           pixels[offset + 4],
           pixels[offset + rowBytes],
           pixels[offset + rowBytes + 4],
         );
+        // Later steps divide by these values.
+        plane[y * width + x] = value || 1;
       }
     }
     return plane;

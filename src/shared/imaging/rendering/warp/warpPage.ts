@@ -2,10 +2,13 @@
 
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Corners, Size } from '../../types';
-import { renderShader } from '../rasterImages';
-import { FILTER_LINEAR, MIPMAP_NONE, TILE_CLAMP } from '../skiaEnums';
+import { createImage, createShaderPaint } from '../rasterImages';
+import { TILE_CLAMP } from '../skiaEnums';
 import type { SkiaScope } from '../skiaScope';
 import { computeHomography, invertHomography, type Homography } from './homography';
+
+/** The cubic filter that interpolates without blurring. */
+const CATMULL_ROM = { b: 0, c: 0.5 };
 
 function scaleOutput(matrix: Homography, width: number, height: number): Homography {
   const rowScales = [width, height, 1];
@@ -21,7 +24,7 @@ export function warpPage(scope: SkiaScope, photo: SkImage, corners: Corners, siz
   const photoToPage = scaleOutput(invertHomography(squareToPhoto), size.width, size.height);
   const matrix = scope.track(scope.skia.Matrix(photoToPage));
   const shader = scope.track(
-    photo.makeShaderOptions(TILE_CLAMP, TILE_CLAMP, FILTER_LINEAR, MIPMAP_NONE, matrix),
+    photo.makeShaderCubic(TILE_CLAMP, TILE_CLAMP, CATMULL_ROM.b, CATMULL_ROM.c, matrix),
   );
-  return renderShader(scope, shader, size);
+  return createImage(scope, size, canvas => canvas.drawPaint(createShaderPaint(scope, shader)));
 }
