@@ -4,9 +4,9 @@ import { renderPdfImage } from './renderPdfImage';
 
 /** Each sample takes as long as saving a page. */
 const MAX_SAMPLE_COUNT = 3;
-/** Upper bounds of the catalogue and trailer, and of a page's objects without the JPEG. */
+/** Approximate sizes of the catalogue and trailer, and of a page's objects without the JPEG. */
 const DOCUMENT_OVERHEAD_BYTES = 300;
-const PAGE_OVERHEAD_BYTES = 800;
+const PAGE_OVERHEAD_BYTES = 650;
 
 export function addPdfOverhead(imageByteCount: number, imageCount: number): number {
   return imageByteCount + DOCUMENT_OVERHEAD_BYTES + imageCount * PAGE_OVERHEAD_BYTES;

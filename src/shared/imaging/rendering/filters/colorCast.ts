@@ -1,17 +1,30 @@
 'worklet';
 
-import type { Color } from './planes';
+import type { Color, ColorGrid } from './planes';
 
 /** Range of `warmth` of white paper, from blue shade to an uncorrected tungsten lamp. */
 const MIN_LIGHT_WARMTH = -0.28;
 const MAX_LIGHT_WARMTH = 0.9;
 /** Light sources vary little between green and magenta, while dyed paper does. */
 const MAX_LIGHT_TINT = 0.12;
+/** Below `COOL_WARMTH`, a cast leans towards violet by this tint, while blue dye leans to cyan. */
+const COOL_LIGHT_TINT = -0.06;
+const COOL_WARMTH = -0.1;
 /** A shadow is lit by a second source, such as a window or a wall, of another temperature. */
 const MAX_SHADOW_WARMTH_SHIFT = 0.4;
 const MAX_SHADOW_TINT_SHIFT = 0.1;
 /** An area darker than this fraction of the lit paper is ink or background. */
 const MIN_SHADOW_BRIGHTNESS = 0.28;
+
+/** Across a page, mixed light varies the warmth and lens shading the tint. Print varies both. */
+const MIN_PATTERN_WARMTH_SPREAD = 0.2;
+const MIN_PATTERN_TINT_SPREAD = 0.08;
+/** Pastel print hardly changes the brightest channel (in log units), unlike a coloured shadow. */
+const MAX_PATTERN_BRIGHTNESS_SPREAD = 0.3;
+/** A spread ignores this fraction of the values at each end. */
+const OUTLIER_FRACTION = 0.05;
+/** Leaves about 1,000 samples. It is prime, so that they do not line up in columns. */
+const PATTERN_SAMPLE_STRIDE = 47;
 
 /** Log ratios, which are 0 for grey and do not depend on brightness. */
 interface ColorCast {
@@ -28,9 +41,8 @@ function computeColorCast([red, green, blue]: Color): ColorCast {
 /** Returns true if white paper has `color` under some common light. */
 export function isWhitePaperColor(color: Color): boolean {
   const { warmth, tint } = computeColorCast(color);
-  return (
-    warmth >= MIN_LIGHT_WARMTH && warmth <= MAX_LIGHT_WARMTH && Math.abs(tint) <= MAX_LIGHT_TINT
-  );
+  const tintError = Math.abs(tint - (warmth < COOL_WARMTH ? COOL_LIGHT_TINT : 0));
+  return warmth >= MIN_LIGHT_WARMTH && warmth <= MAX_LIGHT_WARMTH && tintError <= MAX_LIGHT_TINT;
 }
 
 /** Returns true if paper of `paperColor` can have `color` in a shadow. */
@@ -41,5 +53,26 @@ export function isShadowColor(color: Color, paperColor: Color): boolean {
     ratios[1] >= MIN_SHADOW_BRIGHTNESS &&
     Math.abs(warmth) <= MAX_SHADOW_WARMTH_SHIFT &&
     Math.abs(tint) <= MAX_SHADOW_TINT_SHIFT
+  );
+}
+
+function computeSpread(values: number[]): number {
+  const sortedValues = Float32Array.from(values).sort();
+  const outlierCount = Math.floor(values.length * OUTLIER_FRACTION);
+  return sortedValues[values.length - 1 - outlierCount] - sortedValues[outlierCount];
+}
+
+/** Returns true if the hue of the cells in `mask` varies more than lighting explains. */
+export function hasColorPattern(grid: ColorGrid, mask: Uint8Array): boolean {
+  const colors: Color[] = [];
+  for (let index = 0; index < mask.length; index += PATTERN_SAMPLE_STRIDE) {
+    if (mask[index] > 0) colors.push(grid.planes.map(plane => plane[index]));
+  }
+  const casts = colors.map(computeColorCast);
+  const logBrightnesses = colors.map(color => Math.log(Math.max(...color)));
+  return (
+    computeSpread(logBrightnesses) <= MAX_PATTERN_BRIGHTNESS_SPREAD &&
+    computeSpread(casts.map(cast => cast.warmth)) >= MIN_PATTERN_WARMTH_SPREAD &&
+    computeSpread(casts.map(cast => cast.tint)) >= MIN_PATTERN_TINT_SPREAD
   );
 }

@@ -14,7 +14,7 @@ const MIN_WHITE_POINT = 0.84;
 /** The darkest tenth of the ink samples lie on the centres of strokes. */
 const INK_QUANTILE = 0.1;
 /** Strokes are about this much darker at full resolution than in the reduced page. */
-const INK_BLUR_OFFSET = 0.25;
+const INK_BLUR_OFFSET = 0.2;
 /** The upper bound limits the gain, so that dust on a blank page does not turn black. */
 const MIN_BLACK_POINT = 0.1;
 const MAX_BLACK_POINT = 0.4;

@@ -12,12 +12,12 @@ import { segmentPaper } from './segmentPaper';
 
 /** About one cell for each millimetre of A4, which resolves the edge of a hard shadow. */
 const GRID_CELL_COUNT = 50_000;
-/** Removes strokes up to four cells wide. Wider ones are segmented as fills. */
-const TEXT_RADIUS = 2;
+/** Removes strokes up to six cells wide. Wider ones are segmented as fills. */
+const TEXT_RADIUS = 3;
 /** Ignores specular highlights on a laminated card. */
 const HIGHLIGHT_QUANTILE = 0.99;
-/** Limits the gain for a picture or card with no light area to 1.5. */
-const MIN_HIGHLIGHT_LEVEL = 170;
+/** Limits the gain for a picture or card with no light area to 1.7. */
+const MIN_HIGHLIGHT_LEVEL = 150;
 /** A surface darker than this fraction of the highlights is a dark card, not white paper. */
 const MIN_WHITE_PAPER_BRIGHTNESS = 0.6;
 

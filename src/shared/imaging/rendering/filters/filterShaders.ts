@@ -26,8 +26,8 @@ const SAMPLING_STATEMENTS = `
   float level = saturate((luma - blackPoint) / (1.0 - blackPoint));
 `;
 
-/** Darkens the middle tones like a gamma of 1.4, which keeps pencil and thin strokes legible. */
-const TEXT_CURVE = 'level * (0.5 + 0.5 * level)';
+/** Darkens the middle tones like a gamma of 1.6, which keeps pencil and thin strokes legible. */
+const TEXT_CURVE = 'level * (0.35 + 0.65 * level)';
 
 const COLOR_STATEMENTS = `
   // Keeps coloured ink in proportion to the contrast that the text curve adds.

@@ -1,11 +1,15 @@
 'worklet';
 
+import { dilatePlane } from './morphology';
 import type { Color, ColorGrid } from './planes';
 
 /** Adjacent cells differ by less under a soft shadow, and by more at the edge of a pale fill. */
 const MAX_SMOOTH_STEP_RATIO = 0.03;
 /** Added to the limit, in 8-bit levels, so that sensor noise does not split dim paper. */
 const NOISE_LEVELS = 2;
+
+/** Widening the edges closes the gap where the edge of a shadow crosses that of a picture. */
+export const EDGE_RADIUS = 2;
 
 export interface Region {
   cellIndices: number[];
@@ -58,9 +62,9 @@ function growRegion(grid: ColorGrid, visitedMask: Uint8Array, seedIndex: number)
   return { cellIndices, meanColor, touchesBorder };
 }
 
-/** Splits `grid` at its edges. Cells on an edge belong to no region. */
+/** Splits `grid` at its edges. Cells within `EDGE_RADIUS` of an edge belong to no region. */
 export function findSmoothRegions(grid: ColorGrid): Region[] {
-  const visitedMask = markEdges(grid);
+  const visitedMask = dilatePlane(markEdges(grid), grid, EDGE_RADIUS);
   const regions: Region[] = [];
   for (let index = 0; index < visitedMask.length; index++) {
     if (visitedMask[index] === 0) regions.push(growRegion(grid, visitedMask, index));

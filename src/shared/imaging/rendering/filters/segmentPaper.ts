@@ -1,14 +1,14 @@
 'worklet';
 
-import { isShadowColor } from './colorCast';
-import { findSmoothRegions, type Region } from './findSmoothRegions';
-import { closePlane, fillHoles } from './morphology';
+import { hasColorPattern, isShadowColor } from './colorCast';
+import { EDGE_RADIUS, findSmoothRegions, type Region } from './findSmoothRegions';
+import { closePlane, dilatePlane, fillHoles } from './morphology';
 import type { Color, ColorGrid } from './planes';
 
 /** A smaller smooth region at the border is more likely a part of a picture than a shadow. */
-const MIN_SHADOW_AREA_FRACTION = 0.004;
+const MIN_SHADOW_AREA_FRACTION = 0.002;
 /** With less visible paper than this, the page is a picture, and its lighting is unknown. */
-const MIN_PAPER_AREA_FRACTION = 0.15;
+const MIN_PAPER_AREA_FRACTION = 0.1;
 /** Half the width, in cells, of the widest penumbra that is steep enough to count as an edge. */
 const PENUMBRA_RADIUS = 6;
 /** Smooth paper is at least this bright relative to what encloses it; creases are shallow. */
@@ -16,7 +16,10 @@ const MIN_CREASE_BRIGHTNESS = 0.82;
 /** A penumbra is not darker than what encloses it, except for noise. */
 const MIN_PENUMBRA_BRIGHTNESS = 0.95;
 
-export interface PaperSegmentation {
+/** The portrait on an identity card covers more than the remainder. */
+const MAX_CARD_PAPER_FRACTION = 0.88;
+
+interface PaperSegmentation {
   /** 255 for bare paper, lit or shadowed; 0 for pictures, fills and background. */
   mask: Uint8Array;
   color: Color;
@@ -58,7 +61,10 @@ function refineMask(grid: ColorGrid, regionMask: Uint8Array, paperColor: Color):
   );
 }
 
-/** Finds the bare paper in `grid`, a page without its text. Returns null if there is too little. */
+/**
+ * Finds the bare paper in `grid`, a page without its text. Returns null for a picture, and for a
+ * card whose pastel background would be mistaken for lighting.
+ */
 export function segmentPaper(grid: ColorGrid): PaperSegmentation | null {
   const cellCount = grid.width * grid.height;
   const regions = findSmoothRegions(grid);
@@ -75,6 +81,8 @@ export function segmentPaper(grid: ColorGrid): PaperSegmentation | null {
     for (const index of region.cellIndices) regionMask[index] = 255;
     paperCellCount += region.cellIndices.length;
   }
-  if (paperCellCount < MIN_PAPER_AREA_FRACTION * cellCount) return null;
-  return { mask: refineMask(grid, regionMask, color), color };
+  const paperFraction = paperCellCount / cellCount;
+  if (paperFraction < MIN_PAPER_AREA_FRACTION) return null;
+  if (paperFraction < MAX_CARD_PAPER_FRACTION && hasColorPattern(grid, regionMask)) return null;
+  return { mask: refineMask(grid, dilatePlane(regionMask, grid, EDGE_RADIUS), color), color };
 }
