@@ -5,7 +5,12 @@ import type { Corners, JpegImage, PageRenderRequest, Size } from '../types';
 import { decodeImage, type DecodeFailure } from './codec/decodeImage';
 import { encodeJpeg } from './codec/encodeJpeg';
 import { applyFilter } from './filters/applyFilter';
-import { estimateLighting, getLightingSampleSize, type Lighting } from './filters/estimateLighting';
+import {
+  estimateLighting,
+  getLightingSampleSize,
+  isTextPage,
+  type Lighting,
+} from './filters/estimateLighting';
 import { readReducedPixels, reduceImage } from './rasterImages';
 import { limitPixelCount, scaleSize } from './sizes';
 import { runInSkiaScope, type SkiaApi, type SkiaScope } from './skiaScope';
@@ -61,7 +66,8 @@ function renderCrop(scope: SkiaScope, photo: SkImage, photoSize: Size, crop: Cro
       page = applyFilter(scope, page, lighting, request.filter);
     }
     const outputSize = limitPixelCount(pageSize, request.maxPixelCount);
-    return encodeJpeg(reduceImage(scope, page, outputSize), request);
+    const isText = request.filter !== 'original' && lighting !== null && isTextPage(lighting);
+    return encodeJpeg(reduceImage(scope, page, outputSize), request, isText ? 'text' : 'picture');
   });
 }
 

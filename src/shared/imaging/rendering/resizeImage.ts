@@ -15,6 +15,6 @@ export function resizeImage(
     const decoded = decodeImage(scope, imageBytes, size =>
       limitPixelCount(size, options.maxPixelCount),
     );
-    return 'failureReason' in decoded ? decoded : encodeJpeg(decoded.image, options);
+    return 'failureReason' in decoded ? decoded : encodeJpeg(decoded.image, options, 'picture');
   });
 }

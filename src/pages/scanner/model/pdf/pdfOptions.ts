@@ -41,9 +41,9 @@ export const ID_CARD_SIZE: Size = { width: 85.6 * POINTS_PER_MM, height: 53.98 *
 const ID_CARD_DPI_FACTOR = 2;
 
 const QUALITY_SETTINGS = {
-  small: { dpi: 150, jpegQuality: 45, targetByteCount: 140_000 },
+  small: { dpi: 150, jpegQuality: 50, targetByteCount: 150_000 },
   // The target leaves room for the PDF's own structure within 250 KB a page.
-  standard: { dpi: 200, jpegQuality: 65, targetByteCount: 248_000 },
+  standard: { dpi: 200, jpegQuality: 70, targetByteCount: 248_000 },
   best: { dpi: 300, jpegQuality: 85, targetByteCount: 2_000_000 },
 } satisfies Record<PdfQuality, object>;
 

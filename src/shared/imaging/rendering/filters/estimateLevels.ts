@@ -20,7 +20,7 @@ const MIN_BLACK_POINT = 0.1;
 const MAX_BLACK_POINT = 0.4;
 
 /** Sharpening of a noiseless page. It falls to 0 as noise takes the white point to its minimum. */
-const MAX_SHARPENING_AMOUNT = 1.5;
+const MAX_SHARPENING_AMOUNT = 1.2;
 
 export interface Levels {
   sharpeningAmount: number;

@@ -21,6 +21,9 @@ const MIN_HIGHLIGHT_LEVEL = 150;
 /** A surface darker than this fraction of the highlights is a dark card, not white paper. */
 const MIN_WHITE_PAPER_BRIGHTNESS = 0.6;
 
+/** Leaves room for a logo or a filled table header. */
+const MIN_TEXT_PAGE_PAPER_FRACTION = 0.95;
+
 export interface Lighting extends Levels {
   /** The colour that bare paper has, or would have, in each cell. */
   paperGrid: ColorGrid;
@@ -96,4 +99,10 @@ export function estimateLighting(page: RgbaImage): Lighting {
     contentMask: buildContentMask(poolPixels(page, Math.min), paperGrid, levels.whitePoint),
     paperTint: estimatePaperTint(paper.color, findHighlightLevel(grid, paperGrid, paper.color)),
   };
+}
+
+/** Returns true if the filtered page is ink on white, without pictures. */
+export function isTextPage({ paperMask, paperTint }: Lighting): boolean {
+  const paperCellCount = paperMask.reduce((count, value) => (value > 0 ? count + 1 : count), 0);
+  return paperTint === null && paperCellCount >= MIN_TEXT_PAGE_PAPER_FRACTION * paperMask.length;
 }

@@ -14,7 +14,7 @@ uniform float detailGain;
 
 const float3 LUMA_WEIGHTS = float3(0.299, 0.587, 0.114);
 // Pictures get only enough contrast to remove lens flare.
-const float FLARE = 0.06;
+const float FLARE = 0.08;
 `;
 
 const SAMPLING_STATEMENTS = `
@@ -30,15 +30,13 @@ const SAMPLING_STATEMENTS = `
 const TEXT_CURVE = 'level * (0.35 + 0.65 * level)';
 
 const COLOR_STATEMENTS = `
-  // Keeps coloured ink in proportion to the contrast that the text curve adds.
-  const float INK_SATURATION = 1.3;
-  // Weaker chroma is mostly sensor noise and fringing, and fades quadratically.
+  // Ink of this chroma keeps its tone and hue. Much weaker chroma is sensor noise and fringing.
   const float INK_CHROMA = 0.14;
 
   float3 chroma = color - luma;
-  float saturation = dot(chroma, chroma) * (INK_SATURATION / (INK_CHROMA * INK_CHROMA));
-  float3 text = ${TEXT_CURVE} + chroma * min(INK_SATURATION, saturation);
-  return half4(mix(color * (1.0 + FLARE) - FLARE, text, textWeight), 1);
+  float neutrality = saturate(1.0 - dot(chroma, chroma) / (INK_CHROMA * INK_CHROMA));
+  float3 text = float3(${TEXT_CURVE});
+  return half4(mix(color * (1.0 + FLARE) - FLARE, text, textWeight * neutrality), 1);
 `;
 
 const GRAYSCALE_STATEMENTS = `
