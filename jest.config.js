@@ -19,5 +19,4 @@ module.exports = {
   // With a cold cache, the first render of a screen includes transpiling React Native.
   testTimeout: 180_000,
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '2GB',
 };

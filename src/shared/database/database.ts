@@ -25,6 +25,9 @@ export interface RowRange {
   offset: number;
 }
 
+/** SQLite reads a negative limit as no limit. */
+export const ALL_ROWS: RowRange = { limit: -1, offset: 0 };
+
 type StatementRunner = SqliteConnection['execute'];
 
 function createExecutor(runStatement: StatementRunner): SqlExecutor {

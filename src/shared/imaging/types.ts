@@ -60,6 +60,8 @@ export interface JpegOptions {
   maxPixelCount: number;
   /** 0..100. */
   jpegQuality: number;
+  /** If the output is larger, its quality is lowered, but not below the limit of legibility. */
+  targetByteCount?: number;
 }
 
 export type PageRenderRequest = PageEdits & JpegOptions;

@@ -19,6 +19,12 @@ export function buildFileName(name: string, extension: string): string {
   return `${truncateToBytes(stem, MAX_STEM_BYTES) || '_'}${extension}`;
 }
 
+/** Returns `typedName` without `extension`, for users who type the extension as part of a name. */
+export function removeExtension(typedName: string, extension: string): string {
+  const parts = splitExtension(typedName);
+  return parts.extension.toLowerCase() === extension.toLowerCase() ? parts.stem : typedName;
+}
+
 /** Returns `fileNames` with " (2)", " (3)"… added to names that repeat, ignoring letter case. */
 export function deduplicateFileNames(fileNames: string[]): string[] {
   const usedNames = new Set<string>();

@@ -9,6 +9,11 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
+/** Returns the normalised words of a search that the user typed. */
+export function splitSearchTerms(searchText: string): string[] {
+  return normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+}
+
 /** Returns a key whose binary order ignores case and accents, and puts "2" before "10". */
 export function buildSortKey(text: string): string {
   return normalizeSearchText(text).replace(/\d+/g, digits =>

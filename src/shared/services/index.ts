@@ -6,6 +6,7 @@ export * from './filePicker';
 export * from './fileSystem';
 export * from './haptics';
 export * from './imageProcessor';
+export * from './links';
 export * from './pdfView';
 export * from './permissions';
 export * from './photoPicker';

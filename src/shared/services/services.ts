@@ -7,6 +7,7 @@ import type { FilePicker } from './filePicker';
 import type { FileSystem } from './fileSystem';
 import type { Haptics } from './haptics';
 import type { ImageProcessor } from './imageProcessor';
+import type { Links } from './links';
 import type { PdfViewProps } from './pdfView';
 import type { Permissions } from './permissions';
 import type { PhotoPicker } from './photoPicker';
@@ -24,6 +25,7 @@ export interface Services {
   fileSystem: FileSystem;
   haptics: Haptics;
   imageProcessor: ImageProcessor;
+  links: Links;
   permissions: Permissions;
   photoPicker: PhotoPicker;
   region: Region;

@@ -48,6 +48,7 @@ export const CAMERA_PALETTE: ThemePalette = {
 /** Colours that are the same in every theme. */
 export const FIXED_COLORS = {
   cameraOutline: '#FFC14D',
+  cameraLabel: 'rgba(0, 0, 0, 0.82)',
   paper: '#FFFFFF',
   ink: '#000000',
   scrim: 'rgba(0, 0, 0, 0.6)',

@@ -17,10 +17,14 @@ export default [
     scan_id TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
     position INTEGER NOT NULL,
     photo_path TEXT NOT NULL,
-    corners_json TEXT,
+    preview_path TEXT NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    corners_json TEXT NOT NULL,
     rotation INTEGER NOT NULL,
     filter TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX scan_pages_by_position ON scan_pages (scan_id, position)',
   ...buildMediaTriggers('scan_pages', 'photo_path'),
+  ...buildMediaTriggers('scan_pages', 'preview_path'),
 ];

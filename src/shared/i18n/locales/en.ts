@@ -1,4 +1,5 @@
 export default {
+  appName: 'Holdall',
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
@@ -33,6 +34,12 @@ export default {
   diskFull: 'This phone is full. Free some space, then try again.',
   discardTitle: 'Discard changes?',
   discardMessage: 'What you changed here has not been saved.',
+  openLinkTitle: 'Open this link outside Holdall?',
+  password: 'Password',
+  enterPassword: 'Enter password',
+  passwordIncorrect: 'That password is not correct.',
+  pdfLocked: 'This PDF is protected by a password.',
+  pdfDamaged: 'This PDF is damaged and cannot be shown.',
   sizeBytes: '{{size}} B',
   sizeKilobytes: '{{size}} KB',
   sizeMegabytes: '{{size}} MB',

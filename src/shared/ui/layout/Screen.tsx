@@ -14,7 +14,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
-  children: ReactNode;
+  children?: ReactNode;
   /**
    * 'scroll' scrolls inside the gutter and keeps the focused field above the keyboard.
    * 'fixed' fills the screen inside the gutter, and 'fullBleed' fills it from edge to edge; both
