@@ -1,0 +1,17 @@
+export { getDisplayName, getDocumentFormat, type StoredDocument } from './model/document';
+export {
+  DOCUMENTS_RESOURCE,
+  useDeleteDocuments,
+  useDocument,
+  useDocuments,
+  useRenameDocument,
+  useSavePdfPosition,
+} from './model/documentQueries';
+export {
+  DOCUMENT_ORDERS,
+  listDocuments,
+  saveDocument,
+  type DocumentFilter,
+} from './model/documentRepository';
+export { importDocument, THUMBNAIL_OPTIONS } from './model/importDocument';
+export { writeNamedCopies } from './model/writeNamedCopies';

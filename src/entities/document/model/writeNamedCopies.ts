@@ -1,0 +1,19 @@
+import { buildFileName, deduplicateFileNames } from '../../../shared/lib';
+import type { FileSystem } from '../../../shared/services';
+import { createTemporaryDirectory, type MediaStore } from '../../../shared/storage';
+import type { StoredDocument } from './document';
+
+/** Writes temporary copies under the documents' own names, for other apps, and returns the paths. */
+export async function writeNamedCopies(
+  fileSystem: FileSystem,
+  media: MediaStore,
+  documents: StoredDocument[],
+): Promise<string[]> {
+  const directory = await createTemporaryDirectory(fileSystem);
+  const fileNames = documents.map(({ name, extension }) => buildFileName(name, extension));
+  const paths = deduplicateFileNames(fileNames).map(fileName => `${directory}/${fileName}`);
+  for (const [index, document] of documents.entries()) {
+    await media.exportFile(document.path, paths[index]);
+  }
+  return paths;
+}

@@ -1,0 +1,6 @@
+export {
+  useEntitlement,
+  useEntitlementRecheck,
+  useIsToolLocked,
+  useSaveEntitlement,
+} from './model/entitlementQueries';

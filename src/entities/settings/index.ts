@@ -1,0 +1,8 @@
+export { hapticsSetting, isSetUpSetting, themeSetting } from './model/appSettings';
+export {
+  DISTANCE_UNITS,
+  TEMPERATURE_UNITS,
+  useUnits,
+  WEIGHT_UNITS,
+  type Units,
+} from './model/units';
