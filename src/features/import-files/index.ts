@@ -1,0 +1,3 @@
+export { DuplicateFileError } from './model/importFiles';
+export { useFileImport } from './ui/useFileImport';
+export { useSavedToast } from './ui/useSavedToast';

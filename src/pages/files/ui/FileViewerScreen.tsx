@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslate } from '../../../shared/i18n';
+import type { ScreenProps } from '../../../shared/navigation';
+import { DocumentViewerScreen } from '../../../widgets/document-browser';
+import { filesLocales } from '../locales';
+import { useFileActions } from './useFileActions';
+
+export default function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactNode {
+  const t = useTranslate(filesLocales);
+  return (
+    <DocumentViewerScreen
+      title={t('title')}
+      documentId={route.params.documentId}
+      getExtraActions={useFileActions()}
+    />
+  );
+}

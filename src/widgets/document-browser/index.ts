@@ -1,0 +1,3 @@
+export { DocumentListScreen } from './ui/DocumentListScreen';
+export { DocumentViewerScreen } from './ui/DocumentViewerScreen';
+export type { GetExtraActions } from './ui/useDocumentActions';

@@ -1,0 +1,146 @@
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import {
+  DOCUMENT_ORDERS,
+  DOCUMENTS_RESOURCE,
+  getDisplayName,
+  importDocument,
+  useDocuments,
+  type StoredDocument,
+} from '../../../entities/document';
+import { useFileImport, useSavedToast } from '../../../features/import-files';
+import { useFormatter, useTranslate } from '../../../shared/i18n';
+import { useOpenRoute, type RouteTarget } from '../../../shared/navigation';
+import { useServices } from '../../../shared/services';
+import { defineSetting, useSetting } from '../../../shared/storage';
+import {
+  ActionSheet,
+  EmptyState,
+  IconButton,
+  NoResultsState,
+  OptionSheet,
+  PagedList,
+  Screen,
+  SearchField,
+} from '../../../shared/ui';
+import { documentBrowserLocales } from '../locales';
+import { useDocumentSelection } from '../model/useDocumentSelection';
+import { DocumentRow } from './DocumentRow';
+import { useDocumentActions, type GetExtraActions } from './useDocumentActions';
+import { useSelectionScreenProps } from './useSelectionScreenProps';
+
+const orderSetting = defineSetting('files.order', z.enum(DOCUMENT_ORDERS), 'newest');
+
+interface DocumentListScreenProps {
+  /** The tool's name, also used in "Saved to …". */
+  title: string;
+  emptyMessage: string;
+  getViewerRoute: (document: StoredDocument) => RouteTarget;
+  getExtraActions?: GetExtraActions;
+}
+
+/** The files of the current store, with search, sort, import and selection. */
+export function DocumentListScreen({
+  title,
+  emptyMessage,
+  getViewerRoute,
+  getExtraActions,
+}: DocumentListScreenProps): ReactNode {
+  const t = useTranslate(documentBrowserLocales);
+  const { formatDateGroup } = useFormatter();
+  const services = useServices();
+  const openRoute = useOpenRoute();
+  const showSavedToast = useSavedToast();
+  const [searchText, setSearchText] = useState('');
+  const [order, setOrder] = useSetting(orderSetting);
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const [menuDocument, setMenuDocument] = useState<StoredDocument | null>(null);
+
+  const filter = { collection: 'files', order, searchText } as const;
+  const documents = useDocuments(filter);
+  const selection = useDocumentSelection();
+  const { getActions, renameSheet } = useDocumentActions({
+    getExtraActions,
+    onRemoved: selection.clearSelection,
+    onRenamed: selection.clearSelection,
+  });
+  const selectionProps = useSelectionScreenProps(selection, filter, getActions);
+  const { startImport, importDialog } = useFileImport({
+    resourceNames: [DOCUMENTS_RESOURCE],
+    importFile: (store, file) => importDocument(services, store, file, 'file'),
+    onImported: ([document]) => showSavedToast(title, getViewerRoute(document)),
+  });
+
+  const importFiles = (): void =>
+    startImport(() => services.filePicker.pickFiles({ allowsMultiple: true }));
+  const hasNoFiles =
+    searchText === '' && documents.data?.length === 0 && !documents.isPlaceholderData;
+  const isOrderedByDate = order === 'newest' || order === 'oldest';
+  const listControls = {
+    actions: (
+      <IconButton icon="sort-vertical" label={t('sort')} onPress={() => setIsSortSheetOpen(true)} />
+    ),
+    subheader: (
+      <SearchField label={t('searchFiles')} value={searchText} onChangeText={setSearchText} />
+    ),
+    floatingAction: (
+      <IconButton variant="floating" icon="plus" label={t('importFiles')} onPress={importFiles} />
+    ),
+  };
+
+  return (
+    <Screen title={title} layout="fullBleed" {...(!hasNoFiles && listControls)} {...selectionProps}>
+      <PagedList
+        query={documents}
+        getKey={({ id }) => id}
+        getGroupTitle={isOrderedByDate ? ({ createdAt }) => formatDateGroup(createdAt) : undefined}
+        renderItem={document => (
+          <DocumentRow
+            document={document}
+            selection={selection}
+            onOpen={() => openRoute(getViewerRoute(document))}
+            onOpenMenu={() => setMenuDocument(document)}
+          />
+        )}
+        emptyState={
+          hasNoFiles ? (
+            <EmptyState
+              icon="content-files-folder-open"
+              message={emptyMessage}
+              onAdd={importFiles}
+            />
+          ) : (
+            <NoResultsState query={searchText} />
+          )
+        }
+      />
+      {isSortSheetOpen && (
+        <OptionSheet
+          title={t('sort')}
+          values={DOCUMENT_ORDERS}
+          selectedValue={order}
+          getLabel={value => t(`order.${value}`)}
+          onChange={setOrder}
+          onClose={() => setIsSortSheetOpen(false)}
+        />
+      )}
+      {menuDocument && (
+        <ActionSheet
+          title={getDisplayName(menuDocument)}
+          isUserTitle
+          actions={[
+            {
+              icon: 'checkbox-on',
+              label: t('select'),
+              onPress: () => selection.toggleDocument(menuDocument),
+            },
+            ...getActions([menuDocument]),
+          ]}
+          onClose={() => setMenuDocument(null)}
+        />
+      )}
+      {renameSheet}
+      {importDialog}
+    </Screen>
+  );
+}

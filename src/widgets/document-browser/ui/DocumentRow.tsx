@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getDisplayName, getDocumentFormat, type StoredDocument } from '../../../entities/document';
+import { useFormatter, useTranslate } from '../../../shared/i18n';
+import { createStyleHook, radii, spacing } from '../../../shared/theme';
+import { Icon, IconButton, MediaImage, Text, Touchable } from '../../../shared/ui';
+import { documentBrowserLocales } from '../locales';
+import type { DocumentSelection } from '../model/useDocumentSelection';
+
+const ICON_BY_FORMAT = { pdf: 'file-text', image: 'image', other: 'file' } as const;
+
+interface DocumentRowProps {
+  document: StoredDocument;
+  selection: DocumentSelection;
+  onOpen: () => void;
+  onOpenMenu: () => void;
+}
+
+export function DocumentRow({
+  document,
+  selection,
+  onOpen,
+  onOpenMenu,
+}: DocumentRowProps): ReactNode {
+  const t = useTranslate(documentBrowserLocales);
+  const { formatFileSize, formatTimestamp } = useFormatter();
+  const styles = useStyles();
+  const { isSelecting } = selection;
+  const isSelected = selection.isSelected(document);
+  const toggleSelection = (): void => selection.toggleDocument(document);
+  const name = getDisplayName(document);
+  const details = [
+    ...(document.pageCount === null ? [] : [t('pageCount', { count: document.pageCount })]),
+    formatFileSize(document.sizeBytes),
+    formatTimestamp(document.createdAt),
+  ];
+
+  return (
+    <View style={styles.root}>
+      <Touchable
+        label={[name, ...details].join(', ')}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        onPress={isSelecting ? toggleSelection : onOpen}
+        onLongPress={toggleSelection}
+        style={styles.content}
+      >
+        {document.thumbnailPath === null ? (
+          <View style={[styles.thumbnail, styles.iconFrame]}>
+            <Icon name={ICON_BY_FORMAT[getDocumentFormat(document.extension)]} />
+          </View>
+        ) : (
+          <MediaImage path={document.thumbnailPath} style={[styles.thumbnail, styles.imageFrame]} />
+        )}
+        <View style={styles.labels}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="metadata" color="secondaryText">
+            {details.join(' · ')}
+          </Text>
+        </View>
+        {isSelecting && (
+          <View style={styles.checkbox}>
+            <Icon
+              name={isSelected ? 'checkbox-on' : 'checkbox'}
+              color={isSelected ? 'text' : 'secondaryText'}
+            />
+          </View>
+        )}
+      </Touchable>
+      {!isSelecting && (
+        <IconButton
+          icon="more-vertical"
+          color="secondaryText"
+          label={t('actionsFor', { name })}
+          onPress={onOpenMenu}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  root: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 9,
+  },
+  thumbnail: { width: 42, height: 58, borderRadius: radii.thumbnail },
+  imageFrame: { borderWidth: 1, borderColor: colors.decoration },
+  iconFrame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.strongFill },
+  labels: { flex: 1 },
+  checkbox: { marginRight: spacing.md },
+}));

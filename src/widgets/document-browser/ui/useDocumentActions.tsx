@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+import {
+  getDisplayName,
+  useDeleteDocuments,
+  useRenameDocument,
+  writeNamedCopies,
+  type StoredDocument,
+} from '../../../entities/document';
+import { commonLocales, useTranslate } from '../../../shared/i18n';
+import { removeExtension } from '../../../shared/lib';
+import { useServices } from '../../../shared/services';
+import { useStoreMutation } from '../../../shared/storage';
+import { NameSheet, useConfirm, useToast, type SheetAction } from '../../../shared/ui';
+import { documentBrowserLocales } from '../locales';
+
+/** A tool's own actions. One that takes `documents` out of the list then calls `onRemoved`. */
+export type GetExtraActions = (documents: StoredDocument[], onRemoved: () => void) => SheetAction[];
+
+interface DocumentActions {
+  getActions: (documents: StoredDocument[]) => SheetAction[];
+  shareDocuments: (documents: StoredDocument[]) => void;
+  /** Render it anywhere in the screen. */
+  renameSheet: ReactNode;
+}
+
+interface DocumentActionOptions {
+  getExtraActions?: GetExtraActions;
+  onRemoved: () => void;
+  onRenamed?: () => void;
+}
+
+export function useDocumentActions({
+  getExtraActions,
+  onRemoved,
+  onRenamed,
+}: DocumentActionOptions): DocumentActions {
+  const t = useTranslate(documentBrowserLocales);
+  const tCommon = useTranslate(commonLocales);
+  const { filePicker, fileSystem, sharing } = useServices();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const [renamedDocument, setRenamedDocument] = useState<StoredDocument | null>(null);
+  const { mutate: renameDocument } = useRenameDocument();
+  const { mutate: deleteDocuments } = useDeleteDocuments(onRemoved);
+
+  const { mutate: shareDocuments } = useStoreMutation(
+    [],
+    async ({ media }, documents: StoredDocument[]) =>
+      sharing.shareFiles(await writeNamedCopies(fileSystem, media, documents)),
+  );
+
+  const { mutate: exportDocuments } = useStoreMutation(
+    [],
+    async ({ media }, documents: StoredDocument[]) => {
+      const paths = await writeNamedCopies(fileSystem, media, documents);
+      if (await filePicker.exportFiles(paths)) showToast({ message: t('exported') });
+    },
+  );
+
+  async function confirmDeletion(documents: StoredDocument[]): Promise<void> {
+    const isConfirmed = await confirm({
+      title:
+        documents.length === 1
+          ? t('deleteOneTitle', { name: getDisplayName(documents[0]) })
+          : t('deleteManyTitle', { count: documents.length }),
+      message: t('deleteMessage'),
+      confirmLabel: tCommon('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteDocuments(documents.map(({ id }) => id));
+  }
+
+  function getActions(documents: StoredDocument[]): SheetAction[] {
+    const renameAction: SheetAction = {
+      icon: 'pencil',
+      label: tCommon('rename'),
+      onPress: () => setRenamedDocument(documents[0]),
+    };
+    return [
+      { icon: 'upload', label: tCommon('share'), onPress: () => shareDocuments(documents) },
+      { icon: 'download', label: t('export'), onPress: () => exportDocuments(documents) },
+      ...(documents.length === 1 ? [renameAction] : []),
+      ...(getExtraActions?.(documents, onRemoved) ?? []),
+      {
+        icon: 'trash',
+        label: tCommon('delete'),
+        isDestructive: true,
+        onPress: () => confirmDeletion(documents),
+      },
+    ];
+  }
+
+  function submitName({ id, extension }: StoredDocument, typedName: string): void {
+    const onSuccess = (): void => {
+      setRenamedDocument(null);
+      onRenamed?.();
+    };
+    renameDocument({ id, name: removeExtension(typedName, extension) }, { onSuccess });
+  }
+
+  const renameSheet = renamedDocument && (
+    <NameSheet
+      title={tCommon('rename')}
+      initialName={renamedDocument.name}
+      suffix={renamedDocument.extension}
+      onSubmit={name => submitName(renamedDocument, name)}
+      onClose={() => setRenamedDocument(null)}
+    />
+  );
+  return { getActions, shareDocuments, renameSheet };
+}
