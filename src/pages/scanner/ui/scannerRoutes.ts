@@ -1,0 +1,3 @@
+export function isScannerRoute(route: { name: string }): boolean {
+  return route.name.startsWith('Scanner');
+}
