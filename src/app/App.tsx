@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ToolsContext, type ToolDefinition } from '../shared/navigation';
+import { ServicesContext, type Services } from '../shared/services';
+import { ThemeContext } from '../shared/theme';
+import { ErrorBoundary } from './errors/ErrorBoundary';
+import { RootNavigator } from './navigation/RootNavigator';
+import { PreferencesProvider } from './providers/PreferencesProvider';
+import { QueryProvider } from './providers/QueryProvider';
+import { StorageProvider } from './providers/StorageProvider';
+import { useSystemPalette } from './providers/useSystemPalette';
+import { TOOLS } from './tools';
+
+interface AppProps {
+  services: Services;
+  tools?: ToolDefinition[];
+}
+
+export function App({ services, tools = TOOLS }: AppProps): ReactNode {
+  const { SafeAreaProvider } = services;
+  return (
+    <ServicesContext value={services}>
+      <ToolsContext value={tools}>
+        <ThemeContext value={useSystemPalette()}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <ErrorBoundary>
+                  <StorageProvider>
+                    <QueryProvider>
+                      <PreferencesProvider>
+                        <RootNavigator />
+                      </PreferencesProvider>
+                    </QueryProvider>
+                  </StorageProvider>
+                </ErrorBoundary>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ThemeContext>
+      </ToolsContext>
+    </ServicesContext>
+  );
+}

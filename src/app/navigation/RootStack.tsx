@@ -1,0 +1,47 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, type ComponentType, type ReactNode } from 'react';
+import { isSetUpSetting } from '../../entities/settings';
+import { LifetimeGate, lifetimeScreens } from '../../pages/lifetime';
+import { settingsScreens } from '../../pages/settings';
+import { welcomeScreens } from '../../pages/welcome';
+import { useTools, type ScreenMap, type ToolDefinition } from '../../shared/navigation';
+import { useSetting } from '../../shared/storage';
+import { LoadingScreen } from '../LoadingScreen';
+import { MainTabs } from './MainTabs';
+
+const Stack = createNativeStackNavigator();
+
+/** Every route of a paid tool passes through `LifetimeGate`, however it was reached. */
+function renderScreens(screens: ScreenMap, tool?: ToolDefinition): ReactNode {
+  // `ScreenMap` has matched each component to its route, and `Object.entries` loses that pairing.
+  const entries = Object.entries(screens) as [string, ComponentType][];
+  return entries.map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      layout={({ children }) => (
+        <Suspense fallback={<LoadingScreen />}>
+          {tool?.isPaid ? <LifetimeGate tool={tool}>{children}</LifetimeGate> : children}
+        </Suspense>
+      )}
+    />
+  ));
+}
+
+export function RootStack(): ReactNode {
+  const [isSetUp] = useSetting(isSetUpSetting);
+  const tools = useTools();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isSetUp ? (
+        <>
+          {renderScreens({ Tabs: MainTabs, ...settingsScreens, ...lifetimeScreens })}
+          {tools.map(tool => renderScreens(tool.screens, tool))}
+        </>
+      ) : (
+        renderScreens(welcomeScreens)
+      )}
+    </Stack.Navigator>
+  );
+}

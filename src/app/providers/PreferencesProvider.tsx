@@ -1,0 +1,36 @@
+import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { hapticsSetting, themeSetting } from '../../entities/settings';
+import { createFormatter, FormatterContext, useLanguage } from '../../shared/i18n';
+import { useServices, type HapticEffect } from '../../shared/services';
+import { useSetting } from '../../shared/storage';
+import { THEME_PALETTES, ThemeContext } from '../../shared/theme';
+import { HapticsContext } from '../../shared/ui';
+import { useSystemPalette } from './useSystemPalette';
+
+/** Applies the user's theme, haptics and regional formats to `children`. */
+export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
+  const { clock, haptics, region } = useServices();
+  const [themeId] = useSetting(themeSetting);
+  const [areHapticsOn] = useSetting(hapticsSetting);
+  const systemPalette = useSystemPalette();
+  const language = useLanguage();
+
+  const formatter = useMemo(
+    () => createFormatter(language, region.getSettings(), clock),
+    [clock, language, region],
+  );
+  const playHaptic = useCallback(
+    (effect: HapticEffect) => {
+      if (areHapticsOn) haptics.playEffect(effect);
+    },
+    [areHapticsOn, haptics],
+  );
+
+  return (
+    <ThemeContext value={themeId === 'system' ? systemPalette : THEME_PALETTES[themeId]}>
+      <HapticsContext value={playHaptic}>
+        <FormatterContext value={formatter}>{children}</FormatterContext>
+      </HapticsContext>
+    </ThemeContext>
+  );
+}

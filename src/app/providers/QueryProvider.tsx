@@ -1,0 +1,34 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Suspense, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { getErrorMessage } from '../../shared/i18n';
+import { createToastStore, ToastContext, type ToastStore } from '../../shared/ui';
+import { LoadingScreen } from '../LoadingScreen';
+
+function createQueryClient(toastStore: ToastStore): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // All data is local and changes only through mutations, which invalidate what they touch.
+      // Unused results are dropped, so that a reopened editor never starts from an outdated row.
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: {
+        networkMode: 'always',
+        gcTime: 0,
+        onError: error =>
+          toastStore.getState().showToast({ message: getErrorMessage(error), tone: 'error' }),
+      },
+    },
+  });
+}
+
+/** Provides the query cache, and the toast through which a failed write is reported. */
+export function QueryProvider({ children }: PropsWithChildren): ReactNode {
+  const [toastStore] = useState(createToastStore);
+  const [queryClient] = useState(() => createQueryClient(toastStore));
+  return (
+    <ToastContext value={toastStore}>
+      <QueryClientProvider client={queryClient}>
+        <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+      </QueryClientProvider>
+    </ToastContext>
+  );
+}

@@ -1,0 +1,57 @@
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { NewerSchemaError } from '../../shared/database';
+import { getErrorMessage, getTranslate } from '../../shared/i18n';
+import { DiskFullError, useServices, type Services } from '../../shared/services';
+import {
+  AppStorageContext,
+  DataStoreContext,
+  deleteObsoleteMedia,
+  getStorage,
+  type AppStorage,
+} from '../../shared/storage';
+import { ErrorScreen } from '../errors/ErrorScreen';
+import { LoadingScreen } from '../LoadingScreen';
+import { appLocales } from '../locales';
+
+type StorageState =
+  | { status: 'opening' }
+  | { status: 'open'; storage: AppStorage }
+  | { status: 'failed'; error: unknown };
+
+async function prepareStorage(services: Services): Promise<AppStorage> {
+  // A failed clean-up must not keep the user from their data. The next launch repeats it.
+  await Promise.allSettled([services.fileSystem.clearTemporaryFiles()]);
+  const storage = await getStorage(services);
+  await Promise.allSettled([deleteObsoleteMedia(storage.mainStore)]);
+  return storage;
+}
+
+function getFailureMessage(error: unknown): string {
+  if (error instanceof DiskFullError) return getErrorMessage(error);
+  const t = getTranslate(appLocales);
+  return t(error instanceof NewerSchemaError ? 'newerDataMessage' : 'storageMessage');
+}
+
+export function StorageProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
+  const [state, setState] = useState<StorageState>({ status: 'opening' });
+
+  const openStorage = useCallback(() => {
+    setState({ status: 'opening' });
+    prepareStorage(services).then(
+      storage => setState({ status: 'open', storage }),
+      error => setState({ status: 'failed', error }),
+    );
+  }, [services]);
+  useEffect(openStorage, [openStorage]);
+
+  if (state.status === 'opening') return <LoadingScreen />;
+  if (state.status === 'failed') {
+    return <ErrorScreen message={getFailureMessage(state.error)} onRetry={openStorage} />;
+  }
+  return (
+    <AppStorageContext value={state.storage}>
+      <DataStoreContext value={state.storage.mainStore}>{children}</DataStoreContext>
+    </AppStorageContext>
+  );
+}

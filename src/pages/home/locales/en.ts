@@ -1,0 +1,3 @@
+export default {
+  needsLifetime: 'Needs Lifetime',
+};
