@@ -1,3 +1,4 @@
+import { getBaseName } from '../../src/shared/lib';
 import type { FileSystem, PickedFile } from '../../src/shared/services';
 
 export interface NamedBytes {
@@ -12,4 +13,10 @@ export function createPickedFile(fileSystem: FileSystem, { name, bytes }: NamedB
     copyTo: destinationPath => fileSystem.writeFile(destinationPath, bytes),
     release: () => Promise.resolve(),
   };
+}
+
+export function readNamedFiles(fileSystem: FileSystem, paths: string[]): Promise<NamedBytes[]> {
+  return Promise.all(
+    paths.map(async path => ({ name: getBaseName(path), bytes: await fileSystem.readFile(path) })),
+  );
 }

@@ -1,3 +1,12 @@
+const { timeoutManager } = require('@tanstack/react-query');
+const { configure } = require('@testing-library/react-native');
+
+// A lazy screen is transpiled when it is first opened, which can take seconds.
+configure({ asyncUtilTimeout: 20_000 });
+
+// React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 12;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -9,3 +18,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// The timers that expire cached queries must not keep a worker process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});

@@ -1,0 +1,29 @@
+import { createStore } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { PermissionName } from '../../src/shared/services';
+import type { FakeStoreAccount } from '../billing.fake';
+
+/** The world outside the app. It survives a simulated reinstall. */
+export interface PreviewSettings {
+  screenSize: '320x568' | '390x844' | '430x932';
+  storeOutcome: FakeStoreAccount['outcome'];
+  purchasedAt: FakeStoreAccount['purchasedAt'];
+  blockedPermissions: PermissionName[];
+  /** 'samples' shows the next sample page after each photo. Also 'webcam', or an image's URL. */
+  cameraSource: string;
+}
+
+const DEFAULT_SETTINGS: PreviewSettings = {
+  screenSize: '390x844',
+  storeOutcome: 'succeed',
+  purchasedAt: null,
+  blockedPermissions: [],
+  cameraSource: 'samples',
+};
+
+export const previewSettings = createStore<PreviewSettings>()(
+  persist(() => DEFAULT_SETTINGS, { name: 'previewSettings' }),
+);
+
+// The panel and the app are separate documents.
+window.addEventListener('storage', () => previewSettings.persist.rehydrate());

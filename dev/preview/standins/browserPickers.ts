@@ -1,0 +1,55 @@
+import type { FilePicker, FileSystem, PhotoPicker, PickedFile } from '../../../src/shared/services';
+import { createPickedFile } from '../../standins/pickedFile';
+import { createSharing } from './browserSharing';
+
+export function openFileChooser(
+  attributes: Partial<Pick<HTMLInputElement, 'accept' | 'multiple' | 'webkitdirectory'>>,
+): Promise<File[]> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' }, attributes);
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  });
+}
+
+export function createPickedFiles(fileSystem: FileSystem, files: File[]): Promise<PickedFile[]> {
+  return Promise.all(
+    files.map(async file =>
+      createPickedFile(fileSystem, {
+        name: file.name,
+        bytes: new Uint8Array(await file.arrayBuffer()),
+      }),
+    ),
+  );
+}
+
+export function createFilePicker(fileSystem: FileSystem): FilePicker {
+  return {
+    pickFiles: async ({ allowsMultiple }) =>
+      createPickedFiles(fileSystem, await openFileChooser({ multiple: allowsMultiple })),
+    exportFiles: paths => createSharing(fileSystem).shareFiles(paths),
+  };
+}
+
+/** Like the phone's picker, it passes a photo through if it is small or cannot be decoded. */
+async function reducePhoto(file: File, maxDimension: number): Promise<File> {
+  const bitmap = await createImageBitmap(file).catch(() => null);
+  if (!bitmap || Math.max(bitmap.width, bitmap.height) <= maxDimension) return file;
+  const scale = maxDimension / Math.max(bitmap.width, bitmap.height);
+  const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  return new File([await canvas.convertToBlob({ type: 'image/jpeg' })], file.name);
+}
+
+export function createPhotoPicker(fileSystem: FileSystem): PhotoPicker {
+  const pickPhotos: PhotoPicker['pickPhotos'] = async ({ maxCount, maxDimension }) => {
+    const files = await openFileChooser({ accept: 'image/*', multiple: maxCount > 1 });
+    const photos = files.slice(0, maxCount).map(file => reducePhoto(file, maxDimension));
+    return createPickedFiles(fileSystem, await Promise.all(photos));
+  };
+  return {
+    pickPhotos,
+    takePhoto: async options => (await pickPhotos({ ...options, maxCount: 1 })).at(0) ?? null,
+  };
+}

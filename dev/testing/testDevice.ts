@@ -1,0 +1,68 @@
+import { Fragment } from 'react';
+import type { Services } from '../../src/shared/services';
+import { createFakeBilling, type FakeStoreAccount } from '../billing.fake';
+import { createCanvasKitImageProcessor } from '../standins/canvasKitImageProcessor';
+import { MemoryFileSystem } from '../standins/memoryFileSystem';
+import { createMemorySecureStorage } from '../standins/memorySecureStorage';
+import { createWasmSqlite } from '../standins/wasmSqlite';
+import { FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeCameraView, type FakeCamera } from './fakeCamera';
+import { FakeClock } from './fakeClock';
+import { FakeHaptics, FakeLinks } from './fakeOutputs';
+import { FakePdfView } from './FakePdfView';
+import { FakePermissions } from './fakePermissions';
+import { FakeFilePicker, FakePhotoPicker } from './fakePickers';
+import { FakeRegion } from './fakeRegion';
+import { FakeSharing } from './fakeSharing';
+
+/** One phone: in-memory services that a test can set up and inspect. SQLite and Skia are real. */
+export interface TestDevice extends Services {
+  appLifecycle: FakeAppLifecycle;
+  camera: FakeCamera;
+  clock: FakeClock;
+  filePicker: FakeFilePicker;
+  fileSystem: MemoryFileSystem;
+  haptics: FakeHaptics;
+  links: FakeLinks;
+  permissions: FakePermissions;
+  photoPicker: FakePhotoPicker;
+  region: FakeRegion;
+  sharing: FakeSharing;
+  storeAccount: FakeStoreAccount;
+}
+
+interface TestDeviceOptions {
+  ownsLifetime?: boolean;
+  /** Pass another device's account to simulate a reinstall. */
+  storeAccount?: FakeStoreAccount;
+}
+
+export function createTestDevice({
+  ownsLifetime = true,
+  storeAccount = { outcome: 'succeed', purchasedAt: ownsLifetime ? '2026-11-02T10:00:00Z' : null },
+}: TestDeviceOptions = {}): TestDevice {
+  const camera: FakeCamera = { photoBytes: new Uint8Array(), focusPoint: null, props: null };
+  const clock = new FakeClock();
+  const fileSystem = new MemoryFileSystem();
+  return {
+    appLifecycle: new FakeAppLifecycle(),
+    billing: createFakeBilling(clock, storeAccount),
+    camera,
+    clock,
+    filePicker: new FakeFilePicker(fileSystem),
+    fileSystem,
+    haptics: new FakeHaptics(),
+    imageProcessor: createCanvasKitImageProcessor(wasmLoaders.loadCanvasKit),
+    links: new FakeLinks(),
+    permissions: new FakePermissions(),
+    photoPicker: new FakePhotoPicker(fileSystem),
+    region: new FakeRegion(),
+    secureStorage: createMemorySecureStorage(),
+    sharing: new FakeSharing(fileSystem),
+    sqlite: createWasmSqlite(wasmLoaders.loadSqlite, fileSystem),
+    storeAccount,
+    CameraView: createFakeCameraView(camera),
+    PdfView: FakePdfView,
+    SafeAreaProvider: Fragment,
+  };
+}

@@ -1,0 +1,78 @@
+import { expect } from '@playwright/test';
+import {
+  getCenter,
+  getHeading,
+  openApp,
+  pickFiles,
+  pressButton,
+  pressControl,
+  startDrag,
+  test,
+} from '../support/app';
+import { getSamplePhotoPath } from '../support/scanner';
+import { takeScreenshot } from '../support/screenshots';
+
+test('scan to PDF', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, /^Scanner/);
+  await expect(page.getByTestId('camera')).toHaveAttribute('data-source', /letter/);
+  await expect(page.getByText('Hold still')).toBeVisible();
+  await takeScreenshot(page, 'scanner-capture');
+  await pressButton(page, /^Review [3-9] pages/);
+  await takeScreenshot(page, 'scanner-review');
+
+  await pressButton(page, 'Crop');
+  const handle = page.getByTestId('crop-handle-2');
+  await handle.hover();
+  const { x, y } = await getCenter(handle);
+  await startDrag(handle, { x: x + 2, y: y + 2 });
+  await takeScreenshot(page, 'scanner-crop');
+  await page.mouse.up();
+  await pressButton(page, 'Rotate');
+  await takeScreenshot(page, 'scanner-crop-rotated');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Reorder pages');
+  await takeScreenshot(page, 'scanner-pages');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save PDF');
+  await expect(page.getByText(/about \d/)).toBeVisible();
+  await takeScreenshot(page, 'scanner-save');
+  await pressButton(page, 'Save to Files');
+  await takeScreenshot(page, 'scanner-saving');
+  await expect(getHeading(page, 'Holdall')).toBeVisible();
+  await takeScreenshot(page, 'scanner-saved');
+});
+
+test('camera denied', async ({ page }) => {
+  await openApp(page, { blockedPermissions: ['camera'] });
+  await pressButton(page, /^Scanner/);
+  await takeScreenshot(page, 'scanner-denied');
+  await pickFiles(page, 'Use a photo', [getSamplePhotoPath('table'), 'app.json']);
+  await expect(getHeading(page, /not imported/)).toBeVisible();
+  await takeScreenshot(page, 'scanner-import-failed');
+  await pressButton(page, 'OK');
+  await takeScreenshot(page, 'scanner-crop-no-edges');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
+  await expect(getHeading(page, 'Scanner')).toBeVisible();
+  await pressButton(page, 'Back');
+  await takeScreenshot(page, 'scanner-leave');
+  await pressButton(page, 'Keep for later');
+  await takeScreenshot(page, 'scanner-resume');
+});
+
+test('ID card', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, /^Scanner/);
+  await pressControl(page, 'radio', 'Manual');
+  await pressButton(page, 'ID card');
+  await takeScreenshot(page, 'scanner-id-capture');
+  await pickFiles(page, 'Import photos', ['id-front', 'id-back'].map(getSamplePhotoPath));
+  await pressButton(page, 'Save PDF');
+  await takeScreenshot(page, 'scanner-id-save');
+  await pressButton(page, 'Save to Files');
+  await pressButton(page, /^Saved to Files/);
+  await expect(page.getByText(/^Page 1 of/)).toBeVisible();
+  await takeScreenshot(page, 'scanner-id-pdf');
+});
