@@ -26,7 +26,7 @@ export default defineConfig(
   { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     extends: [typescript.configs.strict],
     plugins: { 'react-hooks': reactHooks },
     rules: {

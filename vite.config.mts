@@ -5,22 +5,26 @@ import { defineConfig, type Plugin } from 'vite';
 // Libraries ship their own browser builds under `.web.js`. The app has no such files.
 const EXTENSIONS = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const ANIMATION_IMPORT = /from 'react-native-(reanimated|gesture-handler)'/;
+// The other libraries list their worklets' dependencies themselves.
+const UNTRANSFORMED_LIBRARY = /node_modules\/(?!react-native-sortables)/;
 
 /** Reanimated reads each worklet's dependencies from what its Babel plugin adds. */
 function createWorkletsPlugin(): Plugin {
   return {
     name: 'worklets',
     enforce: 'pre',
-    async transform(source, filename) {
-      if (filename.includes('node_modules') || !ANIMATION_IMPORT.test(source)) return null;
-      const result = await transformAsync(source, {
-        filename,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: ['jsx', 'typescript'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-      });
-      return { code: result?.code ?? source, map: result?.map };
+    transform: {
+      filter: { id: { exclude: UNTRANSFORMED_LIBRARY }, code: ANIMATION_IMPORT },
+      async handler(source, filename) {
+        const result = await transformAsync(source, {
+          filename,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: { plugins: ['jsx', 'typescript'] },
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+        });
+        return { code: result?.code ?? source, map: result?.map };
+      },
     },
   };
 }
@@ -36,7 +40,11 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     entries: ['*.html', '**/*[wW]orker.ts'],
     exclude: ['@sqlite.org/sqlite-wasm'],
-    rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: {
+      plugins: [createWorkletsPlugin()],
+      resolve: { extensions: EXTENSIONS },
+      moduleTypes: { '.js': 'jsx' },
+    },
   },
   worker: { format: 'es' },
   build: {

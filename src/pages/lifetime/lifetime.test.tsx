@@ -48,7 +48,7 @@ it('accepts a code typed in lower case between spaces', async () => {
 it('refuses an unknown code', async () => {
   await openLockedFiles();
   await redeemCode('UNKNOWN');
-  expect(await screen.findByText(/did not accept that code/)).toBeVisible();
+  expect(await screen.findByText(/No code was redeemed/)).toBeVisible();
 });
 
 it('opens a paid tool offline from the cache', async () => {

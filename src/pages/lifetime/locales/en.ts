@@ -17,6 +17,6 @@ export default {
   cancelled: 'Cancelled. You have not been charged.',
   pending: 'Your payment is waiting for approval. The tools unlock as soon as it goes through.',
   notFound: 'This store account has no Lifetime purchase. Check which account is signed in.',
-  invalid: 'The store did not accept that code. Check it and try again.',
+  invalid: 'No code was redeemed. Check the code and try again.',
   storeUnavailable: 'Store unavailable, try later',
 };
