@@ -95,3 +95,10 @@ it('keeps the pastel gradient of an identity card', async () => {
   const { red, green } = await measureArea(page, [0.9, 0, 1, 1]);
   expect(red - green).toBeGreaterThan(25);
 });
+
+it('does not erase a block of text whose lines are blurred together', async () => {
+  const sheet = { width: 150, height: 200, elements: [drawRect(25, 25, 100, 150, '#e0e0e0')] };
+  const bytes = await drawFlatImage(sheet).blur(6).png().toBuffer();
+  const [page] = await renderPages(bytes, [{ ...OUTPUT, corners: WHOLE_PHOTO, filter: 'color' }]);
+  expect((await measureArea(page, [0.4, 0.4, 0.6, 0.6])).maximum).toBeLessThan(0xe8);
+});

@@ -18,7 +18,7 @@ const MIN_SHADOW_BRIGHTNESS = 0.28;
 
 /** Across a page, mixed light varies the warmth and lens shading the tint. Print varies both. */
 const MIN_PATTERN_WARMTH_SPREAD = 0.2;
-const MIN_PATTERN_TINT_SPREAD = 0.08;
+const MIN_PATTERN_TINT_SPREAD = 0.07;
 /** Pastel print hardly changes the brightest channel (in log units), unlike a coloured shadow. */
 const MAX_PATTERN_BRIGHTNESS_SPREAD = 0.3;
 /** A spread ignores this fraction of the values at each end. */

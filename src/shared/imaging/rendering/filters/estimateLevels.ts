@@ -17,7 +17,7 @@ const INK_QUANTILE = 0.1;
 const INK_BLUR_OFFSET = 0.2;
 /** The upper bound limits the gain, so that dust on a blank page does not turn black. */
 const MIN_BLACK_POINT = 0.1;
-const MAX_BLACK_POINT = 0.4;
+const MAX_BLACK_POINT = 0.48;
 
 /** Sharpening of a noiseless page. It falls to 0 as noise takes the white point to its minimum. */
 const MAX_SHARPENING_AMOUNT = 1.2;

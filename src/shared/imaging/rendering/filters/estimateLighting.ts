@@ -8,6 +8,7 @@ import { estimateLevels, type Levels } from './estimateLevels';
 import { inpaintGrid } from './inpaintGrid';
 import { closePlane } from './morphology';
 import { findQuantile, poolPixels, type Color, type ColorGrid } from './planes';
+import { removeBlurredText } from './removeBlurredText';
 import { segmentPaper } from './segmentPaper';
 
 /** About one cell for each millimetre of A4, which resolves the edge of a hard shadow. */
@@ -90,8 +91,10 @@ export function estimateLighting(page: RgbaImage): Lighting {
   const paper = segmentPaper(textlessGrid);
   if (paper === null) return estimatePictureLighting(grid);
 
-  const paperGrid = inpaintGrid(textlessGrid, paper.mask, paper.color);
-  const levels = estimateLevels(page, paperGrid, paper.mask);
+  const inpaintedGrid = inpaintGrid(textlessGrid, paper.mask, paper.color);
+  // Levels come first, because blurred text would count as noise against the final grid.
+  const levels = estimateLevels(page, inpaintedGrid, paper.mask);
+  const paperGrid = removeBlurredText(inpaintedGrid);
   return {
     ...levels,
     paperGrid,

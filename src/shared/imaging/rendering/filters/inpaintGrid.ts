@@ -6,7 +6,10 @@ import type { ColorGrid } from './planes';
 /** Neighbour distances in cells. Long ones carry values across a gap, and short ones smooth it. */
 const RELAXATION_DISTANCES = [64, 32, 24, 16, 11, 8, 5, 3, 2, 1, 1];
 
-/** Sets each cell of `cellIndices` to the mean of its four neighbours at `distance`. */
+/** Beyond this distance, a mean would spread a nearby shadow under a whole picture. */
+const MAX_MEAN_DISTANCE = 5;
+
+/** Sets each cell of `cellIndices` to the mean or median of its four neighbours at `distance`. */
 function relaxCells(plane: Uint8Array, size: Size, cellIndices: number[], distance: number): void {
   const { width, height } = size;
   for (const index of cellIndices) {
@@ -17,7 +20,13 @@ function relaxCells(plane: Uint8Array, size: Size, cellIndices: number[], distan
     const above = plane[y >= distance ? index - distance * width : x];
     const below =
       plane[y + distance < height ? index + distance * width : (height - 1) * width + x];
-    plane[index] = (left + right + above + below + 2) >> 2;
+    const sum = left + right + above + below;
+    if (distance <= MAX_MEAN_DISTANCE) {
+      plane[index] = (sum + 2) >> 2;
+    } else {
+      const extremeSum = Math.min(left, right, above, below) + Math.max(left, right, above, below);
+      plane[index] = (sum - extremeSum + 1) >> 1;
+    }
   }
 }
 
