@@ -9,7 +9,7 @@ import { isRegionSharp } from './sharpness';
 import { computeMean } from './statistics';
 import { LUMA_WEIGHTS } from './weights';
 
-export const FRAME_MODEL: DetectionModel = { lineCount: 18, weights: LUMA_WEIGHTS };
+export const FRAME_MODEL: DetectionModel = { lineCount: 22, weights: LUMA_WEIGHTS };
 
 /** 576 samples estimate the mean luma to within a few levels. */
 const BRIGHTNESS_GRID_SIZE = 24;

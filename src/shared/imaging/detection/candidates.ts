@@ -24,6 +24,7 @@ export function measureImageScale(planes: Planes): ImageScale {
   return {
     longSide: Math.max(width, height),
     area: width * height,
+    center: { x: width / 2, y: height / 2 },
     whiteLuma: Math.max(whiteLuma, MIN_WHITE_LUMA),
   };
 }

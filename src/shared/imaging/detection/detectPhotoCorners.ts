@@ -8,12 +8,10 @@ import { createColorPlanes } from './planes';
 import { refineCorners } from './refineCorners';
 import { COLOR_WEIGHTS } from './weights';
 
-/** Long side of `detectionImage` in pixels. At this size, text is thin enough to suppress. */
-export const DETECTION_DIMENSION = 256;
 /** Long side of `refinementImage` in pixels. */
 export const REFINEMENT_DIMENSION = 1024;
 
-export const PHOTO_MODEL: DetectionModel = { lineCount: 28, weights: COLOR_WEIGHTS };
+export const PHOTO_MODEL: DetectionModel = { lineCount: 34, weights: COLOR_WEIGHTS };
 
 /** `detectPhotoCorners` with `model` as a parameter, which cross-validation varies. */
 export function detectCornersWithModel(

@@ -18,6 +18,24 @@ export interface EdgeProfile {
 const MIN_SUPPORT_ALIGNMENT = 0.94;
 /** The contrast in levels that has strength 0.5. Beyond it, more contrast says little more. */
 const HALF_STRENGTH_CONTRAST = 12;
+/** Grain and noise have less contrast than this, and rarely follow a line for three samples. */
+const MAX_FAINT_CONTRAST = 24;
+const MIN_FAINT_RUN_SAMPLE_COUNT = 3;
+
+/** Clears the faint samples that are not part of a run of equal polarity. */
+function removeNoise(contrasts: Float32Array): Float32Array {
+  const sampleCount = contrasts.length;
+  let runStart = 0;
+  for (let index = 1; index <= sampleCount; index++) {
+    if (index < sampleCount && contrasts[index] * contrasts[runStart] > 0) continue;
+    if (index - runStart >= MIN_FAINT_RUN_SAMPLE_COUNT) runStart = index;
+    for (; runStart < index; runStart++) {
+      const contrast = contrasts[runStart];
+      if (contrast < MAX_FAINT_CONTRAST && contrast > -MAX_FAINT_CONTRAST) contrasts[runStart] = 0;
+    }
+  }
+  return contrasts;
+}
 
 /** Returns, per sample, the contrast of an aligned edge within 1 px: positive if the right is higher. */
 function sampleContrasts(line: SampledLine, { contrast, normalX, normalY }: EdgeMap): Float32Array {
@@ -34,7 +52,7 @@ function sampleContrasts(line: SampledLine, { contrast, normalX, normalY }: Edge
     if (alignment > MIN_SUPPORT_ALIGNMENT) contrasts[sampleIndex] = edgeContrast;
     else if (alignment < -MIN_SUPPORT_ALIGNMENT) contrasts[sampleIndex] = -edgeContrast;
   }
-  return contrasts;
+  return removeNoise(contrasts);
 }
 
 /** Returns, per sample, the largest absolute contrast among `edgeMaps`. */

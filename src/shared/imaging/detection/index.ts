@@ -1,6 +1,3 @@
 export { analyzeFrame } from './analyzeFrame';
-export {
-  DETECTION_DIMENSION,
-  detectPhotoCorners,
-  REFINEMENT_DIMENSION,
-} from './detectPhotoCorners';
+export { detectPhotoCorners, REFINEMENT_DIMENSION } from './detectPhotoCorners';
+export { DETECTION_DIMENSION } from './planes';

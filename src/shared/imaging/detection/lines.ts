@@ -1,7 +1,7 @@
 'worklet';
 
 import type { EdgeMaps } from './edges';
-import { computeCrossProduct, type Line } from './geometry';
+import type { Line } from './geometry';
 import { addMoments, fitLine, type Moments } from './moments';
 import { findSegments, type Segment } from './segments';
 
@@ -15,19 +15,28 @@ interface SegmentGroup {
 const SEGMENTS_PER_LINE = 6;
 /** Absorbs a slight curl, and keeps the edges of two stacked sheets apart. */
 const MAX_MERGE_OFFSET_PX = 1.8;
-/** sin 8°: lines closer in direction than this count as parallel. */
-const MAX_PARALLEL_SINE = 0.14;
-/** Applied once per more salient parallel line, so that stripes or text rows cannot fill the list. */
-const PARALLEL_DISCOUNT = 0.9;
+/** Lines in the same or an adjacent bin count as parallel. */
+const DIRECTION_BIN_COUNT = 20;
+/** The share of a selection that one direction fills before its salience is discounted to 1 / e. */
+const PARALLEL_SHARE = 0.33;
 
-function selectMostSalient<Item extends { salience: number }>(
-  items: Item[],
-  count: number,
-): Item[] {
-  return items
-    .slice()
-    .sort((first, second) => second.salience - first.salience)
-    .slice(0, count);
+/**
+ * Returns the `count` most salient items. Each is discounted by the number of more salient parallel
+ * ones, so that stripes or rows of text cannot fill the selection.
+ */
+function selectSalient<Item extends SegmentGroup>(items: Item[], count: number): Item[] {
+  const parallelCounts = new Uint16Array(DIRECTION_BIN_COUNT);
+  const sortedItems = items.slice().sort((first, second) => second.salience - first.salience);
+  const priorities = sortedItems.map(({ line: { direction }, salience }) => {
+    const bin = Math.floor(
+      (Math.atan2(direction.y, direction.x) / Math.PI + 2) * DIRECTION_BIN_COUNT,
+    );
+    const parallelCount = parallelCounts[bin % DIRECTION_BIN_COUNT];
+    for (let shift = -1; shift <= 1; shift++) parallelCounts[(bin + shift) % DIRECTION_BIN_COUNT]++;
+    return Math.log(salience) - (parallelCount / (PARALLEL_SHARE * count)) ** 2;
+  });
+  const minPriority = new Float64Array(priorities).sort()[Math.max(items.length - count, 0)];
+  return sortedItems.filter((_, index) => priorities[index] >= minPriority).slice(0, count);
 }
 
 /** The offsets are computed inline because this is the innermost loop of merging. */
@@ -58,22 +67,9 @@ function mergeCollinearSegments(segments: Segment[]): SegmentGroup[] {
   return groups;
 }
 
-/** `groups` must be in descending salience. */
-function discountParallelGroups(groups: SegmentGroup[]): SegmentGroup[] {
-  return groups.map(({ line, moments, salience }, groupIndex) => {
-    let discount = 1;
-    for (let otherIndex = 0; otherIndex < groupIndex; otherIndex++) {
-      const sine = computeCrossProduct(line.direction, groups[otherIndex].line.direction);
-      if (sine < MAX_PARALLEL_SINE && sine > -MAX_PARALLEL_SINE) discount *= PARALLEL_DISCOUNT;
-    }
-    return { line, moments, salience: salience * discount };
-  });
-}
-
 /** Returns at most `lineCount` lines that may carry a side of the page. */
 export function findLines(edges: EdgeMaps, lineCount: number): Line[] {
   const segments = [edges.luma].concat(edges.chroma).flatMap(findSegments);
-  const groups = mergeCollinearSegments(selectMostSalient(segments, lineCount * SEGMENTS_PER_LINE));
-  const discountedGroups = discountParallelGroups(selectMostSalient(groups, 2 * lineCount));
-  return selectMostSalient(discountedGroups, lineCount).map(group => group.line);
+  const groups = mergeCollinearSegments(selectSalient(segments, lineCount * SEGMENTS_PER_LINE));
+  return selectSalient(groups, lineCount).map(group => group.line);
 }

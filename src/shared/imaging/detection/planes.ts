@@ -11,6 +11,8 @@ export interface Planes extends Size {
   chroma: { blue: Uint8ClampedArray; red: Uint8ClampedArray } | null;
 }
 
+/** Long side of the planes in pixels. At this size, text is thin enough to suppress. */
+export const DETECTION_DIMENSION = 256;
 export const NEUTRAL_CHROMA = 128;
 /** White paper and a white table differ by a few levels of chroma, which rounding must keep. */
 const CHROMA_GAIN = 1.5;
@@ -78,23 +80,32 @@ export function createLumaPlanes(image: LumaImage): Planes {
   return { width, height, luma: pixels, background: suppressText(pixels, image), chroma: null };
 }
 
+function computeLuma({ width, height, pixels }: RgbaImage): Uint8Array {
+  const pixelCount = width * height;
+  const luma = new Uint8Array(pixelCount);
+  for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {
+    // BT.601 coefficients in 8-bit fixed point.
+    luma[index] = (77 * pixels[offset] + 150 * pixels[offset + 1] + 29 * pixels[offset + 2]) >> 8;
+  }
+  return luma;
+}
+
 export function createColorPlanes(image: RgbaImage): Planes {
   const { width, height, pixels } = image;
   const pixelCount = width * height;
-  const luma = new Uint8Array(pixelCount);
-  const blueChroma = new Uint8ClampedArray(pixelCount);
-  const redChroma = new Uint8ClampedArray(pixelCount);
-  for (let index = 0; index < pixelCount; index++) {
-    const red = pixels[index * 4];
-    const green = pixels[index * 4 + 1];
-    const blue = pixels[index * 4 + 2];
-    // BT.601 coefficients in 8-bit fixed point.
-    luma[index] = (77 * red + 150 * green + 29 * blue + 128) >> 8;
-    blueChroma[index] = NEUTRAL_CHROMA + CHROMA_GAIN * (blue - (red + green) / 2);
-    redChroma[index] = NEUTRAL_CHROMA + CHROMA_GAIN * (red - green);
+  const luma = computeLuma(image);
+  const background = suppressText(luma, image);
+  const blue = new Uint8ClampedArray(pixelCount);
+  const red = new Uint8ClampedArray(pixelCount);
+  for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {
+    const redValue = pixels[offset];
+    const greenValue = pixels[offset + 1];
+    // Black ink scales the paper's chroma as it scales luma. Undoing that suppresses text here too.
+    const gain = (CHROMA_GAIN * (background[index] + 1)) / (luma[index] + 1);
+    blue[index] = NEUTRAL_CHROMA + gain * (pixels[offset + 2] - (redValue + greenValue) / 2);
+    red[index] = NEUTRAL_CHROMA + gain * (redValue - greenValue);
   }
-  const chroma = { blue: blueChroma, red: redChroma };
-  return { width, height, luma, background: suppressText(luma, image), chroma };
+  return { width, height, luma, background, chroma: { blue, red } };
 }
 
 /** Returns the values of `plane` at the centres of a `gridSize` × `gridSize` grid. */

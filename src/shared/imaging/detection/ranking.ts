@@ -20,6 +20,9 @@ interface ScoredSide {
   score: number;
 }
 
+/** Below 0, because near-duplicates share a page's probability, and a rough crop beats none. */
+const MIN_SCORE = -3.5;
+
 function computeWeightedSum<Name extends string>(
   features: Record<Name, number>,
   weights: Record<Name, number>,
@@ -30,7 +33,7 @@ function computeWeightedSum<Name extends string>(
 }
 
 /**
- * Returns the candidate with the highest linear score, or null if no score is positive. A score is
+ * Returns the candidate with the highest linear score, or null if none exceeds `MIN_SCORE`. A score is
  * the log-odds of that candidate against "no page".
  */
 export function selectBestCandidate(
@@ -51,7 +54,7 @@ export function selectBestCandidate(
   };
 
   let bestCandidate: Quadrilateral | null = null;
-  let bestScore = 0;
+  let bestScore = MIN_SCORE;
   for (const candidate of candidates) {
     const measurements: SideMeasurement[] = [];
     let score = 0;

@@ -16,11 +16,11 @@ export interface Segment {
 }
 
 /** Shorter runs are mostly texture, and their direction is unreliable. */
-const MIN_SEGMENT_PIXEL_COUNT = 8;
+const MIN_SEGMENT_PIXEL_COUNT = 7;
 /** cos 20°: accepts the gradient noise of a faint edge, and stops at a rounded corner. */
 const MIN_LINK_ALIGNMENT = 0.94;
 /** Keeps a faint page edge competitive with the shorter, darker edges of its print. */
-const CONTRAST_EXPONENT = 0.2;
+const CONTRAST_EXPONENT = 0.3;
 
 /** Collects the connected edge pixels that share a gradient direction, and clears them in `isUnlinked`. */
 function linkPixels(

@@ -18,10 +18,20 @@ export type ShapeFeatures = {
   /** Sine of the angle between opposite sides, for the more and the less parallel pair. */
   minConvergence: number;
   maxConvergence: number;
-  /** 1 if two sides are image borders. */
-  twoBorders: number;
+  /** 1 if two opposite sides are image borders, as for a long receipt. */
+  oppositeBorders: number;
+  /** 1 if two adjacent sides are image borders, as for the corner of a table. */
+  adjacentBorders: number;
+  /** Number of corners at which an edge runs out of view. */
+  borderCorners: number;
   /** Support of the weakest visible side. */
   minSupport: number;
+  /** Luma step plus chroma step of the visible side that has the least. */
+  minStep: number;
+  /** Number of sides that both neighbours run past, as they do at a fold or a printed rule. */
+  cutSides: number;
+  /** Squared distance from the image's centre, where a border is at 1. */
+  centerDistance: number;
   /** Number of corners that both of their edges reach. */
   closedCorners: number;
   /** Differences between the margins of adjacent sides. One sheet has one colour. */
@@ -37,6 +47,14 @@ function computeArea(sides: Quadrilateral): number {
   return (firstHalf + secondHalf) / 2;
 }
 
+function computeCenterDistance(sides: Quadrilateral, { center }: ImageScale): number {
+  const { start: first, end: second } = sides[0];
+  const { start: third, end: fourth } = sides[2];
+  const x = (first.point.x + second.point.x + third.point.x + fourth.point.x) / (4 * center.x) - 1;
+  const y = (first.point.y + second.point.y + third.point.y + fourth.point.y) / (4 * center.y) - 1;
+  return x * x + y * y;
+}
+
 /** `measurements` holds the measurement of each of `sides`, in the same order. */
 export function measureShape(
   sides: Quadrilateral,
@@ -45,6 +63,9 @@ export function measureShape(
 ): ShapeFeatures {
   let skew = 0;
   let minSupport = 1;
+  let minStep = 2;
+  let borderCorners = 0;
+  let cutSides = 0;
   let closedCorners = 0;
   let squaredLumaSpread = 0;
   let squaredChromaSpread = 0;
@@ -52,16 +73,26 @@ export function measureShape(
     const side = sides[index];
     const current = measurements[index];
     const previous = measurements[previousIndex];
+    const next = measurements[(index + 1) % 4];
     const cosine = computeDotProduct(side.direction, sides[previousIndex].direction);
     const luma = current.inside.luma - previous.inside.luma;
     const blue = current.inside.blue - previous.inside.blue;
     const red = current.inside.red - previous.inside.red;
     skew += cosine * cosine;
-    if (side.support < minSupport && !side.boundary.isImageBorder) minSupport = side.support;
+    if (side.boundary.isImageBorder) {
+      borderCorners += previous.endSupport + next.startSupport;
+    } else {
+      const step = current.features.lumaStep + current.features.chromaStep;
+      if (step < minStep) minStep = step;
+      if (side.support < minSupport) minSupport = side.support;
+    }
+    cutSides += previous.endOverrun * next.startOverrun;
     closedCorners += previous.endSupport * current.startSupport;
     squaredLumaSpread += luma * luma;
     squaredChromaSpread += blue * blue + red * red;
   }
+  const hasTwoBorders = countBorderSides(sides) === 2;
+  const isSymmetric = sides[0].boundary.isImageBorder === sides[2].boundary.isImageBorder;
   const area = computeArea(sides) / scale.area;
   const logAspectRatio = Math.log(
     (sides[0].length + sides[2].length) / (sides[1].length + sides[3].length),
@@ -76,8 +107,13 @@ export function measureShape(
     skew,
     minConvergence: firstSine < secondSine ? firstSine : secondSine,
     maxConvergence: firstSine < secondSine ? secondSine : firstSine,
-    twoBorders: countBorderSides(sides) === 2 ? 1 : 0,
+    oppositeBorders: hasTwoBorders && isSymmetric ? 1 : 0,
+    adjacentBorders: hasTwoBorders && !isSymmetric ? 1 : 0,
+    borderCorners,
     minSupport,
+    minStep,
+    cutSides,
+    centerDistance: computeCenterDistance(sides, scale),
     closedCorners,
     marginLumaSpread: Math.sqrt(squaredLumaSpread) / scale.whiteLuma,
     marginChromaSpread: compressDifference(Math.sqrt(squaredChromaSpread / 4)),

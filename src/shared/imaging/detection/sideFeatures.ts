@@ -1,7 +1,8 @@
 'worklet';
 
+import type { Point } from '../types';
 import { averageBand, type Band } from './bandProfile';
-import type { Boundary } from './boundaries';
+import { measureSupport } from './crossings';
 import type { Side } from './sides';
 
 /** Each feature is roughly in 0..1 or -1..1. A quadrilateral has the sum over its four sides. */
@@ -25,6 +26,8 @@ export type SideFeatures = {
   cornerSupport: number;
   /** Support just past the two corners, where the edge of a page has ended. */
   overrun: number;
+  /** The same over a longer distance, which chance alignments rarely cover. */
+  longOverrun: number;
   /** Differences between the surfaces on either side. Both are 0 across a cable or a printed rule. */
   lumaStep: number;
   chromaStep: number;
@@ -46,47 +49,44 @@ export interface SideMeasurement {
   /** Support just after the start corner, and just before the end corner. */
   startSupport: number;
   endSupport: number;
+  /** Support just before the start corner, and just after the end corner. */
+  startOverrun: number;
+  endOverrun: number;
 }
 
 /** The scales that make features independent of resolution and exposure. */
 export interface ImageScale {
   longSide: number;
   area: number;
+  center: Point;
   whiteLuma: number;
 }
 
-/** Long enough to reach past the rounded corner of a card. */
-const CORNER_SAMPLE_COUNT = 6;
 /** The difference in levels that maps to 0.5. */
 const HALF_RESPONSE_LEVELS = 16;
+/** About a quarter of a page's side. */
+const LONG_OVERRUN_SAMPLE_COUNT = 20;
 
 /** Maps a difference in levels to -1..1. */
 export function compressDifference(difference: number): number {
   return difference / ((difference < 0 ? -difference : difference) + HALF_RESPONSE_LEVELS);
 }
 
-/** Returns the support of `CORNER_SAMPLE_COUNT` samples from `startIndex`; those out of view have none. */
-function measureWindowSupport({ edge, sampleCount }: Boundary, startIndex: number): number {
-  const endIndex = startIndex + CORNER_SAMPLE_COUNT;
-  if (endIndex <= 0 || startIndex >= sampleCount) return 0;
-  const endSum = edge.support[endIndex < sampleCount ? endIndex : sampleCount];
-  return (endSum - edge.support[startIndex > 0 ? startIndex : 0]) / CORNER_SAMPLE_COUNT;
-}
-
 export function measureSide(side: Side, scale: ImageScale): SideMeasurement {
   const { boundary, support } = side;
   const { edge } = boundary;
   const isForward = side.start.position < side.end.position;
-  const low = isForward ? side.start.sampleIndex : side.end.sampleIndex;
-  const high = isForward ? side.end.sampleIndex : side.start.sampleIndex;
+  const lowCrossing = isForward ? side.start : side.end;
+  const highCrossing = isForward ? side.end : side.start;
+  const low = lowCrossing.sampleIndex;
+  const high = highCrossing.sampleIndex;
+  const lowSupport = lowCrossing.supportAfter;
+  const highSupport = highCrossing.supportBefore;
+  const lowOverrun = lowCrossing.supportBefore;
+  const highOverrun = highCrossing.supportAfter;
   const inside = averageBand(isForward ? boundary.rightBand : boundary.leftBand, low, high);
   const outside = averageBand(isForward ? boundary.leftBand : boundary.rightBand, low, high);
   const polarity = (edge.polarity[high] - edge.polarity[low]) / (high - low);
-  const lowSupport = measureWindowSupport(boundary, low);
-  const highSupport = measureWindowSupport(boundary, high - CORNER_SAMPLE_COUNT);
-  // One sample is skipped past each corner, since blur extends an edge that far.
-  const lowOverrun = measureWindowSupport(boundary, low - 1 - CORNER_SAMPLE_COUNT);
-  const highOverrun = measureWindowSupport(boundary, high + 1);
   const imageBorder = boundary.isImageBorder ? 1 : 0;
   const visibility = 1 - imageBorder;
 
@@ -103,6 +103,10 @@ export function measureSide(side: Side, scale: ImageScale): SideMeasurement {
     polarityConsistency: Math.abs(polarity),
     cornerSupport: (lowSupport + highSupport) / 2,
     overrun: (lowOverrun + highOverrun) / 2,
+    longOverrun:
+      (measureSupport(boundary, low - LONG_OVERRUN_SAMPLE_COUNT, LONG_OVERRUN_SAMPLE_COUNT) +
+        measureSupport(boundary, high, LONG_OVERRUN_SAMPLE_COUNT)) /
+      2,
     lumaStep: visibility * compressDifference(Math.abs(inside.luma - outside.luma)),
     chromaStep:
       visibility *
@@ -126,5 +130,7 @@ export function measureSide(side: Side, scale: ImageScale): SideMeasurement {
     inside,
     startSupport: isForward ? lowSupport : highSupport,
     endSupport: isForward ? highSupport : lowSupport,
+    startOverrun: isForward ? lowOverrun : highOverrun,
+    endOverrun: isForward ? highOverrun : lowOverrun,
   };
 }

@@ -19,8 +19,11 @@ const STEP_RADIUS_PX = 1;
 /** Each cross-section averages pixels at these distances along the side, against noise. */
 const AVERAGING_POSITIONS_PX = [-3, 0, 3];
 /** The step in levels that has response 0.5. Saturation keeps bold print from outweighing the edge. */
-const HALF_RESPONSE_LEVELS = 12;
-/** The response that an offset at the search radius forfeits, so that ties go to the detected side. */
+const HALF_RESPONSE_LEVELS = 8;
+/** The expected offset of the edge, from curl (per pixel of side length) and from detection. */
+const CURL_TOLERANCE = 0.02;
+const MIN_TOLERANCE_PX = 4;
+/** The response forfeited at that offset, so that a picture near the margin does not attract the path. */
 const OFFSET_PENALTY = 0.25;
 /** The response that a path forfeits per pixel of shift between adjacent cross-sections. */
 const SHIFT_PENALTY = 0.08;
@@ -53,7 +56,7 @@ function sampleSection(
 }
 
 /** Returns how much each offset of a cross-section looks like the page's edge. */
-function computeResponses(colors: Float32Array): Float32Array {
+function computeResponses(colors: Float32Array, tolerancePx: number): Float32Array {
   const responses = new Float32Array(OFFSET_COUNT);
   for (let index = 0; index < OFFSET_COUNT; index++) {
     const outside = index * 3;
@@ -62,8 +65,8 @@ function computeResponses(colors: Float32Array): Float32Array {
     const green = colors[inside + 1] - colors[outside + 1];
     const blue = colors[inside + 2] - colors[outside + 2];
     const step = Math.sqrt((red * red + green * green + blue * blue) / 3);
-    const distance = Math.abs(index - SEARCH_RADIUS_PX) / SEARCH_RADIUS_PX;
-    responses[index] = step / (step + HALF_RESPONSE_LEVELS) - OFFSET_PENALTY * distance;
+    const distance = (index - SEARCH_RADIUS_PX) / tolerancePx;
+    responses[index] = step / (step + HALF_RESPONSE_LEVELS) - OFFSET_PENALTY * distance * distance;
   }
   return responses;
 }
@@ -102,8 +105,9 @@ export function trackEdge(image: RgbaImage, side: Line, length: number): EdgePoi
     { length: SECTION_COUNT },
     (_, index) => ((index + 0.5) * length) / SECTION_COUNT,
   );
+  const tolerancePx = Math.max(MIN_TOLERANCE_PX, CURL_TOLERANCE * length);
   const path = findBestPath(
-    positions.map(position => computeResponses(sampleSection(image, side, position))),
+    positions.map(position => computeResponses(sampleSection(image, side, position), tolerancePx)),
   );
   return positions.map((position, index) => ({ position, offset: path[index] - SEARCH_RADIUS_PX }));
 }
