@@ -2,7 +2,7 @@
 
 import type { SkRect } from '@shopify/react-native-skia';
 import type { Size } from '../../types';
-import { dilatePlane } from './morphology';
+import { dilateMask } from './morphology';
 import type { ColorGrid } from './planes';
 
 /** Reduction lightens a hairline, so a cell counts as ink slightly above the white point. */
@@ -24,7 +24,7 @@ export function buildContentMask(
       if (plane[index] < inkThreshold * paperPlane[index]) mask[index] = 255;
     }
   });
-  return dilatePlane(mask, paperGrid, OUTLINE_RADIUS);
+  return dilateMask(mask, paperGrid, OUTLINE_RADIUS);
 }
 
 /** Returns each horizontal run of nonzero cells of `mask`, in whole pixels of `pageSize`. */

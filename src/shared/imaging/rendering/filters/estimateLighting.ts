@@ -17,6 +17,8 @@ const GRID_CELL_COUNT = 50_000;
 const TEXT_RADIUS = 3;
 /** Ignores specular highlights on a laminated card. */
 const HIGHLIGHT_QUANTILE = 0.99;
+/** A few thousand cells determine the quantile. */
+const HIGHLIGHT_SAMPLE_STRIDE = 11;
 /** Limits the gain for a picture or card with no light area to 1.7. */
 const MIN_HIGHLIGHT_LEVEL = 150;
 /** A surface darker than this fraction of the highlights is a dark card, not white paper. */
@@ -46,7 +48,7 @@ function findHighlightLevel(grid: ColorGrid, paperGrid: ColorGrid, paperColor: C
   const levels = grid.planes.map((plane, channel) => {
     const paperPlane = paperGrid.planes[channel];
     const histogram = new Uint32Array(256);
-    for (let index = 0; index < plane.length; index++) {
+    for (let index = 0; index < plane.length; index += HIGHLIGHT_SAMPLE_STRIDE) {
       const level = Math.round((plane[index] * paperColor[channel]) / paperPlane[index]);
       histogram[level < 255 ? level : 255]++;
     }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { dilatePlane } from './morphology';
+import { dilateMask } from './morphology';
 import type { Color, ColorGrid } from './planes';
 
 /** Adjacent cells differ by less under a soft shadow, and by more at the edge of a pale fill. */
@@ -64,7 +64,7 @@ function growRegion(grid: ColorGrid, visitedMask: Uint8Array, seedIndex: number)
 
 /** Splits `grid` at its edges. Cells within `EDGE_RADIUS` of an edge belong to no region. */
 export function findSmoothRegions(grid: ColorGrid): Region[] {
-  const visitedMask = dilatePlane(markEdges(grid), grid, EDGE_RADIUS);
+  const visitedMask = dilateMask(markEdges(grid), grid, EDGE_RADIUS);
   const regions: Region[] = [];
   for (let index = 0; index < visitedMask.length; index++) {
     if (visitedMask[index] === 0) regions.push(growRegion(grid, visitedMask, index));

@@ -5,42 +5,79 @@ import type { Size } from '../../types';
 /** Each round follows a dark area around two more bends, and a shadow has few. */
 const HOLE_FILL_ROUND_COUNT = 2;
 
-/** Transposing lets a second call dilate the columns. */
-function dilateRowsAndTranspose(plane: Uint8Array, width: number, radius: number): Uint8Array {
+/** Transposing lets a second call dilate the columns. The output is XORed with `outputBitMask`. */
+function dilateRowsAndTranspose(
+  plane: Uint8Array,
+  width: number,
+  radius: number,
+  outputBitMask: number,
+): Uint8Array {
   const height = plane.length / width;
   const output = new Uint8Array(plane.length);
   for (let y = 0; y < height; y++) {
-    const rowStart = y * width;
+    const row = plane.subarray(y * width, (y + 1) * width);
+    let maximum = 0;
+    let maximumX = 0;
+    let nextX = 0;
     for (let x = 0; x < width; x++) {
-      const firstIndex = rowStart + (x > radius ? x - radius : 0);
-      const lastIndex = rowStart + (x + radius < width ? x + radius : width - 1);
-      let maximum = 0;
-      for (let index = firstIndex; index <= lastIndex; index++) {
-        if (plane[index] > maximum) maximum = plane[index];
+      // The window is scanned again only when its maximum has left it.
+      if (maximumX < x - radius) {
+        maximum = 0;
+        nextX = x - radius;
       }
-      output[x * height + y] = maximum;
+      for (; nextX <= x + radius && nextX < width; nextX++) {
+        if (row[nextX] < maximum) continue;
+        maximum = row[nextX];
+        maximumX = nextX;
+      }
+      output[x * height + y] = maximum ^ outputBitMask;
     }
   }
   return output;
 }
 
-export function dilatePlane(
-  plane: Uint8Array,
-  { width, height }: Size,
-  radius: number,
-): Uint8Array {
-  return dilateRowsAndTranspose(dilateRowsAndTranspose(plane, width, radius), height, radius);
-}
-
-function invertInPlace(plane: Uint8Array): Uint8Array {
-  for (let index = 0; index < plane.length; index++) plane[index] = 255 - plane[index];
-  return plane;
+function dilateAndInvert(plane: Uint8Array, { width, height }: Size, radius: number): Uint8Array {
+  const transposedPlane = dilateRowsAndTranspose(plane, width, radius, 0);
+  return dilateRowsAndTranspose(transposedPlane, height, radius, 0xff);
 }
 
 /** Morphological closing: removes dark details up to 2 × `radius` wide and moves no other edge. */
 export function closePlane(plane: Uint8Array, size: Size, radius: number): Uint8Array {
-  const dilatedPlane = dilatePlane(plane, size, radius);
-  return invertInPlace(dilatePlane(invertInPlace(dilatedPlane), size, radius));
+  return dilateAndInvert(dilateAndInvert(plane, size, radius), size, radius);
+}
+
+/** Grows the areas of `value` in `mask` (0 or 255) run by run, which is faster than cell by cell. */
+function growRuns(
+  mask: Uint8Array,
+  { width, height }: Size,
+  radius: number,
+  value: number,
+): Uint8Array {
+  const output = mask.slice();
+  for (let y = 0; y < height; y++) {
+    const row = mask.subarray(y * width, (y + 1) * width);
+    let start = row.indexOf(value);
+    while (start >= 0) {
+      const end = row.indexOf(255 - value, start);
+      const left = Math.max(0, start - radius);
+      const right = end < 0 ? width : Math.min(width, end + radius);
+      const lastY = Math.min(height - 1, y + radius);
+      for (let outputY = Math.max(0, y - radius); outputY <= lastY; outputY++) {
+        output.fill(value, outputY * width + left, outputY * width + right);
+      }
+      start = end < 0 ? -1 : row.indexOf(value, end);
+    }
+  }
+  return output;
+}
+
+export function dilateMask(mask: Uint8Array, size: Size, radius: number): Uint8Array {
+  return growRuns(mask, size, radius, 255);
+}
+
+/** Equals `closePlane` for a plane of 0 and 255. */
+export function closeMask(mask: Uint8Array, size: Size, radius: number): Uint8Array {
+  return growRuns(dilateMask(mask, size, radius), size, radius, 0);
 }
 
 /**
@@ -57,8 +94,10 @@ export function fillHoles(plane: Uint8Array, { width, height }: Size): Uint8Arra
     for (let y = 1; y < height - 1; y++) {
       for (let x = 1; x < width - 1; x++) {
         const index = origin + step * (y * width + x);
+        const value = plane[index];
+        if (output[index] === value) continue;
         const level = Math.min(output[index], output[index - step], output[index - step * width]);
-        output[index] = level > plane[index] ? level : plane[index];
+        output[index] = level > value ? level : value;
       }
     }
   }

@@ -2,7 +2,7 @@
 
 import { hasColorPattern, isShadowColor } from './colorCast';
 import { EDGE_RADIUS, findSmoothRegions, type Region } from './findSmoothRegions';
-import { closePlane, dilatePlane, fillHoles } from './morphology';
+import { closeMask, dilateMask, fillHoles } from './morphology';
 import type { Color, ColorGrid } from './planes';
 
 /** A smaller smooth region at the border is more likely a part of a picture than a shadow. */
@@ -40,25 +40,33 @@ function isShadowRegion(region: Region, paperColor: Color, cellCount: number): b
   );
 }
 
-/** Returns each cell's darkest channel relative to the level that encloses it: 1 outside holes. */
-function computeEnclosedBrightness(grid: ColorGrid): Float32Array {
-  const [red, green, blue] = grid.planes;
-  const darkestPlane = red.map((value, index) => Math.min(value, green[index], blue[index]));
-  const filledPlane = fillHoles(darkestPlane, grid);
-  return new Float32Array(darkestPlane).map((value, index) => value / filledPlane[index]);
+/** The darkest channel shows coloured print as well as dark print. */
+function computeDarkestPlane({ planes: [red, green, blue] }: ColorGrid): Uint8Array {
+  const plane = red.slice();
+  for (let index = 0; index < plane.length; index++) {
+    if (green[index] < plane[index]) plane[index] = green[index];
+    if (blue[index] < plane[index]) plane[index] = blue[index];
+  }
+  return plane;
 }
 
 /** Adds the penumbras between paper regions, and removes pictures that fade into the paper. */
 function refineMask(grid: ColorGrid, regionMask: Uint8Array, paperColor: Color): Uint8Array {
-  const enclosedBrightness = computeEnclosedBrightness(grid);
-  const isPaper = (index: number): boolean => {
-    if (regionMask[index] > 0) return enclosedBrightness[index] >= MIN_CREASE_BRIGHTNESS;
-    const color = grid.planes.map(plane => plane[index]);
-    return enclosedBrightness[index] >= MIN_PENUMBRA_BRIGHTNESS && isShadowColor(color, paperColor);
-  };
-  return closePlane(regionMask, grid, PENUMBRA_RADIUS).map((value, index) =>
-    value > 0 && isPaper(index) ? 255 : 0,
-  );
+  const [red, green, blue] = grid.planes;
+  const darkestPlane = computeDarkestPlane(grid);
+  const enclosingPlane = fillHoles(darkestPlane, grid);
+  const mask = closeMask(regionMask, grid, PENUMBRA_RADIUS);
+  for (let index = 0; index < mask.length; index++) {
+    if (mask[index] === 0) continue;
+    const brightness = darkestPlane[index] / enclosingPlane[index];
+    const isPaper =
+      regionMask[index] > 0
+        ? brightness >= MIN_CREASE_BRIGHTNESS
+        : brightness >= MIN_PENUMBRA_BRIGHTNESS &&
+          isShadowColor([red[index], green[index], blue[index]], paperColor);
+    if (!isPaper) mask[index] = 0;
+  }
+  return mask;
 }
 
 /**
@@ -84,5 +92,5 @@ export function segmentPaper(grid: ColorGrid): PaperSegmentation | null {
   const paperFraction = paperCellCount / cellCount;
   if (paperFraction < MIN_PAPER_AREA_FRACTION) return null;
   if (paperFraction < MAX_CARD_PAPER_FRACTION && hasColorPattern(grid, regionMask)) return null;
-  return { mask: refineMask(grid, dilatePlane(regionMask, grid, EDGE_RADIUS), color), color };
+  return { mask: refineMask(grid, dilateMask(regionMask, grid, EDGE_RADIUS), color), color };
 }
