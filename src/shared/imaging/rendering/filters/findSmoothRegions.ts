@@ -24,10 +24,10 @@ function markEdges({ width, height, planes }: ColorGrid): Uint8Array {
       const value = plane[index];
       const maxStep = value * MAX_SMOOTH_STEP_RATIO + NOISE_LEVELS;
       if (index % width > 0 && Math.abs(value - plane[index - 1]) > maxStep) {
-        edgeMask[index] = edgeMask[index - 1] = 1;
+        edgeMask[index] = edgeMask[index - 1] = 255;
       }
       if (index >= width && Math.abs(value - plane[index - width]) > maxStep) {
-        edgeMask[index] = edgeMask[index - width] = 1;
+        edgeMask[index] = edgeMask[index - width] = 255;
       }
     }
   }
@@ -39,8 +39,8 @@ function growRegion(grid: ColorGrid, visitedMask: Uint8Array, seedIndex: number)
   const { width, height } = grid;
   const cellIndices: number[] = [];
   const visitCell = (index: number): void => {
-    if (visitedMask[index] === 1) return;
-    visitedMask[index] = 1;
+    if (visitedMask[index] > 0) return;
+    visitedMask[index] = 255;
     cellIndices.push(index);
   };
 
