@@ -10,7 +10,7 @@ import {
   readCanvasPixels,
 } from '../rasterImages';
 import { runInSkiaScope, type SkiaScope } from '../skiaScope';
-import { isCompleteImage, isJpeg } from './imageFormats';
+import { isJpeg, readStoredSize } from './imageFormats';
 
 /** Admits a 50-megapixel photo (200 MB decoded) that the picker failed to reduce. */
 const MAX_DECODED_PIXEL_COUNT = 52_000_000;
@@ -26,7 +26,7 @@ interface DecodedImage {
   originalSize: Size;
 }
 
-/** Parses only the header. The image is upright, and may be decoded again each time it is drawn. */
+/** The image is upright. Native Skia decodes it when it is drawn, and caches only a small one. */
 function openLazyImage({ skia, track }: SkiaScope, bytes: Uint8Array): SkImage | null {
   // The native `Data.fromBytes` copies the whole buffer, ignoring `byteOffset` and `byteLength`.
   const exactBytes = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
@@ -40,18 +40,19 @@ export function decodeImage(
   bytes: Uint8Array,
   getTargetSize: (originalSize: Size) => Size,
 ): DecodedImage | DecodeFailure {
-  if (!isCompleteImage(bytes)) {
+  const storedSize = readStoredSize(bytes);
+  if (storedSize === null) {
     return { failureReason: `${bytes.length} bytes are not a complete JPEG, PNG, WebP or GIF` };
   }
+  const pixelCount = storedSize.width * storedSize.height;
+  if (pixelCount > MAX_DECODED_PIXEL_COUNT) {
+    return { failureReason: `pixelCount ${pixelCount} exceeds ${MAX_DECODED_PIXEL_COUNT}` };
+  }
+
   return runInSkiaScope(scope.skia, decoderScope => {
     const lazyImage = openLazyImage(decoderScope, bytes);
-    if (lazyImage === null) return { failureReason: 'image header is invalid' };
+    if (lazyImage === null) return { failureReason: 'MakeImageFromEncoded returned null' };
     const originalSize = getImageSize(lazyImage);
-    const pixelCount = originalSize.width * originalSize.height;
-    if (pixelCount > MAX_DECODED_PIXEL_COUNT) {
-      return { failureReason: `pixelCount ${pixelCount} exceeds ${MAX_DECODED_PIXEL_COUNT}` };
-    }
-
     const targetSize = getTargetSize(originalSize);
     let isDrawn = false;
     const image = createImage(scope, targetSize, canvas => {
