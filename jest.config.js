@@ -4,8 +4,14 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@shopify',
+  '@exodus',
   'lodash-es',
+  'qr',
   'standard-navigation',
+  // linkedom and its dependencies
+  'linkedom|boolbase|css-select|css-what|cssomnom|dom-serializer|domelementtype|domhandler|domutils|entities|nth-check',
+  // music-metadata and its dependencies
+  'music-metadata|@borewit|@tokenizer|content-type|file-type|media-typer|strtok3|token-types|uint8array-extras|win-guid',
 ];
 
 module.exports = {

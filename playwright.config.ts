@@ -32,7 +32,7 @@ export default defineConfig({
     ...SCREENSHOT_VARIANTS.map(({ name, ...use }) => ({
       name: `screenshots/${name}`,
       testMatch: '*.screens.ts',
-      use: { ...use, deviceScaleFactor: 2 },
+      use: { ...use, deviceScaleFactor: 1.5 },
     })),
   ],
   webServer: {

@@ -1,8 +1,10 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import noop from 'lodash-es/noop';
 import once from 'lodash-es/once';
 import { lazy } from 'react';
 import type { Services } from '../../src/shared/services';
 import { createFakeBilling } from '../billing.fake';
+import { createMemoryClipboard } from '../standins/memoryClipboard';
 import { createWasmSqlite } from '../standins/wasmSqlite';
 import { appLifecycle, haptics, links, permissions, secureStorage } from './standins/browserDevice';
 import { BrowserFileSystem } from './standins/browserFileSystem';
@@ -19,6 +21,7 @@ export async function createPreviewServices(): Promise<Services> {
   return {
     appLifecycle,
     billing: createFakeBilling(clock, storeAccount),
+    clipboard: createMemoryClipboard(),
     clock,
     filePicker: createFilePicker(fileSystem),
     fileSystem,
@@ -31,6 +34,7 @@ export async function createPreviewServices(): Promise<Services> {
     secureStorage,
     sharing: createSharing(fileSystem),
     sqlite: createWasmSqlite(once(initializeSqlite), fileSystem),
+    wakeLock: { acquireLock: () => noop },
     CameraView: lazy(() => import('./standins/BrowserCameraView')),
     PdfView: lazy(() => import('./standins/BrowserPdfView')),
     SafeAreaProvider: PhoneSafeArea,

@@ -1,7 +1,9 @@
+import noop from 'lodash-es/noop';
 import { Fragment } from 'react';
 import type { Services } from '../../src/shared/services';
 import { createFakeBilling, type FakeStoreAccount } from '../billing.fake';
 import { createCanvasKitImageProcessor } from '../standins/canvasKitImageProcessor';
+import { createMemoryClipboard } from '../standins/memoryClipboard';
 import { MemoryFileSystem } from '../standins/memoryFileSystem';
 import { createMemorySecureStorage } from '../standins/memorySecureStorage';
 import { createWasmSqlite } from '../standins/wasmSqlite';
@@ -48,6 +50,7 @@ export function createTestDevice({
     appLifecycle: new FakeAppLifecycle(),
     billing: createFakeBilling(clock, storeAccount),
     camera,
+    clipboard: createMemoryClipboard(),
     clock,
     filePicker: new FakeFilePicker(fileSystem),
     fileSystem,
@@ -61,6 +64,7 @@ export function createTestDevice({
     sharing: new FakeSharing(fileSystem),
     sqlite: createWasmSqlite(wasmLoaders.loadSqlite, fileSystem),
     storeAccount,
+    wakeLock: { acquireLock: () => noop },
     CameraView: createFakeCameraView(camera),
     PdfView: FakePdfView,
     SafeAreaProvider: Fragment,

@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../shared/services';
 import { appLifecycle } from './appLifecycle';
 import { billing } from './billing';
+import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { filePicker } from './files/filePicker';
 import { fileSystem } from './files/fileSystem';
@@ -15,12 +16,14 @@ import { permissions } from './permissions';
 import { region } from './region';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
+import { wakeLock } from './wakeLock';
 
 export { registerApp } from './registerApp';
 
 export const platformServices: Services = {
   appLifecycle,
   billing,
+  clipboard,
   clock,
   filePicker,
   fileSystem,
@@ -33,6 +36,7 @@ export const platformServices: Services = {
   secureStorage,
   sharing,
   sqlite,
+  wakeLock,
   CameraView: lazy(async () => ({ default: (await import('./camera/CameraView')).CameraView })),
   PdfView: lazy(async () => ({ default: (await import('./PdfView')).PdfView })),
   SafeAreaProvider,

@@ -1,3 +1,5 @@
+export * from './agenda';
 export * from './navigationHooks';
 export * from './routes';
 export * from './toolDefinition';
+export * from './useWakeLock';

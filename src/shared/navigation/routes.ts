@@ -17,6 +17,50 @@ export type RouteParams = {
 
   Files: undefined;
   FileViewer: { documentId: string };
+
+  Notes: undefined;
+
+  Journal: undefined;
+
+  Contacts: undefined;
+
+  Letters: undefined;
+
+  Images: undefined;
+
+  Vault: undefined;
+
+  Layers: undefined;
+
+  Backup: undefined;
+
+  Time: undefined;
+
+  Pomodoro: undefined;
+
+  Period: undefined;
+
+  Sun: undefined;
+
+  Compass: undefined;
+
+  Calculator: undefined;
+
+  Converter: undefined;
+
+  Budget: undefined;
+
+  Books: undefined;
+
+  Articles: undefined;
+
+  Music: undefined;
+
+  Workout: undefined;
+
+  Run: undefined;
+
+  Cycling: undefined;
 };
 
 export type RouteName = keyof RouteParams;

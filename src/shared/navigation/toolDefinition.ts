@@ -1,12 +1,22 @@
 import type { ComponentType } from 'react';
 import type { Locales } from '../i18n';
 import { createRequiredContext } from '../lib';
+import type { SqlExecutor } from '../database';
 import type { IconName } from '../ui';
+import type { Reminder, RunningActivity, ToolContext } from './agenda';
 import type { ScreenProps } from './navigationHooks';
 import type { RouteName, RouteTarget } from './routes';
 
 /** Components from `React.lazy`, so that a screen's code is evaluated when it is first opened. */
 export type ScreenMap = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+
+export interface SearchResult {
+  id: string;
+  title: string;
+  /** Plain text around the match, or another detail of the record. */
+  detail: string;
+  target: RouteTarget;
+}
 
 /** All that the rest of the app knows about a tool. */
 export interface ToolDefinition {
@@ -20,6 +30,15 @@ export interface ToolDefinition {
   screens: ScreenMap;
   /** Shown at the top of Home, in place of the tool's tile. */
   HomePanel?: ComponentType<{ isLocked: boolean }>;
+  /** Returns at most `limit` records that match what the user typed. */
+  searchRecords?: (
+    database: SqlExecutor,
+    searchText: string,
+    limit: number,
+  ) => Promise<SearchResult[]>;
+  /** Returns the occurrences after the current time. It runs after each edit, so it must be cheap. */
+  listReminders?: (context: ToolContext) => Promise<Reminder[]>;
+  listRunningActivities?: (context: ToolContext) => Promise<RunningActivity[]>;
 }
 
 export const [ToolsContext, useTools] = createRequiredContext<ToolDefinition[]>('ToolsContext');

@@ -1,6 +1,7 @@
 export * from './appLifecycle';
 export * from './billing';
 export * from './cameraView';
+export * from './clipboard';
 export * from './clock';
 export * from './filePicker';
 export * from './fileSystem';
@@ -16,4 +17,7 @@ export * from './services';
 export * from './servicesContext';
 export * from './sharing';
 export * from './sqlite';
+export * from './useAutosave';
+export * from './useCurrentTime';
 export * from './usePermission';
+export * from './wakeLock';

@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { AppLifecycle } from './appLifecycle';
 import type { Billing } from './billing';
 import type { CameraViewProps } from './cameraView';
+import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { FilePicker } from './filePicker';
 import type { FileSystem } from './fileSystem';
@@ -15,11 +16,13 @@ import type { Region } from './region';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
+import type { WakeLock } from './wakeLock';
 
 /** Everything that needs the device. An entry point builds it and passes it to `<App>`. */
 export interface Services {
   appLifecycle: AppLifecycle;
   billing: Billing;
+  clipboard: Clipboard;
   clock: Clock;
   filePicker: FilePicker;
   fileSystem: FileSystem;
@@ -32,6 +35,7 @@ export interface Services {
   secureStorage: SecureStorage;
   sharing: Sharing;
   sqlite: Sqlite;
+  wakeLock: WakeLock;
   CameraView: ComponentType<CameraViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

@@ -16,10 +16,10 @@ const MAX_LABEL_FONT_SCALE = 1.2;
 export function FilterPicker({ page }: { page: ScanPage }): ReactNode {
   const t = useTranslate(scannerLocales);
   const styles = useStyles();
-  const { data: images } = usePageImages(page, 'swatch', PAGE_FILTERS);
+  const { data: images, isPending } = usePageImages(page, 'swatch', PAGE_FILTERS);
   const { mutate: changeDraft } = useChangeDraft();
   return (
-    <View role="radiogroup" aria-label={t('filter')} style={styles.root}>
+    <View role="radiogroup" aria-label={t('filter')} aria-busy={isPending} style={styles.root}>
       {PAGE_FILTERS.map((filter, index) => {
         const isSelected = filter === page.filter;
         return (

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonLocales, useTranslate } from '../../i18n';
+import { sizes } from '../../theme';
+import { Text } from '../Text';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+interface DateNavigatorProps {
+  unit: 'day' | 'month' | 'year';
+  title: string;
+  onStep: (offset: -1 | 1) => void;
+  onTitlePress?: () => void;
+  isNextDisabled?: boolean;
+}
+
+/** A day, month or year between a previous and a next button. */
+export function DateNavigator({
+  unit,
+  title,
+  onStep,
+  onTitlePress,
+  isNextDisabled,
+}: DateNavigatorProps): ReactNode {
+  const t = useTranslate(commonLocales);
+  const titleText = (
+    <Text variant="button" align="center" aria-live="polite">
+      {title}
+    </Text>
+  );
+  return (
+    <View style={styles.root}>
+      <IconButton icon="chevron-left" label={t(`previous.${unit}`)} onPress={() => onStep(-1)} />
+      {onTitlePress ? (
+        <Touchable label={title} onPress={onTitlePress} style={styles.title}>
+          {titleText}
+        </Touchable>
+      ) : (
+        <View style={styles.title}>{titleText}</View>
+      )}
+      <IconButton
+        icon="chevron-right"
+        label={t(`next.${unit}`)}
+        isDisabled={isNextDisabled}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -10 },
+  title: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+});
