@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
-import { isSameYear } from 'date-fns/isSameYear';
 import memoize from 'lodash-es/memoize';
 import type { Clock, RegionSettings } from '../services';
 import { commonLocales } from './locales';
@@ -30,6 +29,9 @@ const FILE_SIZE_UNITS = [
   { messageKey: 'sizeKilobytes', byteCount: 1e3, fractionDigitCount: 0 },
 ] as const;
 
+// Within half a year, a month's name is unambiguous.
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
 type Instant = number | Date;
 
 /** Writes values in the app's language, following the conventions of the phone's region. */
@@ -38,7 +40,7 @@ export interface Formatter {
   formatDate(instant: Instant, style: DateStyle): string;
   /** `timeZone` defaults to the phone's. */
   formatTime(instant: Instant, timeZone?: string): string;
-  /** The time for today, the day and month within this year, and otherwise the full date. */
+  /** The time for today, the day and month of a recent date, and otherwise the full date. */
   formatTimestamp(instant: Instant): string;
   /** The heading of a list grouped by date: "Today", "Yesterday" or the month. */
   formatDateGroup(instant: Instant): string;
@@ -83,22 +85,23 @@ export function createFormatter(language: string, region: RegionSettings, clock:
         mark === '.' ? region.decimalSeparator : region.groupingSeparator,
       );
 
+  const isRecent = (instant: Instant): boolean =>
+    Math.abs(differenceInCalendarDays(clock.getTime(), instant)) <= MAX_DAYS_WITHOUT_YEAR;
+
   return {
     locale,
     formatDate,
     formatTime,
     formatNumber,
     formatTimestamp(instant) {
-      const now = clock.getTime();
-      if (isSameDay(instant, now)) return formatTime(instant);
-      return formatDate(instant, isSameYear(instant, now) ? 'dayMonthShort' : 'dayMonthYear');
+      if (isSameDay(instant, clock.getTime())) return formatTime(instant);
+      return formatDate(instant, isRecent(instant) ? 'dayMonthShort' : 'dayMonthYear');
     },
     formatDateGroup(instant) {
-      const now = clock.getTime();
-      const ageDays = differenceInCalendarDays(now, instant);
+      const ageDays = differenceInCalendarDays(clock.getTime(), instant);
       if (ageDays === 0) return t('today');
       if (ageDays === 1) return t('yesterday');
-      return formatDate(instant, isSameYear(instant, now) ? 'month' : 'monthYear');
+      return formatDate(instant, isRecent(instant) ? 'month' : 'monthYear');
     },
     formatFileSize(sizeBytes) {
       const unit = FILE_SIZE_UNITS.find(({ byteCount }) => sizeBytes >= byteCount);
