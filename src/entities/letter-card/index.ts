@@ -1,0 +1,1 @@
+export { deleteCardSecretKey, readCardSecretKey, writeCardSecretKey } from './model/cardSecretKey';
