@@ -30,13 +30,17 @@ const SAMPLING_STATEMENTS = `
 const TEXT_CURVE = 'level * (0.35 + 0.65 * level)';
 
 const COLOR_STATEMENTS = `
-  // Ink of this chroma keeps its tone and hue. Much weaker chroma is sensor noise and fringing.
+  // Ink of this chroma keeps its hue. Much weaker chroma is sensor noise and fringing.
   const float INK_CHROMA = 0.14;
+  // Ink of this chroma also keeps its tone. Duller ink, such as faded print, darkens like text.
+  const float VIVID_CHROMA = 0.3;
 
   float3 chroma = color - luma;
-  float neutrality = saturate(1.0 - dot(chroma, chroma) / (INK_CHROMA * INK_CHROMA));
-  float3 text = float3(${TEXT_CURVE});
-  return half4(mix(color * (1.0 + FLARE) - FLARE, text, textWeight * neutrality), 1);
+  float chromaSquared = dot(chroma, chroma);
+  float hueWeight = saturate(chromaSquared / (INK_CHROMA * INK_CHROMA));
+  float toneWeight = saturate(1.0 - chromaSquared / (VIVID_CHROMA * VIVID_CHROMA));
+  float3 text = ${TEXT_CURVE} + chroma * hueWeight;
+  return half4(mix(color * (1.0 + FLARE) - FLARE, text, textWeight * toneWeight), 1);
 `;
 
 const GRAYSCALE_STATEMENTS = `
