@@ -23,20 +23,17 @@ const MIN_CORNER_SINE = 0.7;
 /** How far a corner may be out of view, as a fraction of the image's long side. */
 const MAX_CORNER_OVERHANG = 0.1;
 /** Long enough to reach past the rounded corner of a card. */
-const WINDOW_SAMPLE_COUNT = 6;
+export const CORNER_SAMPLE_COUNT = 6;
 /** Samples skipped on each side of a crossing, since blur extends an edge that far. */
-const BLURRED_SAMPLE_COUNT = 1;
+export const BLURRED_SAMPLE_COUNT = 1;
 
-/** Returns the support of `count` samples from `startIndex`. Samples out of view have none. */
-export function measureSupport(
-  { edge, sampleCount }: Boundary,
-  startIndex: number,
-  count: number,
-): number {
+/** Returns the mean of `count` samples from `startIndex`. Samples out of view count as 0. */
+export function averageWindow(prefixSums: Float32Array, startIndex: number, count: number): number {
+  const sampleCount = prefixSums.length - 1;
   const endIndex = startIndex + count;
   if (endIndex <= 0 || startIndex >= sampleCount) return 0;
-  const endSum = edge.support[endIndex < sampleCount ? endIndex : sampleCount];
-  return (endSum - edge.support[startIndex > 0 ? startIndex : 0]) / count;
+  const endSum = prefixSums[endIndex < sampleCount ? endIndex : sampleCount];
+  return (endSum - prefixSums[startIndex > 0 ? startIndex : 0]) / count;
 }
 
 function createCrossing(boundary: Boundary, point: Point, otherBoundaryIndex: number): Crossing {
@@ -47,12 +44,16 @@ function createCrossing(boundary: Boundary, point: Point, otherBoundaryIndex: nu
     otherBoundaryIndex,
     position,
     sampleIndex: clampValue(index, 0, boundary.sampleCount),
-    supportBefore: measureSupport(
-      boundary,
-      index - BLURRED_SAMPLE_COUNT - WINDOW_SAMPLE_COUNT,
-      WINDOW_SAMPLE_COUNT,
+    supportBefore: averageWindow(
+      boundary.edge.support,
+      index - BLURRED_SAMPLE_COUNT - CORNER_SAMPLE_COUNT,
+      CORNER_SAMPLE_COUNT,
     ),
-    supportAfter: measureSupport(boundary, index + BLURRED_SAMPLE_COUNT, WINDOW_SAMPLE_COUNT),
+    supportAfter: averageWindow(
+      boundary.edge.support,
+      index + BLURRED_SAMPLE_COUNT,
+      CORNER_SAMPLE_COUNT,
+    ),
   };
 }
 

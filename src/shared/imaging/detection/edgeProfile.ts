@@ -7,7 +7,9 @@ import type { SampledLine } from './lineSampling';
 export interface EdgeProfile {
   /** 1 where any plane has an edge along the line. */
   support: Float32Array;
-  /** Contrast of that edge, compressed to 0..1. */
+  /** Luma plus chroma contrast of that edge, in levels. */
+  contrast: Float32Array;
+  /** Each of the two contrasts, compressed to 0..1. */
   lumaStrength: Float32Array;
   chromaStrength: Float32Array;
   /** 1 where the right of the line is brighter, -1 where the left is. */
@@ -74,10 +76,12 @@ export function buildEdgeProfile(line: SampledLine, edges: EdgeMaps): EdgeProfil
   const chromaContrasts = sampleMaxContrasts(line, edges.chroma);
   const sampleCount = lumaContrasts.length;
   const support = new Float32Array(sampleCount + 1);
+  const contrast = new Float32Array(sampleCount + 1);
   const lumaStrength = new Float32Array(sampleCount + 1);
   const chromaStrength = new Float32Array(sampleCount + 1);
   const polarity = new Float32Array(sampleCount + 1);
   let supportSum = 0;
+  let contrastSum = 0;
   let lumaSum = 0;
   let chromaSum = 0;
   let polaritySum = 0;
@@ -87,14 +91,16 @@ export function buildEdgeProfile(line: SampledLine, edges: EdgeMaps): EdgeProfil
     if (luma !== 0 || chroma !== 0) {
       const sign = Math.sign(luma);
       supportSum += 1;
+      contrastSum += sign * luma + chroma;
       lumaSum += (sign * luma) / (sign * luma + HALF_STRENGTH_CONTRAST);
       chromaSum += chroma / (chroma + HALF_STRENGTH_CONTRAST);
       polaritySum += sign;
     }
     support[index + 1] = supportSum;
+    contrast[index + 1] = contrastSum;
     lumaStrength[index + 1] = lumaSum;
     chromaStrength[index + 1] = chromaSum;
     polarity[index + 1] = polaritySum;
   }
-  return { support, lumaStrength, chromaStrength, polarity };
+  return { support, contrast, lumaStrength, chromaStrength, polarity };
 }

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { EdgeMaps } from './edges';
-import type { Line } from './geometry';
+import { computeCrossProduct, type Line } from './geometry';
 import { addMoments, fitLine, type Moments } from './moments';
 import { findSegments, type Segment } from './segments';
 
@@ -15,6 +15,8 @@ interface SegmentGroup {
 const SEGMENTS_PER_LINE = 6;
 /** Absorbs a slight curl, and keeps the edges of two stacked sheets apart. */
 const MAX_MERGE_OFFSET_PX = 1.8;
+/** sin 9°: a short segment that merely crosses a line would tilt its fit. */
+const MAX_MERGE_SINE = 0.16;
 /** Lines in the same or an adjacent bin count as parallel. */
 const DIRECTION_BIN_COUNT = 20;
 /** The share of a selection that one direction fills before its salience is discounted to 1 / e. */
@@ -40,13 +42,17 @@ function selectSalient<Item extends SegmentGroup>(items: Item[], count: number):
 }
 
 /** The offsets are computed inline because this is the innermost loop of merging. */
-function findCollinearGroup(groups: SegmentGroup[], { start, end }: Segment): SegmentGroup | null {
+function findCollinearGroup(
+  groups: SegmentGroup[],
+  { line, start, end }: Segment,
+): SegmentGroup | null {
   for (const group of groups) {
     const { origin, direction } = group.line;
     const startOffset = (start.y - origin.y) * direction.x - (start.x - origin.x) * direction.y;
     if (startOffset > MAX_MERGE_OFFSET_PX || startOffset < -MAX_MERGE_OFFSET_PX) continue;
     const endOffset = (end.y - origin.y) * direction.x - (end.x - origin.x) * direction.y;
-    if (Math.abs(endOffset) <= MAX_MERGE_OFFSET_PX) return group;
+    if (Math.abs(endOffset) > MAX_MERGE_OFFSET_PX) continue;
+    if (Math.abs(computeCrossProduct(direction, line.direction)) <= MAX_MERGE_SINE) return group;
   }
   return null;
 }

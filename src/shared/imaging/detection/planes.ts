@@ -11,7 +11,7 @@ export interface Planes extends Size {
   chroma: { blue: Uint8ClampedArray; red: Uint8ClampedArray } | null;
 }
 
-/** Long side of the planes in pixels. At this size, text is thin enough to suppress. */
+/** Long side of a photo's planes in pixels. At this size, text is thin enough to suppress. */
 export const DETECTION_DIMENSION = 256;
 export const NEUTRAL_CHROMA = 128;
 /** White paper and a white table differ by a few levels of chroma, which rounding must keep. */

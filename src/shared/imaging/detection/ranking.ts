@@ -21,7 +21,7 @@ interface ScoredSide {
 }
 
 /** Below 0, because near-duplicates share a page's probability, and a rough crop beats none. */
-const MIN_SCORE = -3.5;
+const MIN_SCORE = -2.5;
 
 function computeWeightedSum<Name extends string>(
   features: Record<Name, number>,

@@ -1,7 +1,9 @@
 'worklet';
 
 import type { LumaImage } from '../types';
-import { DETECTION_DIMENSION } from './planes';
+
+/** Long side of the reduced frame in pixels. The live outline needs less precision than a crop. */
+const REDUCED_DIMENSION = 224;
 
 /**
  * Averages four pixels per output pixel. A full area average would read every pixel of `frame`,
@@ -9,7 +11,7 @@ import { DETECTION_DIMENSION } from './planes';
  */
 export function reduceFrame(frame: LumaImage): LumaImage {
   const { width: frameWidth, pixels: source } = frame;
-  const scale = Math.max(frameWidth, frame.height) / DETECTION_DIMENSION;
+  const scale = Math.max(frameWidth, frame.height) / REDUCED_DIMENSION;
   if (scale <= 1) return frame;
   const width = Math.floor(frameWidth / scale);
   const height = Math.floor(frame.height / scale);

@@ -24,6 +24,9 @@ export type ShapeFeatures = {
   adjacentBorders: number;
   /** Number of corners at which an edge runs out of view. */
   borderCorners: number;
+  /** Number of border sides times the print, and times `minStep`. A plank has little of either. */
+  borderPrint: number;
+  borderStep: number;
   /** Support of the weakest visible side. */
   minSupport: number;
   /** Luma step plus chroma step of the visible side that has the least. */
@@ -65,6 +68,7 @@ export function measureShape(
   let minSupport = 1;
   let minStep = 2;
   let borderCorners = 0;
+  let print = 0;
   let cutSides = 0;
   let closedCorners = 0;
   let squaredLumaSpread = 0;
@@ -86,12 +90,14 @@ export function measureShape(
       if (step < minStep) minStep = step;
       if (side.support < minSupport) minSupport = side.support;
     }
+    print += current.inside.bodyInk - current.inside.marginInk;
     cutSides += previous.endOverrun * next.startOverrun;
     closedCorners += previous.endSupport * current.startSupport;
     squaredLumaSpread += luma * luma;
     squaredChromaSpread += blue * blue + red * red;
   }
-  const hasTwoBorders = countBorderSides(sides) === 2;
+  const borderCount = countBorderSides(sides);
+  const hasTwoBorders = borderCount === 2;
   const isSymmetric = sides[0].boundary.isImageBorder === sides[2].boundary.isImageBorder;
   const area = computeArea(sides) / scale.area;
   const logAspectRatio = Math.log(
@@ -110,6 +116,8 @@ export function measureShape(
     oppositeBorders: hasTwoBorders && isSymmetric ? 1 : 0,
     adjacentBorders: hasTwoBorders && !isSymmetric ? 1 : 0,
     borderCorners,
+    borderPrint: borderCount * print,
+    borderStep: borderCount * minStep,
     minSupport,
     minStep,
     cutSides,

@@ -24,15 +24,15 @@ const SCAN_RADIUS = 10;
 /** Contrast is measured this many steps to either side of the steepest slope. */
 const CONTRAST_RADIUS = 6;
 /** Fainter transitions cannot be told from the sensor noise of a dim frame. */
-const MIN_CONTRAST = 16;
+const MIN_CONTRAST = 12;
 /** Transitions below this fraction of the strongest one are noise or the residue of blurred text. */
 const MIN_RELATIVE_CONTRAST = 0.4;
 /** Fewer transitions in a direction are no evidence of blur. */
 const MIN_TRANSITION_COUNT = 3;
 /** Below the median, since shadows and oblique edges are wide in a sharp frame too. */
 const WIDTH_QUANTILE = 0.3;
-/** An edge in focus is 1 to 3 px wide in a video frame. */
-const MAX_SHARP_WIDTH_PX = 4;
+/** An edge in focus is 2 to 3.5 px wide by this measure. */
+const MAX_SHARP_WIDTH_PX = 5;
 
 function interpolatePoints(start: Point, end: Point, fraction: number): Point {
   return {
@@ -69,7 +69,8 @@ function measureTransition(
   let steepestSlope = 1;
   for (let step = -SCAN_RADIUS; step < SCAN_RADIUS; step++) {
     const index = centerIndex + step * stride;
-    const difference = pixels[index + stride] - pixels[index];
+    // A central difference halves the slope that noise adds.
+    const difference = (pixels[index + stride] - pixels[index - stride]) / 2;
     const slope = difference < 0 ? -difference : difference;
     if (slope <= steepestSlope) continue;
     steepestSlope = slope;
@@ -83,7 +84,7 @@ function measureTransition(
     if (luma > maximum) maximum = luma;
   }
   const contrast = maximum - minimum;
-  return { contrast, widthPx: (contrast / steepestSlope) * Math.hypot(direction.x, direction.y) };
+  return { contrast, widthPx: contrast / steepestSlope };
 }
 
 function isDirectionSharp(frame: LumaImage, centers: Point[], direction: Point): boolean {

@@ -2,7 +2,8 @@
 
 import type { Point } from '../types';
 import { averageBand, type Band } from './bandProfile';
-import { measureSupport } from './crossings';
+import { CORNER_SAMPLE_COUNT } from './crossings';
+import { measureOverrun } from './overrun';
 import type { Side } from './sides';
 
 /** Each feature is roughly in 0..1 or -1..1. A quadrilateral has the sum over its four sides. */
@@ -82,8 +83,8 @@ export function measureSide(side: Side, scale: ImageScale): SideMeasurement {
   const high = highCrossing.sampleIndex;
   const lowSupport = lowCrossing.supportAfter;
   const highSupport = highCrossing.supportBefore;
-  const lowOverrun = lowCrossing.supportBefore;
-  const highOverrun = highCrossing.supportAfter;
+  const overrun = measureOverrun(boundary, low, high, CORNER_SAMPLE_COUNT);
+  const longOverrun = measureOverrun(boundary, low, high, LONG_OVERRUN_SAMPLE_COUNT);
   const inside = averageBand(isForward ? boundary.rightBand : boundary.leftBand, low, high);
   const outside = averageBand(isForward ? boundary.leftBand : boundary.rightBand, low, high);
   const polarity = (edge.polarity[high] - edge.polarity[low]) / (high - low);
@@ -102,11 +103,8 @@ export function measureSide(side: Side, scale: ImageScale): SideMeasurement {
     polarity: isForward ? polarity : -polarity,
     polarityConsistency: Math.abs(polarity),
     cornerSupport: (lowSupport + highSupport) / 2,
-    overrun: (lowOverrun + highOverrun) / 2,
-    longOverrun:
-      (measureSupport(boundary, low - LONG_OVERRUN_SAMPLE_COUNT, LONG_OVERRUN_SAMPLE_COUNT) +
-        measureSupport(boundary, high, LONG_OVERRUN_SAMPLE_COUNT)) /
-      2,
+    overrun: (overrun.low + overrun.high) / 2,
+    longOverrun: (longOverrun.low + longOverrun.high) / 2,
     lumaStep: visibility * compressDifference(Math.abs(inside.luma - outside.luma)),
     chromaStep:
       visibility *
@@ -130,7 +128,7 @@ export function measureSide(side: Side, scale: ImageScale): SideMeasurement {
     inside,
     startSupport: isForward ? lowSupport : highSupport,
     endSupport: isForward ? highSupport : lowSupport,
-    startOverrun: isForward ? lowOverrun : highOverrun,
-    endOverrun: isForward ? highOverrun : lowOverrun,
+    startOverrun: isForward ? overrun.low : overrun.high,
+    endOverrun: isForward ? overrun.high : overrun.low,
   };
 }
