@@ -1,2 +1,6 @@
 export * from './database';
+export * from './fullTextSearch';
 export * from './migrate';
+export * from './rowDump';
+export { InvalidRowPageError, readRowPages, rowPageSchema, type RowPage } from './rowPages';
+export { listTables } from './tableSchema';

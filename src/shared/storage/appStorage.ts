@@ -13,6 +13,8 @@ export interface AppStorage {
   metadataDatabase: Database;
   /** Names the directory under `data/` that holds the user's current data. */
   generation: string;
+  /** Absolute path of that directory. A backup carries everything under it. */
+  dataDirectory: string;
   mainStore: DataStore;
 }
 
@@ -25,7 +27,12 @@ async function openStorage(services: StorageServices): Promise<AppStorage> {
   const media = await createMediaStore(fileSystem, dataDirectory);
   const database = await createDatabase(await sqlite.openFile(`${dataDirectory}/main.db`));
   await migrateDatabase(database);
-  return { metadataDatabase, generation, mainStore: { id: 'main', database, media } };
+  return {
+    metadataDatabase,
+    generation,
+    dataDirectory,
+    mainStore: { id: 'main', database, media },
+  };
 }
 
 const storageByServices = new WeakMap<StorageServices, Promise<AppStorage>>();
