@@ -1,0 +1,2 @@
+export { useAutosavedDraft, type AutosavedDraft } from './ui/useAutosavedDraft';
+export { SaveErrorNotice, SaveStatus } from './ui/SaveStatus';

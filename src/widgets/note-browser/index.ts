@@ -1,0 +1,2 @@
+export { NoteEditorScreen } from './ui/NoteEditorScreen';
+export { NoteListScreen } from './ui/NoteListScreen';
