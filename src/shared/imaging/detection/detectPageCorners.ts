@@ -2,9 +2,10 @@
 
 import type { Corners } from '../types';
 import { findCandidates, measureImageScale } from './candidates';
+import { containsPrint } from './containsPrint';
 import { convertToFractions } from './geometry';
 import type { Planes } from './planes';
-import { getCorners } from './quadrilaterals';
+import { countBorderSides, getCorners } from './quadrilaterals';
 import { selectBestCandidate, type Weights } from './ranking';
 
 export interface DetectionModel {
@@ -20,5 +21,9 @@ export interface DetectionModel {
 export function detectPageCorners(planes: Planes, model: DetectionModel): Corners | null {
   const candidates = findCandidates(planes, model.lineCount);
   const page = selectBestCandidate(candidates, measureImageScale(planes), model.weights);
-  return page && convertToFractions(getCorners(page), planes);
+  if (!page) return null;
+  const corners = getCorners(page);
+  // With only two edges in view, print is all that tells a page from a plank.
+  if (countBorderSides(page) > 1 && !containsPrint(planes, corners)) return null;
+  return convertToFractions(corners, planes);
 }

@@ -70,6 +70,17 @@ export function mapCorners(
   ];
 }
 
+function interpolatePoints(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+/** Maps the point (`x`, `y`) of the unit square bilinearly into `corners`. */
+export function interpolateCorners(corners: Corners, x: number, y: number): Point {
+  const top = interpolatePoints(corners[0], corners[1], x);
+  const bottom = interpolatePoints(corners[3], corners[2], x);
+  return interpolatePoints(top, bottom, y);
+}
+
 export function getRectangleCorners({ width, height }: Size): Corners {
   return [
     { x: 0, y: 0 },

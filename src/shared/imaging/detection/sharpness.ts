@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Corners, LumaImage, Point } from '../types';
-import { convertToPixels } from './geometry';
+import { convertToPixels, interpolateCorners } from './geometry';
 import { computeQuantile } from './statistics';
 
 /** The steepest luma transition on a scan line. */
@@ -34,23 +34,16 @@ const WIDTH_QUANTILE = 0.3;
 /** An edge in focus is 2 to 3.5 px wide by this measure. */
 const MAX_SHARP_WIDTH_PX = 5;
 
-function interpolatePoints(start: Point, end: Point, fraction: number): Point {
-  return {
-    x: Math.round(start.x + (end.x - start.x) * fraction),
-    y: Math.round(start.y + (end.y - start.y) * fraction),
-  };
-}
-
 /** Returns the grid points over `region` whose scan lines are inside `frame`. */
 function listScanCenters(frame: LumaImage, region: Corners): Point[] {
   const corners = convertToPixels(region, frame);
   const margin = SCAN_RADIUS + CONTRAST_RADIUS;
   const centers: Point[] = [];
   for (let row = 0; row < GRID_SIZE; row++) {
-    const left = interpolatePoints(corners[0], corners[3], row / (GRID_SIZE - 1));
-    const right = interpolatePoints(corners[1], corners[2], row / (GRID_SIZE - 1));
-    for (let column = 0; column < GRID_SIZE; column++)
-      centers.push(interpolatePoints(left, right, column / (GRID_SIZE - 1)));
+    for (let column = 0; column < GRID_SIZE; column++) {
+      const { x, y } = interpolateCorners(corners, column / (GRID_SIZE - 1), row / (GRID_SIZE - 1));
+      centers.push({ x: Math.round(x), y: Math.round(y) });
+    }
   }
   return centers.filter(
     ({ x, y }) =>
