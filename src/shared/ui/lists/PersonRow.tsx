@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Avatar } from '../Avatar';
+import { Touchable } from '../controls/Touchable';
+import { Text } from '../Text';
+
+interface PersonRowProps {
+  name: string;
+  /** One line under the name. It can be empty. */
+  detail: string;
+  /** Decoration at the end of the row. */
+  accessory?: ReactNode;
+  onPress: () => void;
+}
+
+export function PersonRow({ name, detail, accessory, onPress }: PersonRowProps): ReactNode {
+  return (
+    <Touchable
+      label={[name, detail].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.root}
+    >
+      <Avatar name={name} />
+      <View style={styles.labels}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {name}
+        </Text>
+        {detail !== '' && (
+          <Text variant="metadata" color="secondaryText" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {accessory}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
+  labels: { flex: 1 },
+});
