@@ -1,6 +1,9 @@
+export { copyDocument, copyScan, UnsavedScanError, type InsertRows } from './model/copyDocument';
 export { getDisplayName, getDocumentFormat, type StoredDocument } from './model/document';
 export {
   DOCUMENTS_RESOURCE,
+  useAllDocuments,
+  useCollectionTotals,
   useDeleteDocuments,
   useDocument,
   useDocuments,
@@ -8,6 +11,7 @@ export {
   useSavePdfPosition,
 } from './model/documentQueries';
 export {
+  deleteDocuments,
   DOCUMENT_ORDERS,
   listDocuments,
   saveDocument,

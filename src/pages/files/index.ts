@@ -6,10 +6,13 @@ export const filesTool: ToolDefinition = {
   id: 'files',
   icon: 'content-files-folder-open',
   isPaid: true,
+  isPinProtected: true,
   locales: filesLocales,
   initialRoute: { name: 'Files' },
   screens: {
     Files: lazy(() => import('./ui/FilesScreen')),
     FileViewer: lazy(() => import('./ui/FileViewerScreen')),
   },
+  searchRecords: async (database, searchText, limit) =>
+    (await import('./model/searchFiles')).searchFiles(database, searchText, limit),
 };

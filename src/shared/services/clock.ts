@@ -1,4 +1,9 @@
 export interface Clock {
   /** Milliseconds since the Unix epoch. The user can move it in either direction. */
   getTime(): number;
+  /**
+   * Milliseconds since an arbitrary origin, comparable within one process. The user cannot move
+   * it, but it stops while the phone sleeps.
+   */
+  getMonotonicTime(): number;
 }

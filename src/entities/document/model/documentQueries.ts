@@ -1,17 +1,20 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { ALL_ROWS } from '../../../shared/database';
 import {
   usePagedStoreQuery,
   useStoreMutation,
   useStoreQuery,
   type PagedQueryResult,
 } from '../../../shared/storage';
-import type { StoredDocument } from './document';
+import type { DocumentCollection, StoredDocument } from './document';
 import {
   deleteDocuments,
   findDocument,
+  getCollectionTotals,
   listDocuments,
   renameDocument,
   savePdfPosition,
+  type CollectionTotals,
   type DocumentFilter,
   type PdfPosition,
 } from './documentRepository';
@@ -21,6 +24,20 @@ export const DOCUMENTS_RESOURCE = 'documents';
 export function useDocuments(filter: DocumentFilter): PagedQueryResult<StoredDocument> {
   return usePagedStoreQuery([DOCUMENTS_RESOURCE, filter], ({ database }, range) =>
     listDocuments(database, filter, range),
+  );
+}
+
+export function useAllDocuments(filter: DocumentFilter): UseQueryResult<StoredDocument[]> {
+  return useStoreQuery([DOCUMENTS_RESOURCE, 'all', filter], ({ database }) =>
+    listDocuments(database, filter, ALL_ROWS),
+  );
+}
+
+export function useCollectionTotals(
+  collection: DocumentCollection,
+): UseQueryResult<CollectionTotals> {
+  return useStoreQuery([DOCUMENTS_RESOURCE, 'totals', collection], ({ database }) =>
+    getCollectionTotals(database, collection),
   );
 }
 

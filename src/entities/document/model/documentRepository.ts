@@ -38,6 +38,22 @@ export function listDocuments(
   );
 }
 
+export interface CollectionTotals {
+  documentCount: number;
+  sizeBytes: number;
+}
+
+export async function getCollectionTotals(
+  database: SqlExecutor,
+  collection: DocumentCollection,
+): Promise<CollectionTotals> {
+  const [totals] = await database.query<CollectionTotals>(
+    'SELECT count(*) AS documentCount, total(size_bytes) AS sizeBytes FROM documents WHERE collection = ?',
+    [collection],
+  );
+  return totals;
+}
+
 export function findDocument(database: SqlExecutor, id: string): Promise<StoredDocument | null> {
   return database.queryFirst(`${SELECT_DOCUMENTS} WHERE id = ?`, [id]);
 }

@@ -1,19 +1,19 @@
 import { buildFileName, deduplicateFileNames } from '../../../shared/lib';
 import type { FileSystem } from '../../../shared/services';
-import { createTemporaryDirectory, type MediaStore } from '../../../shared/storage';
+import { createStoreTemporaryDirectory, type DataStore } from '../../../shared/storage';
 import type { StoredDocument } from './document';
 
 /** Writes temporary copies under the documents' own names, for other apps, and returns the paths. */
 export async function writeNamedCopies(
   fileSystem: FileSystem,
-  media: MediaStore,
+  store: DataStore,
   documents: StoredDocument[],
 ): Promise<string[]> {
-  const directory = await createTemporaryDirectory(fileSystem);
+  const directory = await createStoreTemporaryDirectory(fileSystem, store.id);
   const fileNames = documents.map(({ name, extension }) => buildFileName(name, extension));
   const paths = deduplicateFileNames(fileNames).map(fileName => `${directory}/${fileName}`);
   for (const [index, document] of documents.entries()) {
-    await media.exportFile(document.path, paths[index]);
+    await store.media.exportFile(document.path, paths[index]);
   }
   return paths;
 }

@@ -73,7 +73,9 @@ export default {
   'quality.best': 'Best',
   aboutSize: 'about {{size}}',
   files: 'Files',
+  vault: 'Vault',
   saveToFiles: 'Save to Files',
+  saveToVault: 'Save to Vault',
   shareAsImages: 'Share as JPEGs',
   preparingPages: 'Preparing pages',
   pdfTooLarge:

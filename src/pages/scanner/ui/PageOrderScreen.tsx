@@ -11,6 +11,7 @@ import { setPageOrder } from '../model/pageRepository';
 import type { ScanPage } from '../model/scan';
 import { useChangeDraft, useDraft } from '../model/scanQueries';
 import { PagePreview } from './PagePreview';
+import { withDraftGate } from './withDraftGate';
 
 const COLUMN_COUNT = 3;
 
@@ -59,7 +60,7 @@ function PageCell({ pages, page, onOpen, onReorder }: PageCellProps): ReactNode 
   );
 }
 
-export default function PageOrderScreen({ navigation }: ScreenProps<'ScannerPages'>): ReactNode {
+function PageOrderScreen({ navigation }: ScreenProps<'ScannerPages'>): ReactNode {
   const t = useTranslate(scannerLocales);
   const tCommon = useTranslate(commonLocales);
   const playHaptic = usePlayHaptic();
@@ -112,3 +113,5 @@ const styles = StyleSheet.create({
   cell: { gap: spacing.xs },
   preview: { aspectRatio: 1 / Math.SQRT2 },
 });
+
+export default withDraftGate(PageOrderScreen);

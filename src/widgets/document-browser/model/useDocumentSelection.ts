@@ -2,35 +2,58 @@ import { useState } from 'react';
 import type { StoredDocument } from '../../../entities/document';
 import { useBackHandler } from '../../../shared/ui';
 
+interface SelectableItemProps {
+  role: 'checkbox' | 'button';
+  'aria-checked': boolean | undefined;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
 export interface DocumentSelection {
   selectedDocuments: StoredDocument[];
-  /** True while at least one document is selected. */
+  /** True from `startSelection` or the first toggle, until the last document is deselected. */
   isSelecting: boolean;
   isSelected: (document: StoredDocument) => boolean;
+  /** For a row or tile that calls `onOpen`, or toggles `document` while selecting. */
+  getItemProps: (document: StoredDocument, onOpen: () => void) => SelectableItemProps;
+  startSelection: () => void;
   toggleDocument: (document: StoredDocument) => void;
   selectDocuments: (documents: StoredDocument[]) => void;
   clearSelection: () => void;
 }
 
 export function useDocumentSelection(): DocumentSelection {
-  const [selectedDocuments, selectDocuments] = useState<StoredDocument[]>([]);
-  const isSelecting = selectedDocuments.length > 0;
+  const [selection, setSelection] = useState<StoredDocument[] | null>(null);
+  const selectedDocuments = selection ?? [];
+  const isSelecting = selection !== null;
   const isSelected = (document: StoredDocument): boolean =>
     selectedDocuments.some(({ id }) => id === document.id);
-  const clearSelection = (): void => selectDocuments([]);
+  const clearSelection = (): void => setSelection(null);
   useBackHandler(isSelecting, clearSelection);
 
   function toggleDocument(document: StoredDocument): void {
     const otherDocuments = selectedDocuments.filter(({ id }) => id !== document.id);
-    selectDocuments(isSelected(document) ? otherDocuments : [...otherDocuments, document]);
+    const documents = isSelected(document) ? otherDocuments : [...otherDocuments, document];
+    setSelection(documents.length > 0 ? documents : null);
+  }
+
+  function getItemProps(document: StoredDocument, onOpen: () => void): SelectableItemProps {
+    return {
+      role: isSelecting ? 'checkbox' : 'button',
+      'aria-checked': isSelecting ? isSelected(document) : undefined,
+      onPress: isSelecting ? () => toggleDocument(document) : onOpen,
+      onLongPress: () => toggleDocument(document),
+    };
   }
 
   return {
     selectedDocuments,
     isSelecting,
     isSelected,
+    getItemProps,
+    startSelection: () => setSelection([]),
     toggleDocument,
-    selectDocuments,
+    selectDocuments: setSelection,
     clearSelection,
   };
 }

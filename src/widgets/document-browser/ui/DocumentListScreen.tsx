@@ -10,7 +10,7 @@ import {
 } from '../../../entities/document';
 import { useFileImport, useSavedToast } from '../../../features/import-files';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
-import { useOpenRoute, type RouteTarget } from '../../../shared/navigation';
+import { useOpenRoute } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { defineSetting, useSetting } from '../../../shared/storage';
 import {
@@ -25,26 +25,28 @@ import {
 } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import { useDocumentSelection } from '../model/useDocumentSelection';
+import type { BrowserScreenProps } from './browserScreenProps';
 import { DocumentRow } from './DocumentRow';
 import { useDocumentActions, type GetExtraActions } from './useDocumentActions';
 import { useSelectionScreenProps } from './useSelectionScreenProps';
 
 const orderSetting = defineSetting('files.order', z.enum(DOCUMENT_ORDERS), 'newest');
 
-interface DocumentListScreenProps {
-  /** The tool's name, also used in "Saved to …". */
-  title: string;
-  emptyMessage: string;
-  getViewerRoute: (document: StoredDocument) => RouteTarget;
+interface DocumentListScreenProps extends BrowserScreenProps {
   getExtraActions?: GetExtraActions;
+  /** Decides when, and whether, the picker opens. */
+  guardImport?: (openPicker: () => void) => void;
 }
 
 /** The files of the current store, with search, sort, import and selection. */
 export function DocumentListScreen({
   title,
   emptyMessage,
+  actions,
+  subheader,
   getViewerRoute,
   getExtraActions,
+  guardImport = openPicker => openPicker(),
 }: DocumentListScreenProps): ReactNode {
   const t = useTranslate(documentBrowserLocales);
   const { formatDateGroup } = useFormatter();
@@ -59,7 +61,7 @@ export function DocumentListScreen({
   const filter = { collection: 'files', order, searchText } as const;
   const documents = useDocuments(filter);
   const selection = useDocumentSelection();
-  const { getActions, renameSheet } = useDocumentActions({
+  const { getActions, actionDialog } = useDocumentActions({
     getExtraActions,
     onRemoved: selection.clearSelection,
     onRenamed: selection.clearSelection,
@@ -72,16 +74,26 @@ export function DocumentListScreen({
   });
 
   const importFiles = (): void =>
-    startImport(() => services.filePicker.pickFiles({ allowsMultiple: true }));
+    guardImport(() => startImport(() => services.filePicker.pickFiles({ allowsMultiple: true })));
   const hasNoFiles =
     searchText === '' && documents.data?.length === 0 && !documents.isPlaceholderData;
   const isOrderedByDate = order === 'newest' || order === 'oldest';
   const listControls = {
     actions: (
-      <IconButton icon="sort-vertical" label={t('sort')} onPress={() => setIsSortSheetOpen(true)} />
+      <>
+        <IconButton
+          icon="sort-vertical"
+          label={t('sort')}
+          onPress={() => setIsSortSheetOpen(true)}
+        />
+        {actions}
+      </>
     ),
     subheader: (
-      <SearchField label={t('searchFiles')} value={searchText} onChangeText={setSearchText} />
+      <>
+        {subheader}
+        <SearchField label={t('searchFiles')} value={searchText} onChangeText={setSearchText} />
+      </>
     ),
     floatingAction: (
       <IconButton variant="floating" icon="plus" label={t('importFiles')} onPress={importFiles} />
@@ -89,7 +101,12 @@ export function DocumentListScreen({
   };
 
   return (
-    <Screen title={title} layout="fullBleed" {...(!hasNoFiles && listControls)} {...selectionProps}>
+    <Screen
+      title={title}
+      layout="fullBleed"
+      {...(hasNoFiles ? { actions, subheader } : listControls)}
+      {...selectionProps}
+    >
       <PagedList
         query={documents}
         getKey={({ id }) => id}
@@ -139,7 +156,7 @@ export function DocumentListScreen({
           onClose={() => setMenuDocument(null)}
         />
       )}
-      {renameSheet}
+      {actionDialog}
       {importDialog}
     </Screen>
   );

@@ -27,7 +27,6 @@ export function DocumentRow({
   const styles = useStyles();
   const { isSelecting } = selection;
   const isSelected = selection.isSelected(document);
-  const toggleSelection = (): void => selection.toggleDocument(document);
   const name = getDisplayName(document);
   const details = [
     ...(document.pageCount === null ? [] : [t('pageCount', { count: document.pageCount })]),
@@ -38,11 +37,8 @@ export function DocumentRow({
   return (
     <View style={styles.root}>
       <Touchable
+        {...selection.getItemProps(document, onOpen)}
         label={[name, ...details].join(', ')}
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={isSelecting ? isSelected : undefined}
-        onPress={isSelecting ? toggleSelection : onOpen}
-        onLongPress={toggleSelection}
         style={styles.content}
       >
         {document.thumbnailPath === null ? (

@@ -30,7 +30,7 @@ function DocumentViewer({ document, getExtraActions }: DocumentViewerProps): Rea
   const tCommon = useTranslate(commonLocales);
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { getActions, shareDocuments, renameSheet } = useDocumentActions({
+  const { getActions, shareDocuments, actionDialog } = useDocumentActions({
     getExtraActions,
     onRemoved: () => navigation.goBack(),
   });
@@ -69,7 +69,7 @@ function DocumentViewer({ document, getExtraActions }: DocumentViewerProps): Rea
           onClose={() => setIsMenuOpen(false)}
         />
       )}
-      {renameSheet}
+      {actionDialog}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { useServices } from '../../../shared/services';
 import { useStoreMutation } from '../../../shared/storage';
 import { NameSheet, useConfirm, useToast, type SheetAction } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
+import { useMoveAction } from './useMoveAction';
 
 /** A tool's own actions. One that takes `documents` out of the list then calls `onRemoved`. */
 export type GetExtraActions = (documents: StoredDocument[], onRemoved: () => void) => SheetAction[];
@@ -20,7 +21,7 @@ interface DocumentActions {
   getActions: (documents: StoredDocument[]) => SheetAction[];
   shareDocuments: (documents: StoredDocument[]) => void;
   /** Render it anywhere in the screen. */
-  renameSheet: ReactNode;
+  actionDialog: ReactNode;
 }
 
 interface DocumentActionOptions {
@@ -42,17 +43,18 @@ export function useDocumentActions({
   const [renamedDocument, setRenamedDocument] = useState<StoredDocument | null>(null);
   const { mutate: renameDocument } = useRenameDocument();
   const { mutate: deleteDocuments } = useDeleteDocuments(onRemoved);
+  const { getMoveActions, moveDialog } = useMoveAction(onRemoved);
 
   const { mutate: shareDocuments } = useStoreMutation(
     [],
-    async ({ media }, documents: StoredDocument[]) =>
-      sharing.shareFiles(await writeNamedCopies(fileSystem, media, documents)),
+    async (store, documents: StoredDocument[]) =>
+      sharing.shareFiles(await writeNamedCopies(fileSystem, store, documents)),
   );
 
   const { mutate: exportDocuments } = useStoreMutation(
     [],
-    async ({ media }, documents: StoredDocument[]) => {
-      const paths = await writeNamedCopies(fileSystem, media, documents);
+    async (store, documents: StoredDocument[]) => {
+      const paths = await writeNamedCopies(fileSystem, store, documents);
       if (await filePicker.exportFiles(paths)) showToast({ message: t('exported') });
     },
   );
@@ -81,6 +83,7 @@ export function useDocumentActions({
       { icon: 'download', label: t('export'), onPress: () => exportDocuments(documents) },
       ...(documents.length === 1 ? [renameAction] : []),
       ...(getExtraActions?.(documents, onRemoved) ?? []),
+      ...getMoveActions(documents),
       {
         icon: 'trash',
         label: tCommon('delete'),
@@ -107,5 +110,5 @@ export function useDocumentActions({
       onClose={() => setRenamedDocument(null)}
     />
   );
-  return { getActions, shareDocuments, renameSheet };
+  return { getActions, shareDocuments, actionDialog: renameSheet ?? moveDialog };
 }

@@ -7,15 +7,10 @@ import {
 import { ALL_ROWS } from '../../../shared/database';
 import { useTranslate } from '../../../shared/i18n';
 import { useStoreMutation } from '../../../shared/storage';
-import {
-  IconButton,
-  Toolbar,
-  ToolbarButton,
-  type Screen,
-  type SheetAction,
-} from '../../../shared/ui';
+import { IconButton, type Screen, type SheetAction } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import type { DocumentSelection } from '../model/useDocumentSelection';
+import { ActionToolbar } from './ActionToolbar';
 
 /** Returns the header and footer that replace a list's own while documents are selected. */
 export function useSelectionScreenProps(
@@ -36,12 +31,8 @@ export function useSelectionScreenProps(
       <IconButton icon="check-double" label={t('selectAll')} onPress={() => selectAll.mutate()} />
     ),
     floatingAction: null,
-    footer: (
-      <Toolbar>
-        {getActions(selectedDocuments).map(({ icon, label, onPress }) => (
-          <ToolbarButton key={label} icon={icon} label={label} onPress={onPress} />
-        ))}
-      </Toolbar>
+    footer: selectedDocuments.length > 0 && (
+      <ActionToolbar actions={getActions(selectedDocuments)} />
     ),
   };
 }

@@ -6,6 +6,7 @@ import { CAMERA_PALETTE, ThemeContext } from '../../../../shared/theme';
 import { Button, MessageState, Screen } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
 import { LeaveScanGuard } from '../LeaveScanGuard';
+import { withDraftGate } from '../withDraftGate';
 import { CameraScreen } from './CameraScreen';
 import { usePageInput, type PageInput } from './usePageInput';
 
@@ -78,7 +79,7 @@ function CaptureContent({ pageInput }: { pageInput: PageInput }): ReactNode {
   );
 }
 
-export default function CaptureScreen({ route }: ScreenProps<'ScannerCapture'>): ReactNode {
+function CaptureScreen({ route }: ScreenProps<'ScannerCapture'>): ReactNode {
   const pageInput = usePageInput(route.params?.retakePageId);
   return (
     <>
@@ -88,3 +89,5 @@ export default function CaptureScreen({ route }: ScreenProps<'ScannerCapture'>):
     </>
   );
 }
+
+export default withDraftGate(CaptureScreen);

@@ -6,6 +6,7 @@ import { Button, QueryScreen, Screen, Text, Toolbar, ToolbarButton } from '../..
 import { scannerLocales } from '../../locales';
 import type { ScanPage } from '../../model/scan';
 import { useDraft } from '../../model/scanQueries';
+import { withDraftGate } from '../withDraftGate';
 import { CropCanvas } from './CropCanvas';
 import { useCropEditor } from './useCropEditor';
 
@@ -46,7 +47,7 @@ function CropEditor({ page, onSaved }: { page: ScanPage; onSaved: () => void }):
   );
 }
 
-export default function CropScreen({ navigation, route }: ScreenProps<'ScannerCrop'>): ReactNode {
+function CropScreen({ navigation, route }: ScreenProps<'ScannerCrop'>): ReactNode {
   const t = useTranslate(scannerLocales);
   const draft = useDraft();
   const { pageId } = route.params;
@@ -69,3 +70,5 @@ export default function CropScreen({ navigation, route }: ScreenProps<'ScannerCr
     </ThemeContext>
   );
 }
+
+export default withDraftGate(CropScreen);

@@ -19,6 +19,7 @@ import type { Scan } from '../../model/scan';
 import { useDraft } from '../../model/scanQueries';
 import { LeaveScanGuard } from '../LeaveScanGuard';
 import { PagePreview } from '../PagePreview';
+import { withDraftGate } from '../withDraftGate';
 import { FilterPicker } from './FilterPicker';
 import { PageToolbar } from './PageToolbar';
 import { SaveSheet } from './SaveSheet';
@@ -93,7 +94,7 @@ function PageReview({ draft, output, onAddPage, navigation, route }: PageReviewP
   );
 }
 
-export default function ReviewScreen(props: ScreenProps<'ScannerReview'>): ReactNode {
+function ReviewScreen(props: ScreenProps<'ScannerReview'>): ReactNode {
   const t = useTranslate(scannerLocales);
   const draft = useDraft();
   const output = useScanOutput();
@@ -127,3 +128,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, paddingHorizontal: 10, paddingTop: spacing.xs, paddingBottom: spacing.md },
   neighborPage: { opacity: 0.6 },
 });
+
+export default withDraftGate(ReviewScreen);

@@ -86,7 +86,10 @@ function SaveForm({ draft, output }: SaveFormProps): ReactNode {
       </Section>
       <View style={styles.actions}>
         <Button label={t('saveToFiles')} onPress={() => output.saveToFiles(request)} />
-        <TextButton label={t('shareAsImages')} onPress={() => output.shareAsImages(request)} />
+        <View style={styles.otherActions}>
+          <TextButton label={t('saveToVault')} onPress={() => output.saveToVault(request)} />
+          <TextButton label={t('shareAsImages')} onPress={() => output.shareAsImages(request)} />
+        </View>
       </View>
     </>
   );
@@ -104,4 +107,12 @@ export function SaveSheet({
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: spacing.sm, marginBottom: -spacing.md } });
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm, marginBottom: -spacing.md },
+  otherActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: spacing.lg,
+  },
+});

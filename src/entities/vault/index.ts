@@ -1,0 +1,10 @@
+export {
+  disableBiometricUnlock,
+  enableBiometricUnlock,
+  isBiometricUnlockEnabled,
+} from './model/biometrics';
+export { openVault } from './model/openVault';
+export { changePin, createVault, PIN_LENGTH, verifyPin } from './model/pin';
+export { getPinRetryTime } from './model/pinThrottle';
+export { runTransfer, type TransferStores } from './model/transfer';
+export { hasVaultPin, VAULT_DIRECTORY_NAME, VAULT_TABLE_NAMES } from './model/vaultRepository';

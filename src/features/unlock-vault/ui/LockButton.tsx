@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslate } from '../../../shared/i18n';
+import { IconButton } from '../../../shared/ui';
+import { unlockVaultLocales } from '../locales';
+import { useVaultSession } from './VaultSessionProvider';
+
+/** Renders nothing until a PIN exists. */
+export function LockButton(): ReactNode {
+  const t = useTranslate(unlockVaultLocales);
+  const { hasPin, lockVault } = useVaultSession();
+  return hasPin && <IconButton icon="lock" label={t('lockNow')} onPress={lockVault} />;
+}

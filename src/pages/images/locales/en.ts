@@ -1,0 +1,4 @@
+export default {
+  title: 'Images',
+  empty: 'Keep photos here, away from your gallery.',
+};

@@ -1,0 +1,117 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { DOCUMENTS_RESOURCE, importDocument, useDocuments } from '../../../entities/document';
+import { useFileImport, useSavedToast } from '../../../features/import-files';
+import { commonLocales, useTranslate } from '../../../shared/i18n';
+import { useOpenRoute } from '../../../shared/navigation';
+import { useServices } from '../../../shared/services';
+import { spacing } from '../../../shared/theme';
+import { EmptyState, IconButton, Notice, PagedList, Screen } from '../../../shared/ui';
+import { documentBrowserLocales } from '../locales';
+import { IMAGE_FILTER } from '../model/imageFilter';
+import { useDocumentSelection } from '../model/useDocumentSelection';
+import type { BrowserScreenProps } from './browserScreenProps';
+import { ImageTile } from './ImageTile';
+import { ImageTotals } from './ImageTotals';
+import { useDocumentActions } from './useDocumentActions';
+import { useSelectionScreenProps } from './useSelectionScreenProps';
+
+// A 12-megapixel photo keeps its size.
+const PICKER_OPTIONS = { maxCount: 100, maxDimension: 4096 };
+const MIN_COLUMN_COUNT = 3;
+const TARGET_TILE_WIDTH = 130;
+
+/** The images of the current store, with import and selection. */
+export function ImageGridScreen({
+  title,
+  emptyMessage,
+  actions,
+  subheader,
+  getViewerRoute,
+}: BrowserScreenProps): ReactNode {
+  const t = useTranslate(documentBrowserLocales);
+  const tCommon = useTranslate(commonLocales);
+  const services = useServices();
+  const openRoute = useOpenRoute();
+  const showSavedToast = useSavedToast();
+  const { width } = useWindowDimensions();
+  const [isNoticeVisible, setIsNoticeVisible] = useState(false);
+
+  const images = useDocuments(IMAGE_FILTER);
+  const selection = useDocumentSelection();
+  const { getActions, actionDialog } = useDocumentActions({
+    onRemoved: selection.clearSelection,
+    onRenamed: selection.clearSelection,
+  });
+  const selectionProps = useSelectionScreenProps(selection, IMAGE_FILTER, getActions);
+  const { startImport, importDialog } = useFileImport({
+    resourceNames: [DOCUMENTS_RESOURCE],
+    importFile: (store, file) => importDocument(services, store, file, 'image'),
+    onImported(documents) {
+      setIsNoticeVisible(true);
+      // The last one imported comes first in the viewer.
+      showSavedToast(title, getViewerRoute(documents[documents.length - 1]));
+    },
+  });
+
+  const importPhotos = (): void =>
+    startImport(() => services.photoPicker.pickPhotos(PICKER_OPTIONS));
+  const hasImages = Boolean(images.data?.length);
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_TILE_WIDTH));
+
+  return (
+    <Screen
+      title={title}
+      layout="fullBleed"
+      actions={
+        <>
+          {hasImages && (
+            <IconButton icon="checkbox-on" label={t('select')} onPress={selection.startSelection} />
+          )}
+          {actions}
+        </>
+      }
+      subheader={
+        <>
+          {subheader}
+          {isNoticeVisible && (
+            <Notice
+              message={t('originalsRemain')}
+              action={{ label: tCommon('ok'), onPress: () => setIsNoticeVisible(false) }}
+            />
+          )}
+        </>
+      }
+      floatingAction={
+        hasImages && (
+          <IconButton
+            variant="floating"
+            icon="plus"
+            label={t('importPhotos')}
+            onPress={importPhotos}
+          />
+        )
+      }
+      {...selectionProps}
+    >
+      <PagedList
+        query={images}
+        getKey={({ id }) => id}
+        grid={{ columnCount, gap: spacing.xs }}
+        ListHeaderComponent={ImageTotals}
+        renderItem={document => (
+          <ImageTile
+            document={document}
+            selection={selection}
+            onOpen={() => openRoute(getViewerRoute(document))}
+          />
+        )}
+        emptyState={
+          <EmptyState icon="photography-photo-image" message={emptyMessage} onAdd={importPhotos} />
+        }
+      />
+      {actionDialog}
+      {importDialog}
+    </Screen>
+  );
+}
