@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Services } from '../services';
 import type { DataStore } from '../storage';
+import type { IconName } from '../ui';
 import type { RouteTarget } from './routes';
 
 /** What a tool needs to derive its reminders and activities from stored data. */
@@ -20,6 +21,12 @@ export interface Reminder {
   title: string;
   body: string;
   target: RouteTarget;
+  /** The Agenda's icon. It defaults to a bell, which does not reveal the tool. */
+  icon?: IconName;
+  /** The Agenda's second line. It defaults to the time left today, and to `body` on later days. */
+  detail?: string;
+  /** Gives an alarm a Snooze button. Its `target` is a ringing screen, which opens on delivery. */
+  canSnooze?: boolean;
 }
 
 /** Something in progress, shown at the top of the Agenda. */

@@ -1,0 +1,5 @@
+export default {
+  inMinutes: 'in {{minutes}} min',
+  inHours: 'in {{hours}} h {{minutes}} min',
+  inDays: 'in {{days}} d {{hours}} h',
+};

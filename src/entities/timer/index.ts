@@ -1,0 +1,3 @@
+export * from './model/timer';
+export * from './model/timerQueries';
+export { readTimers, updateTimer } from './model/timerRepository';

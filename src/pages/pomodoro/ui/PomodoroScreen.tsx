@@ -1,0 +1,83 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useState, type ReactNode } from 'react';
+import { createTimer, listPhaseEnds, useTimers, type Timer } from '../../../entities/timer';
+import { useFormatter, useTranslate } from '../../../shared/i18n';
+import { useSetting } from '../../../shared/storage';
+import { ButtonRow, IconButton, QueryScreen, Screen } from '../../../shared/ui';
+import {
+  PauseButton,
+  ResetIconButton,
+  SkipButton,
+  StartButton,
+  TimerDisplay,
+  usePhaseIndex,
+  useTimerActions,
+} from '../../../widgets/timer-display';
+import { pomodoroLocales } from '../locales';
+import { buildSessionPhases, getPhaseLabel, sessionSetting } from '../model/session';
+import { SessionSheet } from './SessionSheet';
+import { TodayRounds } from './TodayRounds';
+
+function useCaption(timer: Timer, phaseIndex: number): string {
+  const t = useTranslate(pomodoroLocales);
+  const { formatTime } = useFormatter();
+  const [session] = useSetting(sessionSetting);
+  if (phaseIndex === timer.phases.length) return t('finishedHint');
+
+  const phaseEnd = listPhaseEnds(timer).find(end => end.phaseIndex === phaseIndex);
+  if (!phaseEnd) return t('plan', { work: session.workMinutes, rest: session.breakMinutes });
+
+  const time = formatTime(phaseEnd.time);
+  const nextPhase = timer.phases.at(phaseIndex + 1);
+  if (!nextPhase) return t('endsAt', { time });
+  return nextPhase.type === 'work'
+    ? t('roundAt', { round: nextPhase.roundNumber, time })
+    : t('breakAt', { minutes: nextPhase.durationMs / millisecondsInMinute, time });
+}
+
+function SessionScreen({ storedTimer }: { storedTimer: Timer | undefined }): ReactNode {
+  const t = useTranslate(pomodoroLocales);
+  const [session] = useSetting(sessionSetting);
+  const { startTimer } = useTimerActions('pomodoro');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const plannedPhases = buildSessionPhases(session);
+  const timer = storedTimer ?? createTimer(plannedPhases, null);
+  const phaseIndex = usePhaseIndex(timer);
+  const caption = useCaption(timer, phaseIndex);
+  const isActive = storedTimer !== undefined && phaseIndex < timer.phases.length;
+
+  const actions = (
+    <>
+      {storedTimer && <ResetIconButton kind="pomodoro" timer={timer} />}
+      <IconButton icon="settings-2" label={t('settings')} onPress={() => setIsSheetOpen(true)} />
+    </>
+  );
+  const footer = isActive ? (
+    <ButtonRow>
+      <SkipButton kind="pomodoro" />
+      <PauseButton kind="pomodoro" timer={timer} />
+    </ButtonRow>
+  ) : (
+    <StartButton onPress={() => startTimer(plannedPhases)} />
+  );
+
+  return (
+    <Screen title={t('title')} actions={actions} footer={footer}>
+      <TimerDisplay timer={timer} label={getPhaseLabel(timer, phaseIndex)} caption={caption} />
+      <TodayRounds phaseIndex={phaseIndex} />
+      {isSheetOpen && (
+        <SessionSheet isSessionActive={isActive} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export default function PomodoroScreen(): ReactNode {
+  const t = useTranslate(pomodoroLocales);
+  return (
+    <QueryScreen title={t('title')} query={useTimers()}>
+      {timers => <SessionScreen storedTimer={timers.pomodoro} />}
+    </QueryScreen>
+  );
+}

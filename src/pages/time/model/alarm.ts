@@ -1,0 +1,118 @@
+import { addDays } from 'date-fns/addDays';
+import { millisecondsInHour } from 'date-fns/constants';
+import { parseISO } from 'date-fns/parseISO';
+import range from 'lodash-es/range';
+import xor from 'lodash-es/xor';
+import { getTranslate } from '../../../shared/i18n';
+import { formatLocalDate } from '../../../shared/lib';
+import type { TimeOfDay } from '../../../shared/services';
+import { timeLocales } from '../locales';
+
+/** In display order, numbered as by `Date.getDay`. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
+
+const MONDAY_TO_FRIDAY = WEEKDAYS.slice(0, 5);
+const SCHEDULED_DAY_COUNT = 30;
+const RINGING_TIMEOUT_MS = millisecondsInHour;
+
+export type Weekday = (typeof WEEKDAYS)[number];
+
+export interface AlarmDraft extends TimeOfDay {
+  id: string;
+  label: string;
+  /** Empty for an alarm that rings once. */
+  weekdays: Weekday[];
+  snoozeMinutes: number;
+}
+
+export interface Alarm extends AlarmDraft {
+  isEnabled: boolean;
+  enabledAt: number;
+  /** The local date on which it rings if `weekdays` is empty. */
+  firstDate: string;
+  snoozedUntil: number | null;
+  /** When it was last snoozed or dismissed. */
+  silencedAt: number | null;
+}
+
+interface Occurrence {
+  /** The same in every time zone, so that the scheduler recognises one that has already rung. */
+  id: string;
+  time: number;
+  isSnooze: boolean;
+}
+
+/** `Date` moves a time that daylight saving skips forward, and takes the first of a repeated one. */
+function getTimeOnDay({ hour, minute }: TimeOfDay, day: Date): number {
+  return new Date(day.getFullYear(), day.getMonth(), day.getDate(), hour, minute).getTime();
+}
+
+/** Returns local noons, which no daylight-saving transition moves to another date. */
+function listDays(now: number, dayOffsets: number[]): Date[] {
+  const noon = getTimeOnDay({ hour: 12, minute: 0 }, new Date(now));
+  return dayOffsets.map(dayOffset => addDays(noon, dayOffset));
+}
+
+export function buildEnabledAlarm(draft: AlarmDraft, now: number): Alarm {
+  const [today, tomorrow] = listDays(now, [0, 1]);
+  const firstDate = formatLocalDate(getTimeOnDay(draft, today) > now ? today : tomorrow);
+  return {
+    ...draft,
+    label: draft.label.trim(),
+    isEnabled: true,
+    enabledAt: now,
+    firstDate,
+    snoozedUntil: null,
+    silencedAt: null,
+  };
+}
+
+/** Starts yesterday, since an alarm from before midnight can still be ringing. */
+function listOccurrences(alarm: Alarm, now: number): Occurrence[] {
+  if (!alarm.isEnabled) return [];
+  const days =
+    alarm.weekdays.length === 0
+      ? [parseISO(alarm.firstDate)]
+      : listDays(now, range(-1, SCHEDULED_DAY_COUNT + 1)).filter(day =>
+          alarm.weekdays.some(weekday => weekday === day.getDay()),
+        );
+  const occurrences = days.map(day => ({
+    id: `${alarm.id}/${alarm.enabledAt}/${formatLocalDate(day)}`,
+    time: getTimeOnDay(alarm, day),
+    isSnooze: false,
+  }));
+  const time = alarm.snoozedUntil;
+  if (time === null) return occurrences;
+  return [{ id: `${alarm.id}/${time}`, time, isSnooze: true }, ...occurrences];
+}
+
+export function listUpcomingOccurrences(alarm: Alarm, now: number): Occurrence[] {
+  return listOccurrences(alarm, now).filter(({ time }) => time > now);
+}
+
+/** Returns null if none of `alarms` will ring again. */
+export function getNextRingTime(alarms: Alarm[], now: number): number | null {
+  const times = alarms.flatMap(alarm =>
+    listUpcomingOccurrences(alarm, now).map(({ time }) => time),
+  );
+  return times.length === 0 ? null : Math.min(...times);
+}
+
+export function isAlarmRinging(alarm: Alarm, now: number): boolean {
+  const earliestTime = Math.max(now - RINGING_TIMEOUT_MS, alarm.silencedAt ?? alarm.enabledAt);
+  return listOccurrences(alarm, now).some(({ time }) => time > earliestTime && time <= now);
+}
+
+export function getAlarmTitle({ label }: AlarmDraft): string {
+  return label === '' ? getTranslate(timeLocales)('alarm') : label;
+}
+
+export function describeWeekdays(weekdays: Weekday[]): string {
+  const t = getTranslate(timeLocales);
+  if (weekdays.length === 0) return t('once');
+  if (weekdays.length === WEEKDAYS.length) return t('everyDay');
+  if (xor(weekdays, MONDAY_TO_FRIDAY).length === 0) return t('mondayToFriday');
+  return WEEKDAYS.filter(weekday => weekdays.includes(weekday))
+    .map(weekday => t(`weekday.${weekday}`))
+    .join(', ');
+}

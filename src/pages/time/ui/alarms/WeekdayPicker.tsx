@@ -1,0 +1,38 @@
+import xor from 'lodash-es/xor';
+import type { ReactNode } from 'react';
+import { useTranslate } from '../../../../shared/i18n';
+import { Chip, ChipGroup, Section } from '../../../../shared/ui';
+import { timeLocales } from '../../locales';
+import { WEEKDAYS, type Weekday } from '../../model/alarm';
+
+interface WeekdayPickerProps {
+  weekdays: Weekday[];
+  onChange: (weekdays: Weekday[]) => void;
+}
+
+export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
+  const t = useTranslate(timeLocales);
+  const isEveryDay = weekdays.length === WEEKDAYS.length;
+  return (
+    <Section title={t('repeat')}>
+      <ChipGroup>
+        {WEEKDAYS.map(weekday => (
+          <Chip
+            key={weekday}
+            role="checkbox"
+            label={t(`weekday.${weekday}`)}
+            isSelected={weekdays.includes(weekday)}
+            onPress={() => onChange(xor(weekdays, [weekday]))}
+          />
+        ))}
+        <Chip
+          role="checkbox"
+          icon="repeat"
+          label={t('everyDay')}
+          isSelected={isEveryDay}
+          onPress={() => onChange(isEveryDay ? [] : [...WEEKDAYS])}
+        />
+      </ChipGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,6 @@
+export { ActivityPanel } from './ui/ActivityPanel';
+export { PauseButton, ResetIconButton, SkipButton, StartButton } from './ui/TimerButtons';
+export { TimerDisplay } from './ui/TimerDisplay';
+export { TimerPanel } from './ui/TimerPanel';
+export { useClockSelector, usePhaseIndex } from './ui/useClockSelector';
+export { useTimerActions } from './ui/useTimerActions';
