@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter, useTranslate } from '../../../shared/i18n';
+import { spacing } from '../../../shared/theme';
+import { Text, Touchable } from '../../../shared/ui';
+import { useReadingStatus, type ReadingCellProps } from '../../../widgets/reading-list';
+import { articlesLocales } from '../locales';
+
+export function ArticleRow({ item, menuButton, onOpen, onOpenMenu }: ReadingCellProps): ReactNode {
+  const t = useTranslate(articlesLocales);
+  const { formatNumber } = useFormatter();
+  const details = [
+    t('readingTime', { minutes: formatNumber(item.readingMinutes ?? 1) }),
+    useReadingStatus(item),
+    item.siteName ?? item.author,
+  ].filter(Boolean);
+
+  return (
+    <View style={styles.root}>
+      <Touchable
+        label={[item.title, ...details].join(', ')}
+        onPress={onOpen}
+        onLongPress={onOpenMenu}
+        style={styles.content}
+      >
+        <Text variant="button" numberOfLines={3}>
+          {item.title}
+        </Text>
+        <Text variant="small" color="secondaryText" numberOfLines={2}>
+          {item.excerpt}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {details.join(' · ')}
+        </Text>
+      </Touchable>
+      {menuButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.md },
+  content: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
+});

@@ -1,0 +1,2 @@
+export { PagedReader } from './ui/PagedReader';
+export { TextReader } from './ui/TextReader';

@@ -1,0 +1,2 @@
+export { useReadingStatus } from './model/useReadingStatus';
+export { ReadingListScreen, type ReadingCellProps } from './ui/ReadingListScreen';
