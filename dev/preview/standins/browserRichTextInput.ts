@@ -1,5 +1,6 @@
 import { lazy } from 'react';
 import type { FileSystem, PickedFile, Services } from '../../../src/shared/services';
+import './browserRichTextInput.css';
 
 /** The phone's adapter, on the library's own web build. */
 export function createBrowserRichTextInput(fileSystem: FileSystem): Services['RichTextInput'] {

@@ -19,7 +19,7 @@ const NOTES = [
     title: 'Coast weekend',
     bodyHtml:
       '<p>Train at <b>08:12</b>. Book the room with the view, ask about <i>late check-out</i>.</p>' +
-      `<h2>To pack</h2>${buildChecklist(['Boots', 'Tide table'], ['Flask'])}`,
+      `<br><h2>To pack</h2>${buildChecklist(['Boots', 'Tide table'], ['Flask'])}`,
     ageHours: 0.5,
     photoNames: ['noon', 'dusk'] as const,
   },

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { createPickedFile } from '../../../dev/standins/pickedFile';
 import { openTool, pressButton, typeText } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
@@ -12,6 +13,10 @@ async function writeNote(text) {
   await typeText('Note text', `<html><p>${text}</p></html>`);
   await screen.findByText(/^Saved ·/);
   return device;
+}
+
+function listShownPhotos() {
+  return screen.getAllByLabelText(/^Photo \d of/).flatMap(button => button.findAllByType(Image));
 }
 
 it('acceptance check 1: refuses a third photo on a saved note', async () => {
@@ -29,7 +34,7 @@ it('acceptance check 1: refuses a third photo on a saved note', async () => {
 
   await openTool(notesTool, device);
   await pressButton(/^Coast weekend/);
-  expect(await screen.findAllByLabelText(/^Photo \d of/)).toHaveLength(2);
+  await waitFor(() => expect(listShownPhotos()).toHaveLength(2));
 });
 
 it('applies the photo limit to pasted images', async () => {
@@ -39,7 +44,7 @@ it('applies the photo limit to pasted images', async () => {
     fireEvent(screen.getByLabelText('Note text'), 'pasteImages', [image, image, image]),
   );
   await screen.findByText('Up to 2 photos');
-  expect(await screen.findAllByLabelText(/^Photo \d of/)).toHaveLength(2);
+  await waitFor(() => expect(listShownPhotos()).toHaveLength(2));
 });
 
 it('writes typed text to disk while the editor is open', async () => {

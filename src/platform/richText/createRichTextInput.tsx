@@ -99,6 +99,7 @@ export function createRichTextInput(
     const styles = useMemo(() => buildStyles(colors), [colors]);
     const editorRef = useRef<EnrichedTextInputInstance>(null);
     const isFocusedRef = useRef(false);
+    const isLoadedRef = useRef(false);
     // The library replaces its content whenever `defaultValue` changes.
     const [mountHtml] = useState(initialHtml);
 
@@ -113,7 +114,8 @@ export function createRichTextInput(
 
     function reportHtml(html: string): void {
       // An empty document can be reported before `defaultValue` is loaded. It is not an edit.
-      if (isFocusedRef.current || hasText(html)) onChangeHtml(html);
+      isLoadedRef.current ||= isFocusedRef.current || hasText(html);
+      if (isLoadedRef.current) onChangeHtml(html);
     }
 
     return (

@@ -2,6 +2,7 @@ export default {
   title: 'Journal',
   empty: 'Keep a few lines about each day.',
   searchJournal: 'Search journal',
+  closeSearch: 'Close search',
   calendar: 'Calendar',
   writeToday: 'Write about today',
   todayPrompt: 'How was today?',

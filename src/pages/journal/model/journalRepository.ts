@@ -76,7 +76,8 @@ export function saveEntry(
   return database.execute(
     `INSERT INTO journal_entries (date, mood, updated_at, body, search_text) VALUES (?, ?, ?, ?, ?)
     ON CONFLICT (date) DO UPDATE SET mood = excluded.mood, updated_at = excluded.updated_at,
-      body = excluded.body, search_text = excluded.search_text`,
+      body = excluded.body, search_text = excluded.search_text
+    WHERE body <> excluded.body OR mood IS NOT excluded.mood`,
     [date, mood, updatedAt, body, buildSearchText([body])],
   );
 }

@@ -46,7 +46,7 @@ export function CalendarDay({
           {day.getDate()}
         </Text>
         <View style={styles.marker}>
-          {entry && <Icon name={mood ? ICON_BY_MOOD[mood] : 'article'} />}
+          {entry && <Icon name={mood ? ICON_BY_MOOD[mood] : 'pencil'} />}
           {!entry && !isFuture && <View style={styles.dot} />}
         </View>
       </View>

@@ -48,9 +48,8 @@ export default function JournalScreen({ navigation }: ScreenProps<'Journal'>): R
       actions={
         <>
           <IconButton
-            icon="search"
-            label={tCommon('search')}
-            isSelected={isSearching}
+            icon={isSearching ? 'close' : 'search'}
+            label={isSearching ? t('closeSearch') : tCommon('search')}
             onPress={toggleSearch}
           />
           <IconButton

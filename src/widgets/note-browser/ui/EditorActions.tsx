@@ -34,7 +34,7 @@ export function EditorActions({ noteId, note, draft }: EditorActionsProps): Reac
   return (
     <>
       <IconButton
-        icon="pin"
+        icon="bookmark"
         label={t('pin')}
         isSelected={isPinned}
         isDisabled={note === null}

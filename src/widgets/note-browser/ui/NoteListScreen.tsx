@@ -39,7 +39,7 @@ export function NoteListScreen({ title, tabs, getEditorRoute }: NoteListScreenPr
   const hasNoNotes = searchText === '' && notes.data?.length === 0 && !notes.isPlaceholderData;
   const addNote = (): void => openRoute(getEditorRoute(generateId()));
   const getMenuActions = (note: NoteSummary): SheetAction[] => [
-    { icon: 'pin', label: t(note.isPinned ? 'unpin' : 'pin'), onPress: () => togglePin(note) },
+    { icon: 'bookmark', label: t(note.isPinned ? 'unpin' : 'pin'), onPress: () => togglePin(note) },
     { icon: 'share', label: t('shareAsText'), onPress: () => shareNote(note.id) },
     {
       icon: 'trash',
