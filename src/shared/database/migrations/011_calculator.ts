@@ -1,1 +1,7 @@
-export default [];
+export default [
+  `CREATE TABLE calculations (
+    id INTEGER PRIMARY KEY,
+    calculation_json TEXT NOT NULL,
+    created_at INTEGER NOT NULL
+  ) STRICT`,
+];

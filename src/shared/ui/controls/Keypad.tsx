@@ -6,26 +6,30 @@ import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 const MAX_KEY_HEIGHT = 70;
+const MAX_DENSE_KEY_HEIGHT = 58;
 
 export interface KeypadKey {
   /** Announced, and also shown unless there is a `symbol` or an `icon`. */
   label: string;
   symbol?: string;
   icon?: IconName;
+  iconSize?: number;
+  isDisabled?: boolean;
   /** Digits are 'plain', functions 'strong', and the one main key or an active toggle 'primary'. */
   tone?: 'plain' | 'strong' | 'primary';
   onPress: () => void;
   onLongPress?: () => void;
 }
 
-function Key({ symbol, icon, tone = 'plain', ...touchableProps }: KeypadKey): ReactNode {
+function Key({ symbol, icon, iconSize, tone = 'plain', ...touchableProps }: KeypadKey): ReactNode {
   const styles = useStyles();
-  const color = tone === 'primary' ? 'background' : 'text';
+  const enabledColor = tone === 'primary' ? 'background' : 'text';
+  const color = touchableProps.isDisabled ? 'decoration' : enabledColor;
   const text = symbol ?? touchableProps.label;
   return (
     <Touchable {...touchableProps} style={[styles.key, styles[tone]]}>
       {icon ? (
-        <Icon name={icon} color={color} />
+        <Icon name={icon} size={iconSize} color={color} />
       ) : (
         <Text
           variant={text.length > 1 ? 'subheading' : 'heading'}
@@ -43,16 +47,18 @@ function Key({ symbol, icon, tone = 'plain', ...touchableProps }: KeypadKey): Re
 interface KeypadProps {
   /** Null leaves a cell empty. */
   rows: (KeypadKey | null)[][];
+  /** Lower keys and narrower gaps, for a keypad with many rows. */
+  isDense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Keys in a grid. On a short screen they shrink, down to the smallest touch target. */
-export function Keypad({ rows, style }: KeypadProps): ReactNode {
+export function Keypad({ rows, isDense = false, style }: KeypadProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.root, style]}>
+    <View style={[styles.root, isDense && styles.denseRoot, style]}>
       {rows.map((keys, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View key={rowIndex} style={[styles.row, isDense && styles.denseRow]}>
           {keys.map((key, keyIndex) =>
             key ? <Key key={keyIndex} {...key} /> : <View key={keyIndex} style={styles.key} />,
           )}
@@ -71,6 +77,8 @@ const useStyles = createStyleHook(colors => ({
     height: MAX_KEY_HEIGHT,
     minHeight: sizes.touchTarget,
   },
+  denseRoot: { gap: spacing.xs },
+  denseRow: { gap: spacing.xs, height: MAX_DENSE_KEY_HEIGHT },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile },
   plain: { backgroundColor: colors.fill },
   strong: { backgroundColor: colors.strongFill },

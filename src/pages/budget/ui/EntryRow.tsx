@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../../shared/i18n';
+import { sizes, spacing } from '../../../shared/theme';
+import { BlockMeter, Text, Touchable } from '../../../shared/ui';
+import { budgetLocales } from '../locales';
+import { computeShare, type BudgetEntry } from '../model/budgetEntry';
+import { AmountField } from './AmountField';
+import { useAmountDraft } from './useAmountDraft';
+
+const MIN_CATEGORY_WIDTH = 110;
+const MAX_METER_WIDTH = 150;
+
+interface EntryRowProps {
+  entry: BudgetEntry;
+  expenseTotal: number;
+  onCategoryPress: () => void;
+}
+
+export function EntryRow({ entry, expenseTotal, onCategoryPress }: EntryRowProps): ReactNode {
+  const t = useTranslate(budgetLocales);
+  const draft = useAmountDraft(entry);
+  const { category, type, amount } = entry;
+  const isInvalid = draft.errorMessage !== null;
+
+  return (
+    <View style={styles.root}>
+      <View style={styles.row}>
+        <Touchable
+          label={t('categoryActions', { category })}
+          onPress={onCategoryPress}
+          style={styles.category}
+        >
+          <Text variant="rowTitle" color={isInvalid ? 'danger' : 'text'}>
+            {category}
+          </Text>
+          {type === 'out' && (
+            <BlockMeter
+              fraction={computeShare(amount, expenseTotal)}
+              blockCount={16}
+              blockHeight={5}
+              style={styles.meter}
+            />
+          )}
+        </Touchable>
+        <AmountField label={t('amountLabel', { category })} draft={draft} />
+      </View>
+      {isInvalid && (
+        <Text variant="metadata" color="danger" align="right" role="alert" aria-live="polite">
+          {draft.errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { gap: spacing.xs, paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  category: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: MIN_CATEGORY_WIDTH,
+    minHeight: sizes.touchTarget,
+  },
+  meter: { maxWidth: MAX_METER_WIDTH },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../../shared/theme';
+import { MAX_FONT_SCALE, Text, useLayoutSize } from '../../../shared/ui';
+import { useSeparators } from '../../../widgets/number-entry';
+import { formatExpression, formatResult } from '../model/formatExpression';
+import { useHistory } from '../model/historyQueries';
+
+const MAX_LINE_COUNT = 4;
+const LINE_HEIGHT = 20;
+
+/** Fills the space above the display with as many of the latest calculations as fit. */
+export function RecentCalculations(): ReactNode {
+  const separators = useSeparators();
+  const { data: entries = [] } = useHistory();
+  const [{ height }, handleLayout] = useLayoutSize();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fittingCount = Math.floor(Math.max(height - spacing.md, 0) / (LINE_HEIGHT * fontScale));
+
+  return (
+    <View style={styles.root} onLayout={handleLayout}>
+      <View style={styles.lines}>
+        {entries.slice(0, Math.min(fittingCount, MAX_LINE_COUNT)).map(({ id, tokens, result }) => (
+          <Text
+            key={id}
+            variant="metadata"
+            color="secondaryText"
+            align="right"
+            numberOfLines={1}
+            ellipsizeMode="head"
+            style={styles.line}
+          >
+            {`${formatExpression(tokens, separators)} = ${formatResult(result, separators)}`}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin cancels the screen's gap, which the scientific keypad needs on a small screen.
+  root: { flex: 1, marginBottom: -spacing.md },
+  lines: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: spacing.md,
+    flexDirection: 'column-reverse',
+  },
+  line: { lineHeight: LINE_HEIGHT },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslate } from '../../../shared/i18n';
+import { formatDecimalText, parseNumberText } from '../../../shared/numbers';
+import { useSetting } from '../../../shared/storage';
+import { IconButton, Screen } from '../../../shared/ui';
+import { useNumberClipboard } from '../../../widgets/number-entry';
+import { converterLocales } from '../locales';
+import { convertValue } from '../model/convertValue';
+import { getUnitPair, selectionSetting, swapUnits } from '../model/unitSelection';
+import { CategoryChips } from './CategoryChips';
+import { ConversionPanel } from './ConversionPanel';
+import { ConverterKeypad } from './ConverterKeypad';
+import { OtherUnits } from './OtherUnits';
+import { useConverterInput } from './useConverterInput';
+
+export default function ConverterScreen(): ReactNode {
+  const t = useTranslate(converterLocales);
+  const [selection, setSelection] = useSetting(selectionSetting);
+  const input = useConverterInput(selection.categoryId);
+  const { copyNumber, pasteText, ambiguitySheet } = useNumberClipboard({
+    parseText: parseNumberText,
+    formatValue: formatDecimalText,
+    invalidMessage: t('pasteInvalid'),
+    onPaste: input.replaceInput,
+  });
+  const pair = getUnitPair(selection);
+  const conversion = convertValue(input.inputText, pair);
+  const handleSwap = (): void => setSelection(swapUnits(selection));
+
+  function copyResult(): void {
+    if (!conversion.failure) copyNumber(conversion.decimalText);
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      layout="fixed"
+      actions={<IconButton icon="clipboard" label={t('paste')} onPress={pasteText} />}
+      subheader={
+        <CategoryChips
+          selectedId={selection.categoryId}
+          onChange={categoryId => setSelection({ ...selection, categoryId })}
+        />
+      }
+    >
+      <ConversionPanel pair={pair} input={input} conversion={conversion} onSwap={handleSwap} />
+      <OtherUnits pair={pair} inputText={input.inputText} />
+      <ConverterKeypad input={input} onSwap={handleSwap} onCopy={copyResult} />
+      {ambiguitySheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../../shared/i18n';
+import { formatDecimalText } from '../../../shared/numbers';
+import { spacing } from '../../../shared/theme';
+import { Text } from '../../../shared/ui';
+import { useSeparators } from '../../../widgets/number-entry';
+import { converterLocales } from '../locales';
+import { convertValue } from '../model/convertValue';
+import type { Unit, UnitPair } from '../model/unit';
+import { listOtherUnits } from '../model/unitSelection';
+
+// Two rows and part of a third, which shows that the list scrolls.
+const MIN_LIST_HEIGHT = 52;
+
+/** The typed value in the category's other common units. */
+export function OtherUnits({ pair, inputText }: { pair: UnitPair; inputText: string }): ReactNode {
+  const t = useTranslate(converterLocales);
+  const separators = useSeparators();
+
+  function formatValue(target: Unit): string {
+    const conversion = convertValue(inputText, { ...pair, target });
+    return conversion.failure ? '–' : formatDecimalText(conversion.decimalText, separators);
+  }
+
+  return (
+    <ScrollView key={pair.categoryId} style={styles.root}>
+      {listOtherUnits(pair).map(unit => (
+        <View key={unit.id} accessible style={styles.row}>
+          <Text variant="small" color="secondaryText">
+            {t(`unit.${unit.id}`)}
+          </Text>
+          <Text variant="small" align="right" style={styles.value}>
+            {formatValue(unit)}
+          </Text>
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, minHeight: MIN_LIST_HEIGHT },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  value: { flexGrow: 1 },
+});

@@ -1,0 +1,5 @@
+export * from './editDecimalText';
+export * from './exactDecimal';
+export * from './formatDecimalText';
+export * from './normalizeNumerals';
+export * from './parseNumberText';
