@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { deleteInactiveGenerations } from '../../pages/backup';
 import { NewerSchemaError } from '../../shared/database';
 import { getErrorMessage, getTranslate } from '../../shared/i18n';
 import { DiskFullError, useServices, type Services } from '../../shared/services';
@@ -6,7 +7,9 @@ import {
   AppStorageContext,
   DataStoreContext,
   deleteObsoleteMedia,
+  deleteUncommittedMedia,
   getStorage,
+  ReplaceStorageContext,
   type AppStorage,
 } from '../../shared/storage';
 import { ErrorScreen } from '../errors/ErrorScreen';
@@ -22,7 +25,11 @@ async function prepareStorage(services: Services): Promise<AppStorage> {
   // A failed clean-up must not keep the user from their data. The next launch repeats it.
   await Promise.allSettled([services.fileSystem.clearTemporaryFiles()]);
   const storage = await getStorage(services);
-  await Promise.allSettled([deleteObsoleteMedia(storage.mainStore)]);
+  await Promise.allSettled([
+    deleteInactiveGenerations(services),
+    deleteObsoleteMedia(storage.mainStore),
+    deleteUncommittedMedia(storage.mainStore),
+  ]);
   return storage;
 }
 
@@ -45,13 +52,21 @@ export function StorageProvider({ children }: PropsWithChildren): ReactNode {
   }, [services]);
   useEffect(openStorage, [openStorage]);
 
+  const replaceStorage = useCallback(
+    (storage: AppStorage) => setState({ status: 'open', storage }),
+    [],
+  );
+
   if (state.status === 'opening') return <LoadingScreen />;
   if (state.status === 'failed') {
     return <ErrorScreen message={getFailureMessage(state.error)} onRetry={openStorage} />;
   }
   return (
-    <AppStorageContext value={state.storage}>
-      <DataStoreContext value={state.storage.mainStore}>{children}</DataStoreContext>
-    </AppStorageContext>
+    <ReplaceStorageContext value={replaceStorage}>
+      {/* The key discards every screen and cached query of the previous generation. */}
+      <AppStorageContext key={state.storage.generation} value={state.storage}>
+        <DataStoreContext value={state.storage.mainStore}>{children}</DataStoreContext>
+      </AppStorageContext>
+    </ReplaceStorageContext>
   );
 }

@@ -3,4 +3,4 @@ export * from './fullTextSearch';
 export * from './migrate';
 export * from './rowDump';
 export { InvalidRowPageError, readRowPages, rowPageSchema, type RowPage } from './rowPages';
-export { listTables } from './tableSchema';
+export { listTables, type TableSchema } from './tableSchema';

@@ -8,6 +8,15 @@ export default {
   haptics: 'Haptics',
   version: 'Holdall {{version}}',
 
+  backup: 'Backup',
+  backUp: 'Back up',
+  restore: 'Restore',
+  noBackup: 'No backup yet',
+  lastBackupToday: 'Last backup today',
+  lastBackupAge_one: 'Last backup {{count}} day ago',
+  lastBackupAge_other: 'Last backup {{count}} days ago',
+  lastBackupPartial: '{{status}}, without Vault, Files and Images',
+
   theme: 'Theme',
   followPhone: 'Follow the phone',
   followPhoneDetail: 'Paper when light, Ember when dark',

@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { useSetting } from '../../../shared/storage';
 import { ListRow, Screen, Section, SwitchRow, Text } from '../../../shared/ui';
 import { settingsLocales } from '../locales';
+import { BackupSection } from './BackupSection';
 
 export function SettingsScreen(): ReactNode {
   const t = useTranslate(settingsLocales);
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
         subtitle={lifetimeStatus}
         onPress={() => navigate('Lifetime')}
       />
+      <BackupSection />
       <Section title={t('lookAndFeel')}>
         <ListRow
           icon="colors-swatch"

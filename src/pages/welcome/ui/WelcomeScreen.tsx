@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isSetUpSetting } from '../../../entities/settings';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
+import type { ScreenProps } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { useSetting } from '../../../shared/storage';
 import { spacing } from '../../../shared/theme';
@@ -20,7 +21,7 @@ const ILLUSTRATION_ICONS: IconName[] = [
   'money-payments-accounting-calculator',
 ];
 
-export default function WelcomeScreen(): ReactNode {
+export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const t = useTranslate(welcomeLocales);
   const tCommon = useTranslate(commonLocales);
   const { secureStorage } = useServices();
@@ -31,7 +32,18 @@ export default function WelcomeScreen(): ReactNode {
   });
 
   return (
-    <Screen footer={<Button label={t('startFresh')} onPress={() => startFresh.mutate()} />}>
+    <Screen
+      footer={
+        <>
+          <Button label={t('startFresh')} onPress={() => startFresh.mutate()} />
+          <Button
+            variant="secondary"
+            label={t('restoreBackup')}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </>
+      }
+    >
       <View style={styles.content}>
         <View style={styles.illustration}>
           {ILLUSTRATION_ICONS.map(icon => (

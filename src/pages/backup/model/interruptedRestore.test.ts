@@ -1,0 +1,53 @@
+import { createTaskContext } from '../../../../dev/standins/taskContext';
+import { FAULTS, injectFault } from '../../../../dev/testing/faultInjection';
+import {
+  BACKUP_SOURCE,
+  createBackupBytes,
+  createPopulatedDevice,
+  readUserData,
+} from '../../../../dev/testing/testBackups';
+import { createTestDevice, type TestDevice } from '../../../../dev/testing/testDevice';
+import { writeCardSecretKey } from '../../../entities/letter-card';
+import { deleteInactiveGenerations } from './deleteInactiveGenerations';
+import { restoreBackup } from './restoreBackup';
+
+async function cloneDevice(original: TestDevice) {
+  const device = createTestDevice();
+  original.fileSystem.entries.forEach((bytes, path) => device.fileSystem.entries.set(path, bytes));
+  await writeCardSecretKey(device.secureStorage, '1', 'old card key');
+  return device;
+}
+
+async function runLaunchCleanup(device: TestDevice) {
+  const { services, closeConnections } = injectFault(device, 'crash', Infinity);
+  await deleteInactiveGenerations(services);
+  await closeConnections();
+}
+
+it.each(FAULTS)('leaves wholly old or wholly new data after a %s at any operation', async fault => {
+  const oldDevice = await createPopulatedDevice('old');
+  const newDevice = await createPopulatedDevice('new');
+  await oldDevice.fileSystem.writeFile(BACKUP_SOURCE.path, await createBackupBytes(newDevice));
+  const expectedDataByStatus = {
+    rejected: await readUserData(oldDevice),
+    fulfilled: await readUserData(newDevice),
+  };
+  const interruptedStatuses = new Set<string>();
+
+  for (let operationIndex = 0; ; operationIndex++) {
+    const device = await cloneDevice(oldDevice);
+    const { services, hasFailed, closeConnections } = injectFault(device, fault, operationIndex);
+    const [{ status }] = await Promise.allSettled([
+      restoreBackup(services, BACKUP_SOURCE, createTaskContext()),
+    ]);
+    await Promise.allSettled([deleteInactiveGenerations(services)]);
+    await closeConnections();
+
+    await runLaunchCleanup(device);
+    expect(await readUserData(device)).toEqual(expectedDataByStatus[status]);
+    expect(await device.fileSystem.listDirectory('/storage/data')).toHaveLength(1);
+    if (!hasFailed()) break;
+    interruptedStatuses.add(status);
+  }
+  expect([...interruptedStatuses]).toEqual(['rejected', 'fulfilled']);
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormatter } from '../../../shared/i18n';
+import { createStyleHook, radii, spacing } from '../../../shared/theme';
+import { Icon, Text } from '../../../shared/ui';
+import type { BackupFile } from '../model/backupFormat';
+
+export function BackupFileSummary({ file }: { file: BackupFile }): ReactNode {
+  const styles = useStyles();
+  const { formatFileSize } = useFormatter();
+  return (
+    <View accessible style={styles.root}>
+      <View style={styles.badge}>
+        <Icon name="save" />
+      </View>
+      <View style={styles.labels}>
+        <Text variant="rowTitle" numberOfLines={3}>
+          {file.name}
+        </Text>
+        <Text variant="metadata" color="secondaryText">
+          {formatFileSize(file.sizeBytes)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  root: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  badge: { padding: spacing.sm, borderRadius: radii.round, backgroundColor: colors.fill },
+  labels: { flex: 1 },
+}));
