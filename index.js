@@ -1,4 +1,5 @@
-import { App } from './src/app';
+import { App, registerNotificationHandler } from './src/app';
 import { platformServices, registerApp } from './src/platform';
 
 registerApp(App, platformServices);
+registerNotificationHandler(platformServices);

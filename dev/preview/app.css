@@ -49,3 +49,8 @@ textarea,
   border-radius: 3px;
   background: #555;
 }
+
+/* A multi-line input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

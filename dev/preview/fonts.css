@@ -14,3 +14,25 @@
   font-family: JetBrainsMono-SemiBold;
   src: url('../../assets/fonts/JetBrainsMono-SemiBold.ttf');
 }
+@font-face {
+  font-family: JetBrainsMono-Italic;
+  src: url('../../assets/fonts/JetBrainsMono-Italic.ttf');
+}
+
+/* The rich-text input selects these by weight and style, as it does on iOS. */
+@font-face {
+  font-family: JetBrainsMono-Regular;
+  font-weight: bold;
+  src: url('../../assets/fonts/JetBrainsMono-Bold.ttf');
+}
+@font-face {
+  font-family: JetBrainsMono-Regular;
+  font-style: italic;
+  src: url('../../assets/fonts/JetBrainsMono-Italic.ttf');
+}
+@font-face {
+  font-family: JetBrainsMono-Regular;
+  font-weight: bold;
+  font-style: italic;
+  src: url('../../assets/fonts/JetBrainsMono-BoldItalic.ttf');
+}

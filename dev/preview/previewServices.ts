@@ -4,32 +4,44 @@ import once from 'lodash-es/once';
 import { lazy } from 'react';
 import type { Services } from '../../src/shared/services';
 import { createFakeBilling } from '../billing.fake';
-import { createMemoryClipboard } from '../standins/memoryClipboard';
 import { createWasmSqlite } from '../standins/wasmSqlite';
+import { browserClipboard } from './standins/browserClipboard';
+import { browserCrypto } from './standins/browserCrypto';
 import { appLifecycle, haptics, links, permissions, secureStorage } from './standins/browserDevice';
+import { biometricKeyStore } from './standins/browserBiometrics';
 import { BrowserFileSystem } from './standins/browserFileSystem';
+import { createIncomingFiles } from './standins/browserIncomingFiles';
 import { createFilePicker, createPhotoPicker } from './standins/browserPickers';
+import { publicKeyBox } from './standins/browserPublicKeyBox';
+import { BrowserNotifications } from './standins/browserNotifications';
 import { region } from './standins/browserRegion';
+import { createBrowserRichTextInput } from './standins/browserRichTextInput';
 import { createSharing } from './standins/browserSharing';
+import { BrowserTimePicker } from './standins/BrowserTimePicker';
 import { PhoneSafeArea } from './standins/PhoneSafeArea';
 import { storeAccount } from './standins/storeAccount';
 import { createWorkerImageProcessor } from './standins/workerImageProcessor';
 
 export async function createPreviewServices(): Promise<Services> {
-  const clock = { getTime: () => Date.now() };
+  const clock = { getTime: () => Date.now(), getMonotonicTime: () => performance.now() };
   const fileSystem = await BrowserFileSystem.load();
   return {
     appLifecycle,
     billing: createFakeBilling(clock, storeAccount),
-    clipboard: createMemoryClipboard(),
+    biometricKeyStore,
+    clipboard: browserClipboard,
     clock,
+    crypto: browserCrypto,
     filePicker: createFilePicker(fileSystem),
     fileSystem,
     haptics,
     imageProcessor: createWorkerImageProcessor(),
+    incomingFiles: createIncomingFiles(fileSystem),
     links,
     permissions,
+    notifications: new BrowserNotifications(clock),
     photoPicker: createPhotoPicker(fileSystem),
+    publicKeyBox,
     region,
     secureStorage,
     sharing: createSharing(fileSystem),
@@ -37,6 +49,9 @@ export async function createPreviewServices(): Promise<Services> {
     wakeLock: { acquireLock: () => noop },
     CameraView: lazy(() => import('./standins/BrowserCameraView')),
     PdfView: lazy(() => import('./standins/BrowserPdfView')),
+    HtmlView: lazy(() => import('./standins/BrowserHtmlView')),
+    TimePicker: BrowserTimePicker,
+    RichTextInput: createBrowserRichTextInput(fileSystem),
     SafeAreaProvider: PhoneSafeArea,
   };
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
-import type { PermissionName } from '../../src/shared/services';
+import type { NotificationPermission, PermissionName } from '../../src/shared/services';
 import type { FakeStoreAccount } from '../billing.fake';
 
 /** The world outside the app. It survives a simulated reinstall. */
@@ -9,6 +9,8 @@ export interface PreviewSettings {
   storeOutcome: FakeStoreAccount['outcome'];
   purchasedAt: FakeStoreAccount['purchasedAt'];
   blockedPermissions: PermissionName[];
+  notificationPermission: NotificationPermission;
+  fingerprint: 'matches' | 'dismissed' | 'newly enrolled' | 'no sensor';
   /** 'samples' shows the next sample page after each photo. Also 'webcam', or an image's URL. */
   cameraSource: string;
 }
@@ -18,6 +20,8 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   storeOutcome: 'succeed',
   purchasedAt: null,
   blockedPermissions: [],
+  notificationPermission: 'granted',
+  fingerprint: 'matches',
   cameraSource: 'samples',
 };
 

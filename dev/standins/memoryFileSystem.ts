@@ -92,6 +92,11 @@ export class MemoryFileSystem implements FileSystem {
     }
   }
 
+  /** No stand-in keeps copies outside `cacheDirectory`. */
+  deleteLibraryCopies(): Promise<void> {
+    return Promise.resolve();
+  }
+
   getFileUri(path: string): string {
     return `file://${path}`;
   }

@@ -3,29 +3,40 @@ import { Fragment } from 'react';
 import type { Services } from '../../src/shared/services';
 import { createFakeBilling, type FakeStoreAccount } from '../billing.fake';
 import { createCanvasKitImageProcessor } from '../standins/canvasKitImageProcessor';
+import { MemoryBiometricKeyStore } from '../standins/memoryBiometricKeyStore';
 import { createMemoryClipboard } from '../standins/memoryClipboard';
 import { MemoryFileSystem } from '../standins/memoryFileSystem';
+import { MemoryNotifications } from '../standins/memoryNotifications';
 import { createMemorySecureStorage } from '../standins/memorySecureStorage';
+import { createWasmPublicKeyBox } from '../standins/wasmPublicKeyBox';
 import { createWasmSqlite } from '../standins/wasmSqlite';
 import { FakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeCameraView, type FakeCamera } from './fakeCamera';
 import { FakeClock } from './fakeClock';
+import { FakeIncomingFiles } from './fakeIncomingFiles';
+import { FakeHtmlView } from './FakeHtmlView';
 import { FakeHaptics, FakeLinks } from './fakeOutputs';
 import { FakePdfView } from './FakePdfView';
 import { FakePermissions } from './fakePermissions';
 import { FakeFilePicker, FakePhotoPicker } from './fakePickers';
 import { FakeRegion } from './fakeRegion';
+import { FakeRichTextInput } from './FakeRichTextInput';
 import { FakeSharing } from './fakeSharing';
+import { FakeTimePicker } from './FakeTimePicker';
+import { createTestCrypto } from './testCrypto';
 
 /** One phone: in-memory services that a test can set up and inspect. SQLite and Skia are real. */
 export interface TestDevice extends Services {
   appLifecycle: FakeAppLifecycle;
+  biometricKeyStore: MemoryBiometricKeyStore;
   camera: FakeCamera;
   clock: FakeClock;
   filePicker: FakeFilePicker;
   fileSystem: MemoryFileSystem;
   haptics: FakeHaptics;
+  incomingFiles: FakeIncomingFiles;
   links: FakeLinks;
+  notifications: MemoryNotifications;
   permissions: FakePermissions;
   photoPicker: FakePhotoPicker;
   region: FakeRegion;
@@ -49,16 +60,21 @@ export function createTestDevice({
   return {
     appLifecycle: new FakeAppLifecycle(),
     billing: createFakeBilling(clock, storeAccount),
+    biometricKeyStore: new MemoryBiometricKeyStore(),
     camera,
     clipboard: createMemoryClipboard(),
     clock,
+    crypto: createTestCrypto(),
     filePicker: new FakeFilePicker(fileSystem),
     fileSystem,
     haptics: new FakeHaptics(),
     imageProcessor: createCanvasKitImageProcessor(wasmLoaders.loadCanvasKit),
+    incomingFiles: new FakeIncomingFiles(fileSystem),
     links: new FakeLinks(),
+    notifications: new MemoryNotifications(clock),
     permissions: new FakePermissions(),
     photoPicker: new FakePhotoPicker(fileSystem),
+    publicKeyBox: createWasmPublicKeyBox(wasmLoaders.loadSodium),
     region: new FakeRegion(),
     secureStorage: createMemorySecureStorage(),
     sharing: new FakeSharing(fileSystem),
@@ -67,6 +83,9 @@ export function createTestDevice({
     wakeLock: { acquireLock: () => noop },
     CameraView: createFakeCameraView(camera),
     PdfView: FakePdfView,
+    RichTextInput: FakeRichTextInput,
+    HtmlView: FakeHtmlView,
+    TimePicker: FakeTimePicker,
     SafeAreaProvider: Fragment,
   };
 }

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { VaultSessionProvider } from '../features/unlock-vault';
 import { ToolsContext, type ToolDefinition } from '../shared/navigation';
 import { ServicesContext, type Services } from '../shared/services';
 import { ThemeContext } from '../shared/theme';
+import { createToastStore, ToastContext } from '../shared/ui';
 import { ErrorBoundary } from './errors/ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { PreferencesProvider } from './providers/PreferencesProvider';
@@ -19,6 +21,8 @@ interface AppProps {
 
 export function App({ services, tools = TOOLS }: AppProps): ReactNode {
   const { SafeAreaProvider } = services;
+  // Above the storage, so that a toast survives the remount that follows a restore.
+  const [toastStore] = useState(createToastStore);
   return (
     <ServicesContext value={services}>
       <ToolsContext value={tools}>
@@ -27,13 +31,17 @@ export function App({ services, tools = TOOLS }: AppProps): ReactNode {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <ErrorBoundary>
-                  <StorageProvider>
-                    <QueryProvider>
-                      <PreferencesProvider>
-                        <RootNavigator />
-                      </PreferencesProvider>
-                    </QueryProvider>
-                  </StorageProvider>
+                  <ToastContext value={toastStore}>
+                    <StorageProvider>
+                      <QueryProvider>
+                        <PreferencesProvider>
+                          <VaultSessionProvider>
+                            <RootNavigator />
+                          </VaultSessionProvider>
+                        </PreferencesProvider>
+                      </QueryProvider>
+                    </StorageProvider>
+                  </ToastContext>
                 </ErrorBoundary>
               </KeyboardProvider>
             </SafeAreaProvider>

@@ -1,6 +1,37 @@
+import { articlesTool } from '../pages/articles';
+import { booksTool } from '../pages/books';
+import { budgetTool } from '../pages/budget';
+import { calculatorTool } from '../pages/calculator';
+import { contactsTool } from '../pages/contacts';
+import { converterTool } from '../pages/converter';
 import { filesTool } from '../pages/files';
+import { imagesTool } from '../pages/images';
+import { journalTool } from '../pages/journal';
+import { layersTool } from '../pages/layers';
+import { lettersTool } from '../pages/letters';
+import { notesTool } from '../pages/notes';
+import { pomodoroTool } from '../pages/pomodoro';
 import { scannerTool } from '../pages/scanner';
+import { timeTool } from '../pages/time';
+import { vaultTool } from '../pages/vault';
 import type { ToolDefinition } from '../shared/navigation';
 
 /** In the order of Home. */
-export const TOOLS: ToolDefinition[] = [scannerTool, filesTool];
+export const TOOLS: ToolDefinition[] = [
+  scannerTool,
+  notesTool,
+  journalTool,
+  lettersTool,
+  contactsTool,
+  filesTool,
+  imagesTool,
+  vaultTool,
+  layersTool,
+  booksTool,
+  articlesTool,
+  budgetTool,
+  timeTool,
+  pomodoroTool,
+  calculatorTool,
+  converterTool,
+];

@@ -46,6 +46,18 @@ export function StandInControls(): ReactNode {
           setState({ purchasedAt: value === 'no purchase' ? null : new Date().toISOString() })
         }
       />
+      <Select
+        label="Fingerprint"
+        values={['matches', 'dismissed', 'newly enrolled', 'no sensor']}
+        value={settings.fingerprint}
+        onChange={fingerprint => setState({ fingerprint })}
+      />
+      <Select
+        label="Permission: notifications"
+        values={['granted', 'denied', 'channelBlocked', 'inexact']}
+        value={settings.notificationPermission}
+        onChange={notificationPermission => setState({ notificationPermission })}
+      />
       {PERMISSION_NAMES.map(name => (
         <Select
           key={name}

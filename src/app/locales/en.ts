@@ -1,5 +1,6 @@
 export default {
   home: 'Home',
+  agenda: 'Agenda',
   settings: 'Settings',
   errorTitle: 'Sorry',
   crashMessage: 'Something went wrong on this screen. Everything you saved is still here.',

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useEntitlementRecheck } from '../../entities/entitlement';
+import { useReminderScheduler } from '../../features/schedule-reminders';
+import { IncomingLetterListener } from '../../pages/letters';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -8,11 +10,15 @@ const Tab = createBottomTabNavigator();
 
 export function MainTabs(): ReactNode {
   useEntitlementRecheck();
+  useReminderScheduler();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <IncomingLetterListener />
+      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+        {TABS.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }

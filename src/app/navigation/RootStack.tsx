@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, type ComponentType, type ReactNode } from 'react';
 import { isSetUpSetting } from '../../entities/settings';
+import { backupScreens } from '../../pages/backup';
 import { LifetimeGate, lifetimeScreens } from '../../pages/lifetime';
 import { settingsScreens } from '../../pages/settings';
 import { welcomeScreens } from '../../pages/welcome';
@@ -36,11 +37,16 @@ export function RootStack(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSetUp ? (
         <>
-          {renderScreens({ Tabs: MainTabs, ...settingsScreens, ...lifetimeScreens })}
+          {renderScreens({
+            Tabs: MainTabs,
+            ...settingsScreens,
+            ...backupScreens,
+            ...lifetimeScreens,
+          })}
           {tools.map(tool => renderScreens(tool.screens, tool))}
         </>
       ) : (
-        renderScreens(welcomeScreens)
+        renderScreens({ ...welcomeScreens, Restore: backupScreens.Restore })
       )}
     </Stack.Navigator>
   );

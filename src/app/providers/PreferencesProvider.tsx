@@ -5,19 +5,21 @@ import { useServices, type HapticEffect } from '../../shared/services';
 import { useSetting } from '../../shared/storage';
 import { THEME_PALETTES, ThemeContext } from '../../shared/theme';
 import { HapticsContext } from '../../shared/ui';
+import { useRegionSettings } from './useRegionSettings';
 import { useSystemPalette } from './useSystemPalette';
 
 /** Applies the user's theme, haptics and regional formats to `children`. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
-  const { clock, haptics, region } = useServices();
+  const { clock, haptics } = useServices();
   const [themeId] = useSetting(themeSetting);
   const [areHapticsOn] = useSetting(hapticsSetting);
   const systemPalette = useSystemPalette();
+  const regionSettings = useRegionSettings();
   const language = useLanguage();
 
   const formatter = useMemo(
-    () => createFormatter(language, region.getSettings(), clock),
-    [clock, language, region],
+    () => createFormatter(language, regionSettings, clock),
+    [clock, language, regionSettings],
   );
   const playHaptic = useCallback(
     (effect: HapticEffect) => {

@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Suspense, useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { getErrorMessage } from '../../shared/i18n';
-import { createToastStore, ToastContext, type ToastStore } from '../../shared/ui';
+import { ToastContext, type ToastStore } from '../../shared/ui';
 import { LoadingScreen } from '../LoadingScreen';
 
 function createQueryClient(toastStore: ToastStore): QueryClient {
@@ -20,15 +20,13 @@ function createQueryClient(toastStore: ToastStore): QueryClient {
   });
 }
 
-/** Provides the query cache, and the toast through which a failed write is reported. */
+/** Provides the query cache, and reports each failed write in a toast. */
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
-  const [toastStore] = useState(createToastStore);
+  const toastStore = useContext(ToastContext);
   const [queryClient] = useState(() => createQueryClient(toastStore));
   return (
-    <ToastContext value={toastStore}>
-      <QueryClientProvider client={queryClient}>
-        <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
-      </QueryClientProvider>
-    </ToastContext>
+    <QueryClientProvider client={queryClient}>
+      <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+    </QueryClientProvider>
   );
 }

@@ -1,4 +1,5 @@
 export { hapticsSetting, isSetUpSetting, themeSetting } from './model/appSettings';
+export { lastBackupSetting, type BackupSummary } from './model/lastBackup';
 export {
   DISTANCE_UNITS,
   TEMPERATURE_UNITS,

@@ -43,8 +43,12 @@ async function deletePath(path: string): Promise<void> {
   }
 }
 
+async function deleteLibraryCopies(): Promise<void> {
+  await Promise.all((await listLibraryCopies()).map(deletePath));
+}
+
 async function clearTemporaryFiles(): Promise<void> {
-  await Promise.all([CACHE_DIRECTORY, ...(await listLibraryCopies())].map(deletePath));
+  await Promise.all([deletePath(CACHE_DIRECTORY), deleteLibraryCopies()]);
   await createDirectory(CACHE_DIRECTORY);
 }
 
@@ -68,5 +72,6 @@ export const fileSystem: FileSystem = {
     mapDiskFullError(NativeFiles.moveFile(sourcePath, destinationPath)),
   deletePath,
   clearTemporaryFiles,
+  deleteLibraryCopies,
   getFileUri,
 };

@@ -6,6 +6,8 @@ const COPY_NAME_PATTERNS = [
   /^rn_image_picker_lib_temp_/,
   // The photo picker and system camera on iOS, which name each file with a UUID.
   /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(\.\w+)?$/i,
+  // An image pasted into the rich-text input on Android. On iOS it is named with a UUID.
+  /^temp-?\d+\.\w*$/,
   // The document picker on iOS.
   /-Inbox$/,
   // The staging directories of the iOS photo picker and share sheet.

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import memoize from 'lodash-es/memoize';
+import { localizeSeparators } from '../numbers/formatDecimalText';
 import type { Clock, RegionSettings } from '../services';
 import { commonLocales } from './locales';
 import { getTranslate } from './translation';
@@ -79,11 +80,7 @@ export function createFormatter(language: string, region: RegionSettings, clock:
 
   // The separators are the phone's own, which the user can set apart from the language.
   const formatNumber: Formatter['formatNumber'] = (value, maxDigits = 0, minDigits = 0) =>
-    getNumberFormat(maxDigits, minDigits)
-      .format(value)
-      .replace(/[.,]/g, mark =>
-        mark === '.' ? region.decimalSeparator : region.groupingSeparator,
-      );
+    localizeSeparators(getNumberFormat(maxDigits, minDigits).format(value), region);
 
   const isRecent = (instant: Instant): boolean =>
     Math.abs(differenceInCalendarDays(clock.getTime(), instant)) <= MAX_DAYS_WITHOUT_YEAR;

@@ -1,3 +1,5 @@
+export * from './buildExcerpt';
+export * from './calendarWeeks';
 export * from './createRequiredContext';
 export * from './dataUri';
 export * from './fileNames';

@@ -4,3 +4,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 export function formatLocalDate(instant: number | Date): string {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
+
+/** Returns local noon of the day `YYYY-MM-DD`. Unlike midnight, it exists on every day. */
+export function parseLocalDate(date: string): Date {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day, 12);
+}

@@ -19,22 +19,43 @@ export type RouteParams = {
   FileViewer: { documentId: string };
 
   Notes: undefined;
+  NoteEditor: { noteId: string };
 
   Journal: undefined;
+  JournalCalendar: undefined;
+  JournalEntry: { date: string };
 
   Contacts: undefined;
+  ContactDetail: { contactId: string };
+  ContactEditor: { contactId: string } | undefined;
 
-  Letters: undefined;
+  Letters: { tab: 'inbox' | 'sent' | 'people' | 'card' } | undefined;
+  LetterScan: undefined;
+  LetterCompose: { letterId: string; correspondentId?: string };
+  LetterReader: { letterId: string };
 
   Images: undefined;
+  ImageViewer: { documentId: string };
 
   Vault: undefined;
+  VaultFile: { documentId: string };
+  VaultImage: { documentId: string };
+  VaultSettings: undefined;
+  VaultPinChange: undefined;
+  VaultUnlock: undefined;
 
   Layers: undefined;
+  // These three are nested in Layers, and exist only while a layer is open.
+  LayerContent: undefined;
+  LayerNote: { noteId: string };
+  LayerFile: { documentId: string };
 
   Backup: undefined;
+  Restore: undefined;
 
-  Time: undefined;
+  Time: { tab: 'timer' | 'interval' | 'stopwatch' | 'alarms' } | undefined;
+  AlarmEditor: { alarmId: string } | undefined;
+  AlarmRinging: { alarmId: string };
 
   Pomodoro: undefined;
 
@@ -47,12 +68,17 @@ export type RouteParams = {
   Calculator: undefined;
 
   Converter: undefined;
+  ConverterUnits: { side: 'source' | 'target' };
 
-  Budget: undefined;
+  Budget: { month: string } | undefined;
+  BudgetYear: { year: number };
+  BudgetCurrency: undefined;
 
-  Books: undefined;
+  Books: { itemIds?: string[] } | undefined;
+  BookReader: { itemId: string };
 
-  Articles: undefined;
+  Articles: { itemIds?: string[] } | undefined;
+  ArticleReader: { itemId: string };
 
   Music: undefined;
 

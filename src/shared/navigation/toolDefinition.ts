@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
-import type { Locales } from '../i18n';
+import type { Formatter, Locales } from '../i18n';
 import { createRequiredContext } from '../lib';
 import type { SqlExecutor } from '../database';
+import type { AlarmAction } from '../services';
 import type { IconName } from '../ui';
 import type { Reminder, RunningActivity, ToolContext } from './agenda';
 import type { ScreenProps } from './navigationHooks';
@@ -24,6 +25,8 @@ export interface ToolDefinition {
   icon: IconName;
   /** If true, each of `screens` shows the Lifetime page until Lifetime is owned. */
   isPaid: boolean;
+  /** If true, search leaves out the tool's records while the PIN has not been entered. */
+  isPinProtected?: boolean;
   /** The `title` message is the tool's name. */
   locales: Locales<{ title: string }>;
   initialRoute: RouteTarget;
@@ -35,9 +38,16 @@ export interface ToolDefinition {
     database: SqlExecutor,
     searchText: string,
     limit: number,
+    formatter: Formatter,
   ) => Promise<SearchResult[]>;
   /** Returns the occurrences after the current time. It runs after each edit, so it must be cheap. */
   listReminders?: (context: ToolContext) => Promise<Reminder[]>;
+  /** Handles a button of the alarm notification that opens `target`, possibly without a screen. */
+  handleAlarmAction?: (
+    context: ToolContext,
+    target: RouteTarget,
+    action: AlarmAction,
+  ) => Promise<void>;
   listRunningActivities?: (context: ToolContext) => Promise<RunningActivity[]>;
 }
 

@@ -34,6 +34,8 @@ export interface FileSystem {
   deletePath(path: string): Promise<void>;
   /** Deletes the plaintext copies that pickers, viewers and the share sheet leave behind. */
   clearTemporaryFiles(): Promise<void>;
+  /** Like `clearTemporaryFiles`, but leaves `cacheDirectory` alone. */
+  deleteLibraryCopies(): Promise<void>;
   /** Returns a URI from which an `Image` or a player can load the file. */
   getFileUri(path: string): string;
 }

@@ -1,36 +1,49 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { AppLifecycle } from './appLifecycle';
 import type { Billing } from './billing';
+import type { BiometricKeyStore } from './biometricKeyStore';
 import type { CameraViewProps } from './cameraView';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
+import type { Crypto } from './crypto';
 import type { FilePicker } from './filePicker';
 import type { FileSystem } from './fileSystem';
 import type { Haptics } from './haptics';
+import type { HtmlViewProps } from './htmlView';
 import type { ImageProcessor } from './imageProcessor';
+import type { IncomingFiles } from './incomingFiles';
 import type { Links } from './links';
+import type { Notifications } from './notifications';
 import type { PdfViewProps } from './pdfView';
 import type { Permissions } from './permissions';
 import type { PhotoPicker } from './photoPicker';
+import type { PublicKeyBox } from './publicKeyBox';
 import type { Region } from './region';
+import type { RichTextInputProps } from './richTextInput';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
+import type { TimePickerProps } from './timePicker';
 import type { WakeLock } from './wakeLock';
 
 /** Everything that needs the device. An entry point builds it and passes it to `<App>`. */
 export interface Services {
   appLifecycle: AppLifecycle;
   billing: Billing;
+  biometricKeyStore: BiometricKeyStore;
   clipboard: Clipboard;
   clock: Clock;
+  crypto: Crypto;
   filePicker: FilePicker;
   fileSystem: FileSystem;
   haptics: Haptics;
   imageProcessor: ImageProcessor;
+  incomingFiles: IncomingFiles;
   links: Links;
+  notifications: Notifications;
   permissions: Permissions;
   photoPicker: PhotoPicker;
+  publicKeyBox: PublicKeyBox;
   region: Region;
   secureStorage: SecureStorage;
   sharing: Sharing;
@@ -38,5 +51,8 @@ export interface Services {
   wakeLock: WakeLock;
   CameraView: ComponentType<CameraViewProps>;
   PdfView: ComponentType<PdfViewProps>;
+  RichTextInput: ComponentType<RichTextInputProps>;
+  HtmlView: ComponentType<HtmlViewProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
+  TimePicker: ComponentType<TimePickerProps>;
 }

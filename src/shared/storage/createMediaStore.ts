@@ -1,6 +1,7 @@
 import { generateId } from '../lib';
 import type { FileSystem } from '../services';
 import type { MediaStore } from './dataStore';
+import { isSafeRelativePath } from './relativePaths';
 
 const MEDIA_DIRECTORY_NAME = 'media';
 
@@ -9,16 +10,21 @@ export async function createMediaStore(
   fileSystem: FileSystem,
   dataDirectory: string,
 ): Promise<MediaStore> {
-  const resolvePath = (path: string): string => `${dataDirectory}/${path}`;
+  // Paths come from rows, and rows may come from a restored backup.
+  function resolvePath(path: string): string {
+    if (!isSafeRelativePath(path)) throw new RangeError(`path ${path} is not a safe relative path`);
+    return `${dataDirectory}/${path}`;
+  }
+
   await fileSystem.createDirectory(resolvePath(MEDIA_DIRECTORY_NAME));
 
   async function createFile(
     extension: string,
-    writeContent: (absolutePath: string) => Promise<void>,
+    writeContent: (absolutePath: string, path: string) => Promise<void>,
   ): Promise<string> {
     const path = `${MEDIA_DIRECTORY_NAME}/${generateId()}${extension.toLowerCase()}`;
     try {
-      await writeContent(resolvePath(path));
+      await writeContent(resolvePath(path), path);
       return path;
     } catch (error) {
       await fileSystem.deletePath(resolvePath(path));

@@ -13,10 +13,10 @@ export interface OpenedMediaFile {
 export interface MediaStore {
   /** `extension` includes its dot, or is empty. Returns the new file's path. */
   writeFile(extension: string, bytes: Uint8Array): Promise<string>;
-  /** Stores the file that `copyTo` creates, without holding it in memory. */
+  /** Stores the file that `copyTo` creates under `path`, without holding it in memory. */
   importFile(
     extension: string,
-    copyTo: (destinationPath: string) => Promise<void>,
+    copyTo: (destinationPath: string, path: string) => Promise<void>,
   ): Promise<{ path: string; sizeBytes: number }>;
   readFile(path: string): Promise<Uint8Array>;
   /** Writes a readable copy to the absolute `destinationPath`. */

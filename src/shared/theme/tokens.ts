@@ -25,6 +25,7 @@ export const springs = {
 export const fonts = {
   pixel: 'PressStart2P-Regular',
   regular: 'JetBrainsMono-Regular',
+  italic: 'JetBrainsMono-Italic',
   medium: 'JetBrainsMono-Medium',
   semiBold: 'JetBrainsMono-SemiBold',
 };

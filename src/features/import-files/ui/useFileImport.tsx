@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslate } from '../../../shared/i18n';
 import type { PickedFile } from '../../../shared/services';
 import { useStoreMutation, type DataStore } from '../../../shared/storage';
-import { useProgressTask } from '../../../shared/ui';
+import { useProgressTask, useToast } from '../../../shared/ui';
 import { importFilesLocales } from '../locales';
 import { importFiles, type ImportReport } from '../model/importFiles';
 import { ImportFailureDialog } from './ImportFailureDialog';
@@ -35,13 +35,30 @@ export function useFileImport<Item>({
   onImported,
 }: FileImportOptions<Item>): FileImport {
   const t = useTranslate(importFilesLocales);
-  const { runTask, progressDialog } = useProgressTask(t('importing'));
+  const { showToast } = useToast();
+  // A lock unmounts the screen. The import then finishes, and reports failures without names.
+  const { runTask, progressDialog } = useProgressTask(t('importing'), String, {
+    survivesUnmount: true,
+  });
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
   const [failedReport, setFailedReport] = useState<ImportReport<Item> | null>(null);
 
   const mutation = useStoreMutation(resourceNames, async (store, pickFiles: PickFiles) => {
     const files = await pickFiles();
     if (files.length === 0) return { items: [], failures: [] };
-    return runTask(task => importFiles(files, file => importFile(store, file, task.signal), task));
+    const report = await runTask(task =>
+      importFiles(files, file => importFile(store, file, task.signal), task),
+    );
+    if (!isMounted.current && report.failures.length > 0) {
+      showToast({ message: t('failureTitle', { count: report.failures.length }), tone: 'error' });
+    }
+    return report;
   });
 
   function finishImport({ items }: ImportReport<Item>): void {

@@ -8,6 +8,7 @@ export const InputComponentContext = createContext<ElementType<TextInputProps>>(
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
+  ref?: React.Ref<TextInput>;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   /** Shows the `>` prompt of search and quick-entry fields. */

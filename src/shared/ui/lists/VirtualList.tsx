@@ -11,7 +11,7 @@ const UNANCHORED_POSITION = { disabled: true };
 
 interface VirtualListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
+  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached' | 'initialScrollIndex'
 > {
   items: Item[];
   getKey: (item: Item) => string;

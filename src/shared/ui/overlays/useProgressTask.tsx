@@ -21,16 +21,20 @@ const NO_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
 
 /**
  * `formatCount` writes each side of "3 of 12", for tasks that count bytes. The task is cancelled
- * if the calling component unmounts.
+ * if the calling component unmounts, unless `survivesUnmount`.
  */
 export function useProgressTask(
   title: string,
   formatCount: (count: number) => string = String,
+  { survivesUnmount = false }: { survivesUnmount?: boolean } = {},
 ): ProgressTask {
   const t = useTranslate(commonLocales);
   const [controller, setController] = useState<AbortController | null>(null);
   const [{ completedCount, totalCount }, setProgress] = useState(NO_PROGRESS);
-  useEffect(() => () => controller?.abort(), [controller]);
+  useEffect(
+    () => (survivesUnmount ? undefined : () => controller?.abort()),
+    [controller, survivesUnmount],
+  );
 
   const runTask: ProgressTask['runTask'] = async task => {
     const taskController = new AbortController();
