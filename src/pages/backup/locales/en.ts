@@ -15,7 +15,10 @@ export default {
   skipPin: 'Back up without the PIN',
   skipPinTitle: 'Leave out Vault, Files and Images?',
   skipPinMessage: 'They need your PIN. Everything else will be in the backup.',
-  skipPinConfirm: 'Leave out',
+  skipCardTitle: 'Leave out your letter card?',
+  skipCardMessage:
+    'This phone cannot read the card’s secret key. Restarting the phone may help. Your letters and everything else can still be backed up.',
+  leaveOut: 'Leave out',
   partialBackup: 'This backup was made without the PIN, so it has no Vault, Files or Images.',
 
   readyTitle: 'Your backup is ready',

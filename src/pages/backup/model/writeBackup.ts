@@ -24,6 +24,8 @@ import { writeArchive, type EntryWriter } from './tarArchive';
 
 export interface BackupOptions extends Pick<Manifest, 'createdAt' | 'includesProtectedData'> {
   passphrase: string;
+  /** Lets the user save all other data when the keychain cannot be read. */
+  omitsCardKey?: boolean;
 }
 
 async function writeRowEntries(
@@ -43,13 +45,13 @@ async function writeRowEntries(
 
 async function writeEntries(
   services: BackupServices,
-  { createdAt, includesProtectedData }: BackupOptions,
+  { createdAt, includesProtectedData, omitsCardKey }: BackupOptions,
   writeEntry: EntryWriter,
   task: TaskContext,
 ): Promise<void> {
   const { fileSystem, secureStorage } = services;
   const { dataDirectory, generation, mainStore } = await getStorage(services);
-  const cardSecretKey = await readCardSecretKey(secureStorage, generation);
+  const cardSecretKey = omitsCardKey ? null : await readCardSecretKey(secureStorage, generation);
 
   // The transaction keeps the rows and the file list consistent. Files are immutable.
   const { files, totalBytes } = await mainStore.database.runTransaction(async transaction => {

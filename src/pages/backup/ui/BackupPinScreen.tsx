@@ -16,7 +16,7 @@ export function BackupPinScreen({ onFinish }: BackupPinScreenProps): ReactNode {
     const isConfirmed = await confirm({
       title: t('skipPinTitle'),
       message: t('skipPinMessage'),
-      confirmLabel: t('skipPinConfirm'),
+      confirmLabel: t('leaveOut'),
     });
     if (isConfirmed) onFinish('skipped');
   }

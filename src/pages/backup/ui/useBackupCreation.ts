@@ -2,13 +2,14 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import noop from 'lodash-es/noop';
 import { useState, type ReactNode } from 'react';
+import { readCardSecretKey } from '../../../entities/letter-card';
 import type { BackupSummary } from '../../../entities/settings';
 import { hasVaultPin } from '../../../entities/vault';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { useWakeLock } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { useAppStorage } from '../../../shared/storage';
-import { useProgressTask } from '../../../shared/ui';
+import { useConfirm, useProgressTask } from '../../../shared/ui';
 import { backupLocales } from '../locales';
 import { createBackupFile } from '../model/backupFiles';
 import type { BackupFile } from '../model/backupFormat';
@@ -36,18 +37,34 @@ export function useBackupCreation(): BackupCreation {
   const t = useTranslate(backupLocales);
   const { formatFileSize } = useFormatter();
   const services = useServices();
-  const { database } = useAppStorage().mainStore;
+  const { generation, mainStore } = useAppStorage();
+  const confirm = useConfirm();
   const [pendingPassphrase, setPendingPassphrase] = useState<string | null>(null);
   const [phase, setPhase] = useState<'sealing' | 'checking'>('sealing');
   const { runTask, progressDialog } = useProgressTask(t(phase), formatFileSize);
 
+  function confirmCardOmission(): Promise<boolean> {
+    return confirm({
+      title: t('skipCardTitle'),
+      message: t('skipCardMessage'),
+      confirmLabel: t('leaveOut'),
+    });
+  }
+
   const creation = useMutation({
     async mutationFn({ passphrase, includesProtectedData }: Omit<BackupOptions, 'createdAt'>) {
+      const [keyResult] = await Promise.allSettled([
+        readCardSecretKey(services.secureStorage, generation),
+      ]);
+      const omitsCardKey = keyResult.status === 'rejected';
+      if (omitsCardKey && !(await confirmCardOmission())) return undefined;
+
       const summary = { createdAt: services.clock.getTime(), includesProtectedData };
+      const options = { ...summary, passphrase, omitsCardKey };
       const onVerificationStart = (): void => setPhase('checking');
       setPhase('sealing');
       const file = await runTask(task =>
-        createBackupFile(services, { ...summary, passphrase }, { ...task, onVerificationStart }),
+        createBackupFile(services, options, { ...task, onVerificationStart }),
       );
       return { file, summary };
     },
@@ -57,7 +74,7 @@ export function useBackupCreation(): BackupCreation {
 
   const submission = useMutation({
     async mutationFn(passphrase: string) {
-      if (await hasVaultPin(database)) setPendingPassphrase(passphrase);
+      if (await hasVaultPin(mainStore.database)) setPendingPassphrase(passphrase);
       else creation.mutate({ passphrase, includesProtectedData: true });
     },
   });

@@ -1,0 +1,85 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Page } from '@playwright/test';
+import {
+  downloadFile,
+  getHeading,
+  openApp,
+  pickFiles,
+  pressButton,
+  pressControl,
+  test,
+} from '../support/app';
+import { takeScreenshot } from '../support/screenshots';
+
+const PASSPHRASE = 'correct horse';
+
+async function submitBackupForm(page: Page, passphrase: string, confirmation = passphrase) {
+  await page.getByLabel('Backup key').fill(passphrase);
+  await page.getByLabel('Repeat the key').fill(confirmation);
+  await pressButton(page, 'Create backup');
+}
+
+async function submitRestoreForm(page: Page, passphrase: string, expectedText: string) {
+  await page.getByLabel('Backup key').fill(passphrase);
+  await pressButton(page, 'Restore');
+  await expect(page.getByText(expectedText)).toBeVisible();
+}
+
+function pickBackup(page: Page, buttonName: string, buffer: Buffer) {
+  const name = 'Holdall 2026-12-27.holdall';
+  return pickFiles(page, buttonName, { name, mimeType: 'application/octet-stream', buffer });
+}
+
+test('backup and restore', async ({ page }) => {
+  await openApp(page, { samples: ['notes'] });
+  await pressControl(page, 'tab', 'Settings');
+  await pressButton(page, /^Back up/);
+  await takeScreenshot(page, 'backup-form');
+  await submitBackupForm(page, 'short', 'other');
+  await takeScreenshot(page, 'backup-invalid');
+  await submitBackupForm(page, PASSPHRASE);
+  await expect(getHeading(page, 'Your backup is ready')).toBeVisible();
+  await takeScreenshot(page, 'backup-ready');
+  const backupBytes = await readFile(await (await downloadFile(page, 'Share')).path());
+  await takeScreenshot(page, 'backup-complete');
+  await pressButton(page, 'Done');
+  await takeScreenshot(page, 'backup-settings');
+
+  await pickFiles(page, 'Restore', []);
+  await takeScreenshot(page, 'restore-choose');
+  await pickBackup(page, 'Choose file', Buffer.from('%PDF-1.7'));
+  await takeScreenshot(page, 'restore-not-backup');
+  await pickBackup(page, 'Choose file', backupBytes.subarray(0, 200));
+  await submitRestoreForm(page, PASSPHRASE, 'This backup is damaged');
+  await takeScreenshot(page, 'restore-damaged');
+  await pickBackup(page, 'Choose another file', backupBytes);
+  await takeScreenshot(page, 'restore-key');
+  await submitRestoreForm(page, 'incorrect horse', 'Key incorrect');
+  await takeScreenshot(page, 'restore-wrong-key');
+  await submitRestoreForm(page, PASSPHRASE, 'Replace everything?');
+  await takeScreenshot(page, 'restore-confirm');
+  await pressButton(page, 'Replace');
+  await expect(getHeading(page, 'Holdall')).toBeVisible();
+  await takeScreenshot(page, 'restore-done');
+});
+
+test('backup without the PIN', async ({ page }) => {
+  await openApp(page, { samples: ['vault'] });
+  await pressControl(page, 'tab', 'Settings');
+  await pressButton(page, /^Back up/);
+  await submitBackupForm(page, PASSPHRASE);
+  await takeScreenshot(page, 'backup-pin');
+  await pressButton(page, 'Back up without the PIN');
+  await takeScreenshot(page, 'backup-skip-pin');
+  await pressButton(page, 'Leave out');
+  await expect(getHeading(page, 'Your backup is ready')).toBeVisible();
+  await takeScreenshot(page, 'backup-partial');
+  const backupBytes = await readFile(await (await downloadFile(page, 'Save to…')).path());
+
+  await page.goto('/app.html?reinstall');
+  await expect(getHeading(page, 'Holdall')).toBeVisible();
+  await takeScreenshot(page, 'restore-welcome');
+  await pickBackup(page, 'Restore backup', backupBytes);
+  await submitRestoreForm(page, PASSPHRASE, 'Restore this backup?');
+  await takeScreenshot(page, 'restore-partial');
+});
