@@ -16,6 +16,6 @@ export const lettersTool: ToolDefinition = {
     LetterCompose: lazy(() => import('./ui/compose/ComposeScreen')),
     LetterReader: lazy(() => import('./ui/ReaderScreen')),
   },
-  searchRecords: async (...parameters) =>
-    (await import('./model/searchLetterRecords')).searchLetterRecords(...parameters),
+  searchRecords: async (database, searchText, limit) =>
+    (await import('./model/searchLetterRecords')).searchLetterRecords(database, searchText, limit),
 };
