@@ -6,9 +6,10 @@ import {
   writeStreamedFile,
   type EncryptionContext,
 } from '../crypto';
-import { buildDataUri, generateId, getBaseName } from '../lib';
+import { buildDataUri, generateId, getBaseName, getDirectoryName } from '../lib';
 import type { Services } from '../services';
 import type { MediaStore, OpenedMediaFile } from './dataStore';
+import { isSafeRelativePath } from './relativePaths';
 import { createStoreTemporaryDirectory } from './storeTemporaryFiles';
 import { FileTooLargeError } from './temporaryFiles';
 
@@ -30,14 +31,21 @@ export function createEncryptedMediaStore(
   { id, key, mediaDirectory }: EncryptedMediaOptions,
 ): MediaStore {
   const { crypto, fileSystem } = services;
-  const resolvePath = (path: string): string => `${dataDirectory}/${path}`;
+
+  // Paths come from rows, and rows may come from a restored backup.
+  function resolvePath(path: string): string {
+    if (getDirectoryName(path) !== mediaDirectory || !isSafeRelativePath(path)) {
+      throw new RangeError(`path ${path} is outside mediaDirectory`);
+    }
+    return `${dataDirectory}/${path}`;
+  }
 
   function getContext(path: string): EncryptionContext {
     return { secret: key, purpose: 'media', fileId: getBaseName(path) };
   }
 
   async function allocatePath(): Promise<string> {
-    await fileSystem.createDirectory(resolvePath(mediaDirectory));
+    await fileSystem.createDirectory(`${dataDirectory}/${mediaDirectory}`);
     return `${mediaDirectory}/${generateId()}`;
   }
 

@@ -5,6 +5,7 @@ export default {
   pinWarning: 'It locks Vault, Files and Images. A forgotten PIN cannot be reset.',
   pinMismatch: 'The two PINs were different. Start again.',
   pinIncorrect: 'That PIN is not correct.',
+  working: 'One moment…',
   throttled: 'Too many tries',
   retryIn: 'Try again in {{duration}}',
   digitCount: 'Digits entered: {{entered}} of {{total}}',

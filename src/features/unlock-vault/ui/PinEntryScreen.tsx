@@ -4,15 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { PIN_LENGTH } from '../../../entities/vault';
 import { useTranslate } from '../../../shared/i18n';
 import { createStyleHook, sizes, spacing } from '../../../shared/theme';
-import {
-  Icon,
-  Keypad,
-  LoadingState,
-  Screen,
-  Text,
-  type IconName,
-  type KeypadKey,
-} from '../../../shared/ui';
+import { Icon, Keypad, Screen, Text, type IconName, type KeypadKey } from '../../../shared/ui';
 import { unlockVaultLocales } from '../locales';
 
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -68,7 +60,8 @@ export function PinEntryScreen({
   const { height, fontScale } = useWindowDimensions();
   const [digits, setDigits] = useState('');
   const isCompact = height / fontScale < MIN_HEIGHT_FOR_ICON;
-  const hasError = errorMessage !== undefined && digits === '';
+  const hasError = errorMessage !== undefined && digits === '' && !isBusy;
+  const statusMessage = isBusy ? t('working') : hint;
 
   function enterDigit(digit: string): void {
     if (isBusy) return;
@@ -99,18 +92,14 @@ export function PinEntryScreen({
         </Text>
         <PinIndicator digitCount={isBusy ? PIN_LENGTH : digits.length} />
         <View style={styles.status}>
-          {isBusy ? (
-            <LoadingState />
-          ) : (
-            <Text
-              variant="small"
-              color={hasError ? 'danger' : 'secondaryText'}
-              role={hasError ? 'alert' : undefined}
-              align="center"
-            >
-              {hasError ? errorMessage : hint}
-            </Text>
-          )}
+          <Text
+            variant="small"
+            color={hasError ? 'danger' : 'secondaryText'}
+            role={hasError ? 'alert' : undefined}
+            align="center"
+          >
+            {hasError ? errorMessage : statusMessage}
+          </Text>
         </View>
       </View>
       <Keypad

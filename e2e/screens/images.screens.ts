@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+import {
+  getHeading,
+  openApp,
+  pickFiles,
+  pressButton,
+  pressControl,
+  startDrag,
+  test,
+} from '../support/app';
+import { getSamplePhotoPath } from '../support/scanner';
+import { takeScreenshot } from '../support/screenshots';
+
+test('first import', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Images');
+  await takeScreenshot(page, 'images-empty');
+  await pickFiles(page, 'Add', ['receipt', 'id-front'].map(getSamplePhotoPath));
+  await expect(page.getByText('Saved to Images')).toBeVisible();
+  await takeScreenshot(page, 'images-imported');
+});
+
+test('images', async ({ page }) => {
+  await openApp(page, { samples: ['images'] });
+  await pressButton(page, 'Images');
+  await pressButton(page, 'Not now');
+  await takeScreenshot(page, 'images-grid');
+  await pressButton(page, /^IMG_2051/);
+  await startDrag(page.getByRole('slider'), { x: 0, y: 300 });
+  await page.mouse.up();
+  await expect(getHeading(page, 'IMG_2050.jpg')).toBeVisible();
+  await takeScreenshot(page, 'images-viewer');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Select');
+  await pressControl(page, 'checkbox', /^IMG_2050/);
+  await pressControl(page, 'checkbox', /^IMG_2048/);
+  await takeScreenshot(page, 'images-selection');
+});

@@ -1,0 +1,57 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findHeading, openTool, pressButton, pressControl } from '../../../dev/testing/renderApp';
+import { loadTestPhoto } from '../../../dev/testing/testPhotos';
+import { listMediaPaths } from '../../../dev/testing/testStore';
+import { imagesTool } from '.';
+
+let device;
+let photos;
+
+beforeAll(async () => {
+  photos = await Promise.all(['letter', 'invoice', 'receipt'].map(stem => loadTestPhoto(stem)));
+});
+
+beforeEach(async () => {
+  device = await openTool(imagesTool);
+});
+
+async function importPhotos() {
+  device.photoPicker.nextPhotos = photos;
+  await pressButton('Add');
+  await screen.findByText('Saved to Images');
+}
+
+it('says that the originals are still in the gallery', async () => {
+  await importPhotos();
+  expect(screen.getByText(/^The originals are still in your gallery/)).toBeVisible();
+});
+
+it('refuses a damaged photo', async () => {
+  device.photoPicker.nextPhotos = [{ name: 'broken.jpg', bytes: Uint8Array.of(1, 2, 3) }];
+  await pressButton('Add');
+  await screen.findByText('It is damaged, or not an image.');
+  expect(listMediaPaths(device)).toEqual([]);
+});
+
+it('shows the next photo after a deletion in the viewer', async () => {
+  await importPhotos();
+  await pressButton('Saved to Images, Open');
+  const pager = await screen.findByRole('slider', { name: 'receipt.jpg, 1 of 3' });
+  await act(async () =>
+    fireEvent(pager, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
+  );
+  await pressButton('Delete');
+  await screen.findByText('Delete “invoice.jpg”?');
+  await pressButton('Delete');
+  expect(await screen.findByRole('slider', { name: 'letter.jpg, 2 of 2' })).toBeVisible();
+});
+
+it('shares the selected photos', async () => {
+  await importPhotos();
+  await pressButton('Select');
+  await pressControl('checkbox', /^letter/);
+  await pressControl('checkbox', /^invoice/);
+  await findHeading('2 selected');
+  await pressButton('Share');
+  await waitFor(() => expect(device.sharing.sharedFiles).toEqual(photos.slice(0, 2)));
+});
