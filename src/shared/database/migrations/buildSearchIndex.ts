@@ -16,6 +16,10 @@ export function buildSearchIndex(table: string, rowIdColumn: string): string[] {
     )`,
     // Without this option, a deleted row's words stay in the index until its segment is merged.
     `INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 1)`,
+    // A secure delete scans a page of every segment for each word. Small pages and few segments
+    // keep that cost nearly constant as the table grows.
+    `INSERT INTO ${index} (${index}, rank) VALUES ('pgsz', 256)`,
+    `INSERT INTO ${index} (${index}, rank) VALUES ('automerge', 2)`,
     `CREATE TRIGGER ${index}_inserted AFTER INSERT ON ${table} BEGIN ${insertNewRow} END`,
     `CREATE TRIGGER ${index}_deleted AFTER DELETE ON ${table} BEGIN ${deleteOldRow} END`,
     `CREATE TRIGGER ${index}_updated AFTER UPDATE OF search_text ON ${table}
