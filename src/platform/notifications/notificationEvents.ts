@@ -1,4 +1,5 @@
 import once from 'lodash-es/once';
+import pLimit from 'p-limit';
 import { AppRegistry, Platform } from 'react-native';
 import notifee, { EventType, type Event, type Notification } from 'react-native-notify-kit';
 import type { NotificationEvent, NotificationListener } from '../../shared/services';
@@ -12,8 +13,10 @@ const eventListeners = new Set<NotificationListener>();
 let pressListener: ((targetJson: string) => void) | null = null;
 let unreportedTargetJson: string | null = null;
 
+/** Calls the listeners one at a time. One that rejects does not stop the later ones. */
 async function emitEvent(event: NotificationEvent): Promise<void> {
-  for (const listener of [...eventListeners]) await listener(event);
+  const enqueue = pLimit(1);
+  await Promise.all([...eventListeners].map(listener => enqueue(listener, event)));
 }
 
 function flushPress(): void {

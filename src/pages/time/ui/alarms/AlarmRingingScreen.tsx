@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { addMinutes } from 'date-fns/addMinutes';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -50,25 +50,26 @@ function RingingAlarm({ alarm }: { alarm: Alarm }): ReactNode {
   const { formatDate, formatTime } = useFormatter();
   const navigation = useAppNavigation();
   const { showToast } = useToast();
-  const { mutate: silenceAlarm, isIdle } = useSilenceAlarm(alarm.id);
+  const { mutate: silenceAlarm } = useSilenceAlarm(alarm.id);
   const timeText = useAlarmTimeText(alarm);
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
   useWakeLock(true);
 
-  // The Agenda and an old notification also lead here, and the notification can silence the alarm.
-  const needsRedirect = useIsFocused() && isIdle && !isAlarmRinging(alarm, now);
+  const isRinging = isAlarmRinging(alarm, now);
+  const [wasRinging] = useState(isRinging);
+  const shouldClose = useIsFocused() && !isRinging;
   useEffect(() => {
-    if (needsRedirect) navigation.popTo('Time', { tab: 'alarms' });
-  }, [navigation, needsRedirect]);
-  if (needsRedirect) return <Screen title={t('title')} />;
+    if (!shouldClose) return;
+    if (wasRinging) navigation.goBack();
+    // The Agenda and an old notification lead here while the alarm is silent.
+    else navigation.popTo('Time', { tab: 'alarms' });
+  }, [navigation, shouldClose, wasRinging]);
+  if (!wasRinging && !isRinging) return <Screen title={t('title')} />;
 
   function snoozeAlarm(): void {
     const time = formatTime(addMinutes(now, alarm.snoozeMinutes));
     silenceAlarm('snooze', {
-      onSuccess() {
-        navigation.goBack();
-        showToast({ message: t('snoozedUntil', { time }) });
-      },
+      onSuccess: () => showToast({ message: t('snoozedUntil', { time }) }),
     });
   }
 
@@ -80,11 +81,7 @@ function RingingAlarm({ alarm }: { alarm: Alarm }): ReactNode {
         label={t('snoozeFor', { minutes: alarm.snoozeMinutes })}
         onPress={snoozeAlarm}
       />
-      <Button
-        icon="bell-off"
-        label={t('dismiss')}
-        onPress={() => silenceAlarm('dismiss', { onSuccess: () => navigation.goBack() })}
-      />
+      <Button icon="bell-off" label={t('dismiss')} onPress={() => silenceAlarm('dismiss')} />
     </>
   );
   return (
