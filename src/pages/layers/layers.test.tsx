@@ -47,13 +47,23 @@ it('keeps the last keystrokes when it locks with the editor open', async () => {
   expect(await screen.findByText('Gift ideas')).toBeVisible();
 });
 
-it('shows no trace of the layer after the user leaves the tool', async () => {
+async function importFirstFile() {
   device.filePicker.nextFiles = [{ name: 'will.txt', bytes: Uint8Array.of(1) }];
   await submitKey('Open');
   await pressControl('tab', 'Files');
   await pressButton('Add');
   await submitKey('Continue');
   await screen.findByText('Saved to Layers');
+}
+
+it('opens the first file from its toast without asking for the key again', async () => {
+  await importFirstFile();
+  await pressButton('Saved to Layers, Open');
+  expect(await findHeading('will.txt')).toBeVisible();
+});
+
+it('shows no trace of the layer after the user leaves the tool', async () => {
+  await importFirstFile();
   await pressButton('Back');
   await findHeading('Holdall');
   expect(screen.queryByText('Saved to Layers')).toBeNull();

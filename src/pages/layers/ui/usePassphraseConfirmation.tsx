@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslate } from '../../../shared/i18n';
 import { useServices } from '../../../shared/services';
 import { useAppStorage, useDataStore } from '../../../shared/storage';
@@ -54,17 +54,18 @@ interface PassphraseConfirmation {
 /** Asks before the first note or import begins, so that no content ever waits for the answer. */
 export function usePassphraseConfirmation(isRequired: boolean): PassphraseConfirmation {
   const t = useTranslate(layersLocales);
-  const [isConfirmed, setIsConfirmed] = useState(!isRequired);
+  // A ref, because the first import's toast holds a `runConfirmed` from before the confirmation.
+  const isConfirmed = useRef(!isRequired);
   const [request, setRequest] = useState<{ action: () => void } | null>(null);
 
   function completeRequest(): void {
-    setIsConfirmed(true);
+    isConfirmed.current = true;
     setRequest(null);
     request?.action();
   }
 
   return {
-    runConfirmed: action => (isConfirmed ? action() : setRequest({ action })),
+    runConfirmed: action => (isConfirmed.current ? action() : setRequest({ action })),
     confirmationSheet: request && (
       <Sheet title={t('confirmTitle')} onClose={() => setRequest(null)}>
         <ConfirmationForm onConfirmed={completeRequest} />
