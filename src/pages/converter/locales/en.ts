@@ -1,8 +1,8 @@
 export default {
   title: 'Converter',
   category: 'Category',
-  'side.source': 'From',
-  'side.target': 'To',
+  'side.source': 'Convert from',
+  'side.target': 'Convert to',
   'unitButton.source': 'From {{unit}}',
   'unitButton.target': 'To {{unit}}',
   value: 'Value: {{value}}',

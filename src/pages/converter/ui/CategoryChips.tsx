@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
@@ -19,10 +20,13 @@ export function CategoryChips({ selectedId, onChange }: CategoryChipsProps): Rea
   const scrollView = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<CategoryId, number>>>({});
   const selectedOffset = offsets[selectedId] ?? 0;
+  const isFocused = useIsFocused();
 
+  // The unit search can change the category while it covers this screen.
   useEffect(() => {
+    if (!isFocused) return;
     scrollView.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
-  }, [selectedOffset]);
+  }, [isFocused, selectedOffset]);
 
   return (
     <ScrollView
@@ -38,7 +42,7 @@ export function CategoryChips({ selectedId, onChange }: CategoryChipsProps): Rea
         <View
           key={categoryId}
           onLayout={({ nativeEvent: { layout } }) =>
-            setOffsets(previous => ({ ...previous, [categoryId]: layout.x }))
+            setOffsets(previous => ({ [categoryId]: layout.x, ...previous }))
           }
         >
           <Chip

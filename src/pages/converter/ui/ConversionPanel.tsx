@@ -13,7 +13,7 @@ import type { ConverterInput } from './useConverterInput';
 
 const RESULT_FONT_SIZE = 24;
 // A result that would be smaller beside its unit moves to a line of its own.
-const MIN_RESULT_FONT_SIZE = 9;
+const MIN_RESULT_FONT_SIZE = 16;
 // A shorter screen needs the row for the other units. The keypad has a swap key too.
 const MIN_HEIGHT_WITH_SWAP_BUTTON = 700;
 // The panel shares a screen that does not scroll with the keypad.

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { formatDecimalText, parseNumberText } from '../../../shared/numbers';
 import { useSetting } from '../../../shared/storage';
+import { spacing } from '../../../shared/theme';
 import { IconButton, Screen } from '../../../shared/ui';
 import { useNumberClipboard } from '../../../widgets/number-entry';
 import { converterLocales } from '../locales';
@@ -12,6 +14,9 @@ import { ConversionPanel } from './ConversionPanel';
 import { ConverterKeypad } from './ConverterKeypad';
 import { OtherUnits } from './OtherUnits';
 import { useConverterInput } from './useConverterInput';
+
+// What the smallest screen has left above the keypad, whose keys must not move as a result grows.
+const MIN_RESULTS_HEIGHT = 216;
 
 export default function ConverterScreen(): ReactNode {
   const t = useTranslate(converterLocales);
@@ -43,10 +48,16 @@ export default function ConverterScreen(): ReactNode {
         />
       }
     >
-      <ConversionPanel pair={pair} input={input} conversion={conversion} onSwap={handleSwap} />
-      <OtherUnits pair={pair} inputText={input.inputText} />
+      <View style={styles.results}>
+        <ConversionPanel pair={pair} input={input} conversion={conversion} onSwap={handleSwap} />
+        <OtherUnits pair={pair} inputText={input.inputText} />
+      </View>
       <ConverterKeypad input={input} onSwap={handleSwap} onCopy={copyResult} />
       {ambiguitySheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  results: { flex: 1, gap: spacing.md, minHeight: MIN_RESULTS_HEIGHT },
+});

@@ -10,9 +10,6 @@ import { convertValue } from '../model/convertValue';
 import type { Unit, UnitPair } from '../model/unit';
 import { listOtherUnits } from '../model/unitSelection';
 
-// Two rows and part of a third, which shows that the list scrolls.
-const MIN_LIST_HEIGHT = 52;
-
 /** The typed value in the category's other common units. */
 export function OtherUnits({ pair, inputText }: { pair: UnitPair; inputText: string }): ReactNode {
   const t = useTranslate(converterLocales);
@@ -40,7 +37,7 @@ export function OtherUnits({ pair, inputText }: { pair: UnitPair; inputText: str
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, minHeight: MIN_LIST_HEIGHT },
+  root: { flex: 1 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
