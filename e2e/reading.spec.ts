@@ -11,7 +11,6 @@ import { buildPickedFile, getReaderFrame, openReadingFile, waitForReader } from 
 const SETTLE_DURATION_MS = 1500;
 
 const test = base.extend<{ server: { url: string; connectionCount: number } }>({
-  // The fixture depends on `page`, so that it can use it for the final check.
   server: async ({ page }, runTest) => {
     const httpServer = createServer((_request, response) => response.end('ok'));
     await once(httpServer.listen(0, '127.0.0.1'), 'listening');

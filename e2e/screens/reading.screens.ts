@@ -48,7 +48,7 @@ test('books', async ({ page }) => {
   await takeScreenshot(page, 'books-no-results');
   await pressButton(page, 'Search');
 
-  await pressButton(page, /^Keep reading/);
+  await pressButton(page, /^A History of Maps/);
   await waitForReader(page);
   await takeScreenshot(page, 'books-reader');
   await pressButton(page, 'Add bookmark');

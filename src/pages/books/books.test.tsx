@@ -26,8 +26,9 @@ async function importFiles(...files) {
 /** Returns the last command that the web view has received. */
 async function postReaderEvent(event) {
   const view = await screen.findByTestId('html-view');
+  const { postedMessages } = view.props;
   await act(async () => fireEvent(view, 'message', JSON.stringify(event)));
-  return JSON.parse(view.props.postedMessages.at(-1) ?? 'null');
+  return JSON.parse(postedMessages.at(-1) ?? 'null');
 }
 
 it('explains each file that was not imported', async () => {

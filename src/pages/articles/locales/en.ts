@@ -8,6 +8,5 @@ export default {
   readingTime: '{{minutes}} min',
   'failure.unsupported': 'It is not a saved web page (.html or .mhtml). PDFs go in Books.',
   'failure.noText': 'It has no text. Let the page load fully, then save it again.',
-  'failure.tooLarge':
-    'It is too large. A page can be {{fileSize}} with its images, or {{textSize}} without them.',
+  'failure.tooLarge': 'It is too large or too complex. A page can be up to {{size}}.',
 };

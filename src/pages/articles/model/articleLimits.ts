@@ -1,3 +1,3 @@
 export const MAX_PAGE_BYTES = 30_000_000;
-/** Without scripts, styles and images. Extraction builds a DOM on the JavaScript thread. */
-export const MAX_MARKUP_LENGTH = 5_000_000;
+/** Extraction builds a DOM on the JavaScript thread. */
+export const MAX_TAG_COUNT = 200_000;

@@ -1,6 +1,6 @@
 import { buildSamplePage, SAMPLE_PAGES } from '../../../../dev/samples/reading/sampleTexts';
 import { FileTooLargeError } from '../../../shared/storage';
-import { MAX_MARKUP_LENGTH } from './articleLimits';
+import { MAX_TAG_COUNT } from './articleLimits';
 import { estimateReadingMinutes } from './estimateReadingMinutes';
 import { extractArticle } from './extractArticle';
 import { resolveLink } from './pageUrls';
@@ -83,9 +83,14 @@ it('keeps markup in a title as text', async () => {
   );
 });
 
+it('keeps the text after an attribute that mentions a script tag', async () => {
+  const { html } = await extract('<meta name="description" content="The <script> tag"><p>Text</p>');
+  expect(html).toContain('<p>Text</p>');
+});
+
 it('lists the headings as contents', async () => {
   const { contents } = await extract(
-    '<title>Tides</title><p>a</p><h2>Ebb &amp; <i>flow</i></h2><p>b</p>',
+    '<title>Tides</title><p>a</p><h2>Ebb &amp; <i>flow</i><a href="#ebb">¶</a></h2><p>b</p>',
   );
   expect(contents.map(entry => entry.title)).toEqual(['Tides', 'Ebb & flow']);
 });
@@ -100,7 +105,7 @@ it.each([
 });
 
 it('rejects markup above the limit', async () => {
-  await expect(extract('a'.repeat(MAX_MARKUP_LENGTH + 1))).rejects.toThrow(FileTooLargeError);
+  await expect(extract('<br>'.repeat(MAX_TAG_COUNT))).rejects.toThrow(FileTooLargeError);
 });
 
 it.each([

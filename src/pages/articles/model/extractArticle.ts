@@ -12,6 +12,7 @@ import {
   markImages,
   markLinks,
   parsePageDocument,
+  removeHeadingControls,
   revealFormulas,
   takeHeadline,
 } from './pageDocument';
@@ -50,6 +51,7 @@ async function sanitizeArticle(source: string, { imageLoaders }: SavedPage): Pro
 /** Reduces `page` to its main text and the images that the file holds. */
 export async function extractArticle(page: SavedPage, fallbackTitle: string): Promise<Article> {
   const document = parsePageDocument(page.html);
+  removeHeadingControls(document);
   const pageUrl = page.url || findPageUrl(document);
   const titleElement = document.querySelector('head > title') ?? document.querySelector('h1');
   const title = collapseWhitespace(titleElement?.textContent ?? '') || fallbackTitle;

@@ -8,6 +8,7 @@ import type { SavedPage } from './readSavedPage';
 export const LINK_ATTRIBUTE = 'data-holdall-link';
 export const IMAGE_ATTRIBUTE = 'data-holdall-image';
 
+const PERMALINK_MARKS = ['#', '¶', '§'];
 const STRUCTURE_TAG = /<(?:!doctype|\/?(?:html|head|body))(?:\s[^<>]*)?>/gi;
 
 export type PageDocument = ReturnType<typeof parseHTML>['document'];
@@ -74,5 +75,13 @@ export function markImages(
 export function revealFormulas(document: PageDocument): void {
   for (const formula of document.querySelectorAll('span > math')) {
     formula.parentElement?.removeAttribute('style');
+  }
+}
+
+/** Removes the "[edit]" and permalink marks that sites add to headings. */
+export function removeHeadingControls(document: PageDocument): void {
+  for (const control of document.querySelectorAll('.mw-editsection')) control.remove();
+  for (const link of document.querySelectorAll('h1 a, h2 a, h3 a, h4 a')) {
+    if (PERMALINK_MARKS.includes(link.textContent?.trim() ?? '')) link.remove();
   }
 }

@@ -2,16 +2,13 @@ import { decodeMarkup, findDeclaredCharset } from '../../../entities/reading-mar
 import { buildDataUri } from '../../../shared/lib';
 import { FileTooLargeError } from '../../../shared/storage';
 import { ArticleError } from './articleErrors';
-import { MAX_MARKUP_LENGTH } from './articleLimits';
+import { MAX_TAG_COUNT } from './articleLimits';
 import { parseMhtml, type MimePart } from './parseMhtml';
 
 const SIGNATURE_SEARCH_LENGTH = 4096;
 const HTML_EXTENSION = /\.x?html?$/i;
 const HTML_SIGNATURE = /<(!doctype html|html|head|body)[\s>]/i;
 const EMBEDDED_IMAGE = /(<img\s[^<>]*?\bsrc=["']?)(data:image\/[\w+.-]+;base64,[\w+/=\r\n]+)/gi;
-// JSON-LD scripts stay, because Readability takes the author from them.
-const NON_CONTENT =
-  /<!--[^]*?(?:-->|$)|<(script|style)(?![^<>]*ld\+json)(?:\s[^<>]*[^/<>])?\s*>[^]*?(?:<\/\1\s*>|$)/gi;
 
 export interface SavedPage {
   html: string;
@@ -46,17 +43,16 @@ export function readSavedPage(fileName: string, bytes: Uint8Array): SavedPage {
     throw new ArticleError('unsupported', `fileName "${fileName}" is neither HTML nor MHTML`);
   }
 
-  // Scripts, styles and images are most of a saved page. This is for speed; it sanitises nothing.
-  const imageLoaders = createImageLoaders(parts);
-  const html = markup
-    .replace(EMBEDDED_IMAGE, (_match, tagStart: string, dataUri: string) => {
-      const address = `embedded:${imageLoaders.size}`;
-      imageLoaders.set(address, () => dataUri);
-      return tagStart + address;
-    })
-    .replace(NON_CONTENT, '');
-  if (html.length > MAX_MARKUP_LENGTH) {
-    throw new FileTooLargeError(`markup length ${html.length} exceeds ${MAX_MARKUP_LENGTH}`);
+  if (markup.split('<', MAX_TAG_COUNT + 1).length > MAX_TAG_COUNT) {
+    throw new FileTooLargeError(`markup has at least ${MAX_TAG_COUNT} tags`);
   }
+
+  // Embedded images are most of a single-file page, so they bypass the parsers.
+  const imageLoaders = createImageLoaders(parts);
+  const html = markup.replace(EMBEDDED_IMAGE, (_match, tagStart: string, dataUri: string) => {
+    const address = `embedded:${imageLoaders.size}`;
+    imageLoaders.set(address, () => dataUri);
+    return tagStart + address;
+  });
   return { html, charset, url: pagePart?.location ?? '', imageLoaders };
 }

@@ -5,7 +5,7 @@ import { FileTooLargeError } from '../../../shared/storage';
 import { ReadingListScreen } from '../../../widgets/reading-list';
 import { articlesLocales } from '../locales';
 import { ArticleError } from '../model/articleErrors';
-import { MAX_MARKUP_LENGTH, MAX_PAGE_BYTES } from '../model/articleLimits';
+import { MAX_PAGE_BYTES } from '../model/articleLimits';
 import { ArticleRow } from './ArticleRow';
 
 export default function ArticlesScreen({ route }: ScreenProps<'Articles'>): ReactNode {
@@ -15,10 +15,7 @@ export default function ArticlesScreen({ route }: ScreenProps<'Articles'>): Reac
   function getFailureReason(error: unknown): string | undefined {
     if (error instanceof ArticleError) return t(`failure.${error.reason}`);
     if (!(error instanceof FileTooLargeError)) return undefined;
-    return t('failure.tooLarge', {
-      fileSize: formatFileSize(MAX_PAGE_BYTES),
-      textSize: formatFileSize(MAX_MARKUP_LENGTH),
-    });
+    return t('failure.tooLarge', { size: formatFileSize(MAX_PAGE_BYTES) });
   }
 
   return (

@@ -58,12 +58,15 @@ export function ReaderScreen({
       title={item.title}
       isUserTitle
       layout="fullBleed"
-      bottomBar={areControlsVisible && footer}
+      bottomBar={areControlsVisible && !isPanelOpen && footer}
       {...(isPanelOpen
         ? { backButton: 'close', onBack: closePanel }
         : { actions: areControlsVisible && actions, floatingAction })}
     >
-      <View aria-hidden={isPanelOpen} style={styles.content}>
+      <View
+        aria-hidden={isPanelOpen}
+        style={[styles.content, isPanelOpen && styles.coveredContent]}
+      >
         {children}
       </View>
       {isPanelOpen && (
@@ -80,4 +83,4 @@ export function ReaderScreen({
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1 }, coveredContent: { opacity: 0 } });

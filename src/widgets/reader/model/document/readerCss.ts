@@ -33,6 +33,7 @@ body {
 }
 #holdall-content { display: block; overflow: hidden; }
 h1, h2, h3, h4, h5, h6 { margin: 1.2em 0 0.6em; font-size: 1em; line-height: 1.25; }
+:lang(ko) { word-break: keep-all; }
 h1 { margin-top: 0; font-size: 1.6em; }
 h2 { font-size: 1.35em; }
 h3 { font-size: 1.15em; }
@@ -53,6 +54,7 @@ pre, code, kbd, samp, tt { font-family: var(--mono-family); font-size: 0.8rem; }
 pre { padding: ${spacing.md}px; border-radius: ${radii.control}px; background: var(--fill); white-space: pre-wrap; }
 table { display: block; margin: 1em 0; overflow-x: auto; border-collapse: collapse; }
 td, th { padding: 0.2em 0.5em; vertical-align: top; }
+th, caption { text-align: start; }
 math { max-width: 100%; padding: 2px 0; overflow: auto hidden; }
 .holdall-target { border-radius: ${radii.thumbnail}px; background: var(--strong-fill); }
 .holdall-caption { margin-bottom: 0.6em; font: 0.7rem/1.4 var(--mono-family); color: var(--secondary-text); }

@@ -17,7 +17,7 @@ const contentsFragments = JSON.parse(page.dataset.fragments);
 // Only the user's scrolling moves the anchor, so that repeated reflows never make it drift.
 let anchorOffset = null;
 let anchorScrollY = 0;
-let layoutWidth = innerWidth;
+let layoutWidth = root.clientWidth;
 let reportTimeout = null;
 
 function postEvent(event) {
@@ -131,8 +131,8 @@ addEventListener('scroll', () => {
 });
 
 addEventListener('resize', () => {
-  if (innerWidth !== layoutWidth && anchorOffset !== null) showOffset(anchorOffset);
-  layoutWidth = innerWidth;
+  if (root.clientWidth !== layoutWidth && anchorOffset !== null) showOffset(anchorOffset);
+  layoutWidth = root.clientWidth;
 });
 
 // iOS sends a click on plain text only if an element below body listens for it.
