@@ -7,7 +7,7 @@ export default {
   'tab.card': 'My card',
   'empty.in': 'Letters sealed for this phone are kept here.',
   'empty.out': 'Write a letter that only one phone can open.',
-  emptyPeople: 'Meet once and scan each other’s card.',
+  emptyPeople: 'To write to someone, meet once and scan each other’s card.',
   openFile: 'Open a letter',
   write: 'Write a letter',
   draft: 'Draft',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslate } from '../../../shared/i18n';
 import { useOpenRoute, type ScreenProps } from '../../../shared/navigation';
-import { Button, Screen, SegmentedControl } from '../../../shared/ui';
+import { Button, IconButton, Screen, SegmentedControl } from '../../../shared/ui';
 import { lettersLocales } from '../locales';
 import { buildNewLetterRoute } from '../model/letterRoutes';
 import { LetterList } from './LetterList';
@@ -29,11 +29,21 @@ const TABS = {
 
 export default function LettersScreen({ navigation, route }: ScreenProps<'Letters'>): ReactNode {
   const t = useTranslate(lettersLocales);
+  const openRoute = useOpenRoute();
   const selectedTab = route.params?.tab ?? 'inbox';
   return (
     <Screen
       title={t('title')}
       layout="fullBleed"
+      actions={
+        selectedTab === 'inbox' && (
+          <IconButton
+            icon="pencil"
+            label={t('write')}
+            onPress={() => openRoute(buildNewLetterRoute())}
+          />
+        )
+      }
       subheader={
         <SegmentedControl
           role="tab"

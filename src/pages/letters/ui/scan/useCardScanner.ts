@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { LumaImage } from '../../../../shared/imaging/types';
 import { usePlayHaptic } from '../../../../shared/ui';
 import { addScannedCard, type ScanRefusal } from '../../model/addScannedCard';
@@ -18,10 +18,12 @@ interface CardScanner {
 export function useCardScanner(onCardSaved: (card: Card) => void): CardScanner {
   const playHaptic = usePlayHaptic();
   const lastPayload = useRef<string>(null);
+  const [refusal, setRefusal] = useState<ScanRefusal | null>(null);
   const saving = useLettersMutation(addScannedCard, result => {
     const isRefused = typeof result === 'string';
     playHaptic(isRefused ? 'warning' : 'success');
-    if (!isRefused) onCardSaved(result);
+    if (isRefused) setRefusal(result);
+    else onCardSaved(result);
   });
 
   async function handleFrame(frame: LumaImage): Promise<void> {
@@ -32,5 +34,5 @@ export function useCardScanner(onCardSaved: (card: Card) => void): CardScanner {
     await new Promise<void>(resolve => setTimeout(resolve, FRAME_PAUSE_MS));
   }
 
-  return { refusal: typeof saving.data === 'string' ? saving.data : null, handleFrame };
+  return { refusal, handleFrame };
 }
