@@ -1,3 +1,3 @@
-export { TARGET_BY_KIND, type GpsStatus } from './model/gpsTracker';
+export { isTimeOnly, TARGET_BY_KIND, type GpsStatus } from './model/gpsTracker';
 export type { Recording } from './model/recorder';
 export { useRecorderAction, useRecorderState, useRecordingRecovery } from './model/recorderHooks';

@@ -13,7 +13,14 @@ export const TARGET_BY_KIND: Record<RouteKind, RouteTarget> = {
   cycling: { name: 'Cycling' },
 };
 
-export type GpsStatus = 'searching' | 'good' | 'weak' | 'approximate' | 'denied' | 'unavailable';
+type TimeOnlyStatus = 'approximate' | 'denied' | 'unavailable';
+
+export type GpsStatus = 'searching' | 'good' | 'weak' | TimeOnlyStatus;
+
+/** True if no route can be recorded until the user changes a setting. */
+export function isTimeOnly(status: GpsStatus): status is TimeOnlyStatus {
+  return status === 'approximate' || status === 'denied' || status === 'unavailable';
+}
 
 export interface GpsState {
   status: GpsStatus;

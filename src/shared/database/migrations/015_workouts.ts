@@ -34,10 +34,11 @@ export default [
   ) STRICT`,
   // exercise_id names a built-in exercise or a row of custom_exercises.
   `CREATE TABLE workout_sets (
-    id INTEGER PRIMARY KEY,
+    id TEXT PRIMARY KEY,
     workout_id TEXT NOT NULL REFERENCES workouts (id) ON DELETE CASCADE,
     exercise_id TEXT NOT NULL,
     exercise_index INTEGER NOT NULL,
+    set_index INTEGER NOT NULL,
     weight_kg REAL NOT NULL CHECK (weight_kg >= 0),
     rep_count INTEGER NOT NULL CHECK (rep_count > 0),
     is_done INTEGER NOT NULL

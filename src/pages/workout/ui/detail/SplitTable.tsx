@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { listSplits, type Route, type RouteKind, type Split } from '../../../../entities/workout';
+import { useTranslate } from '../../../../shared/i18n';
+import { spacing } from '../../../../shared/theme';
+import { BlockMeter, Section, Text, TextButton } from '../../../../shared/ui';
+import { useWorkoutFormatter } from '../../../../widgets/workout-display';
+import { workoutLocales } from '../../locales';
+
+const SPLITS_PER_PAGE = 50;
+// Splits differ by a few percent, which bars from zero would not show. A bar is empty at this
+// share of the fastest speed.
+const BAR_ORIGIN_RATIO = 0.6;
+
+function getSpeed({ distanceMeters, durationMs }: Split): number {
+  return distanceMeters / Math.max(durationMs, 1);
+}
+
+export function SplitTable({ route, kind }: { route: Route; kind: RouteKind }): ReactNode {
+  const t = useTranslate(workoutLocales);
+  const { distanceLabel, formatDistance, formatRate, getRateLabel, units } = useWorkoutFormatter();
+  const [visibleCount, setVisibleCount] = useState(SPLITS_PER_PAGE);
+  const splits = listSplits(route, units.distance);
+  if (splits.length === 0) return null;
+
+  const maxSpeed = Math.max(...splits.map(getSpeed));
+  const wholeSplitCount = route.marks[units.distance].length;
+  const totalDistance = formatDistance(route.lastPoint?.distanceMeters ?? 0);
+  return (
+    <Section title={t('splits')} gap={6}>
+      {splits.slice(0, visibleCount).map((split, index) => (
+        <View key={index} accessible style={styles.row}>
+          <Text variant="small" color="secondaryText" style={styles.distance}>
+            {`${index < wholeSplitCount ? index + 1 : totalDistance} ${distanceLabel}`}
+          </Text>
+          <BlockMeter
+            fraction={(getSpeed(split) / maxSpeed - BAR_ORIGIN_RATIO) / (1 - BAR_ORIGIN_RATIO)}
+            blockCount={14}
+            style={styles.bar}
+          />
+          <Text variant="smallStrong" align="right" style={styles.rate}>
+            {`${formatRate(kind, split)} ${getRateLabel(kind)}`}
+          </Text>
+        </View>
+      ))}
+      {splits.length > visibleCount && (
+        <TextButton
+          label={t('showMoreSplits')}
+          onPress={() => setVisibleCount(visibleCount + SPLITS_PER_PAGE)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  distance: { minWidth: 72 },
+  bar: { flex: 1, overflow: 'hidden' },
+  rate: { minWidth: 76 },
+});

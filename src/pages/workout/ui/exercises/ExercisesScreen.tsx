@@ -1,0 +1,116 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../../../shared/i18n';
+import { normalizeSearchText } from '../../../../shared/lib';
+import type { ScreenProps } from '../../../../shared/navigation';
+import {
+  Button,
+  IconButton,
+  ListRow,
+  NoResultsState,
+  QueryContent,
+  Screen,
+  SearchField,
+  VirtualList,
+} from '../../../../shared/ui';
+import { workoutLocales } from '../../locales';
+import { createCustomExercise, type Exercise } from '../../model/exercises';
+import { useExercises, useSession, useWorkoutWrite } from '../../model/queries';
+import { appendSets } from '../../model/session';
+import { ExerciseMenu } from './ExerciseMenu';
+import { ExerciseNameSheet } from './ExerciseNameSheet';
+
+function filterExercises(exercises: Exercise[], searchText: string): Exercise[] {
+  const query = normalizeSearchText(searchText.trim());
+  return exercises.filter(
+    ({ name, isArchived }) => !isArchived && normalizeSearchText(name).includes(query),
+  );
+}
+
+export default function ExercisesScreen({
+  navigation,
+  route,
+}: ScreenProps<'WorkoutExercises'>): ReactNode {
+  const t = useTranslate(workoutLocales);
+  const { workoutId } = route.params;
+  const addedIds = useSession(workoutId).data?.exercises.map(({ exerciseId }) => exerciseId);
+  const runWrite = useWorkoutWrite(() => navigation.popTo('WorkoutSession', { workoutId }));
+  const [searchText, setSearchText] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const [menuExercise, setMenuExercise] = useState<Exercise | null>(null);
+
+  function createExercise(name: string): void {
+    runWrite(async transaction =>
+      appendSets(transaction, workoutId, await createCustomExercise(transaction, name)),
+    );
+  }
+
+  const renderExercise = (exercise: Exercise): ReactNode => (
+    <View style={styles.row}>
+      <View style={styles.name}>
+        <ListRow
+          title={exercise.name}
+          value={addedIds?.includes(exercise.id) ? t('alreadyAdded') : undefined}
+          accessory={null}
+          onPress={() => runWrite(transaction => appendSets(transaction, workoutId, exercise.id))}
+        />
+      </View>
+      {exercise.group === 'custom' && (
+        <IconButton
+          icon="more-vertical"
+          label={t('editExercise', { exercise: exercise.name })}
+          onPress={() => setMenuExercise(exercise)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('exercises')}
+      layout="fullBleed"
+      backButton="close"
+      subheader={
+        <SearchField label={t('searchExercises')} value={searchText} onChangeText={setSearchText} />
+      }
+      footer={
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('newExercise')}
+          onPress={() => setIsCreating(true)}
+        />
+      }
+    >
+      <QueryContent query={useExercises()}>
+        {exercises => {
+          const matches = filterExercises(exercises, searchText);
+          return matches.length === 0 ? (
+            <NoResultsState query={searchText} />
+          ) : (
+            <VirtualList
+              items={matches}
+              getKey={({ id }) => id}
+              getGroupTitle={({ group }) => t(`group.${group}`)}
+              renderItem={renderExercise}
+            />
+          );
+        }}
+      </QueryContent>
+      {isCreating && (
+        <ExerciseNameSheet
+          title={t('newExercise')}
+          initialName={searchText}
+          onSubmit={createExercise}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+      <ExerciseMenu exercise={menuExercise} onClose={() => setMenuExercise(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import type { Recording } from '../../../features/record-route';
+import { commonLocales, useTranslate } from '../../../shared/i18n';
+import { useWakeLock } from '../../../shared/navigation';
+import { defineSetting, useSetting } from '../../../shared/storage';
+import { ActionSheet, Button, ButtonRow, IconButton, Screen } from '../../../shared/ui';
+import { displayLocales } from '../locales';
+import { LiveFigures } from './LiveFigures';
+import { MapStatus, RecordingNotices } from './RecordingStatus';
+import { RouteMap } from './RouteMap';
+import { useEndControls, usePauseControl } from './useRecordingControls';
+
+const keepScreenOnSetting = defineSetting('recorder.keepScreenOn', z.boolean(), false);
+
+interface LiveRecordingScreenProps {
+  title: string;
+  recording: Recording;
+}
+
+export function LiveRecordingScreen({ title, recording }: LiveRecordingScreenProps): ReactNode {
+  const t = useTranslate(displayLocales);
+  const tCommon = useTranslate(commonLocales);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [keepsScreenOn, setKeepsScreenOn] = useSetting(keepScreenOnSetting);
+  const { workout, route } = recording;
+  const isPaused = workout.resumedAt === null;
+  const pauseControl = usePauseControl(isPaused);
+  const { confirmFinish, confirmDiscard } = useEndControls(workout);
+  useWakeLock(keepsScreenOn && !isPaused);
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        <IconButton
+          icon="more-vertical"
+          label={tCommon('more')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button variant="secondary" label={t('finish')} onPress={confirmFinish} />
+          <Button {...pauseControl} />
+        </ButtonRow>
+      }
+    >
+      <LiveFigures recording={recording} />
+      <RecordingNotices />
+      <RouteMap route={route} isLive={!isPaused} style={styles.map}>
+        <MapStatus isPaused={isPaused} hasRoute={route.lastPoint !== null} />
+      </RouteMap>
+      {isMenuOpen && (
+        <ActionSheet
+          title={title}
+          onClose={() => setIsMenuOpen(false)}
+          actions={[
+            {
+              icon: keepsScreenOn ? 'moon' : 'sun',
+              label: t(keepsScreenOn ? 'allowScreenOff' : 'keepScreenOn'),
+              onPress: () => setKeepsScreenOn(!keepsScreenOn),
+            },
+            {
+              icon: 'trash',
+              label: tCommon('discard'),
+              isDestructive: true,
+              onPress: confirmDiscard,
+            },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flexGrow: 1 } });

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ICON_BY_KIND, type WorkoutSummary } from '../../../entities/workout';
+import { useFormatter, useTranslate } from '../../../shared/i18n';
+import { formatDuration, parseLocalDate } from '../../../shared/lib';
+import { useAppNavigation } from '../../../shared/navigation';
+import { createStyleHook, spacing } from '../../../shared/theme';
+import { Icon, Text, Touchable } from '../../../shared/ui';
+import { displayLocales } from '../locales';
+import { useWorkoutFormatter } from './useWorkoutFormatter';
+
+/** Returns the main figure of `workout`, and a second one. */
+function useFigures(workout: WorkoutSummary): [string, string] {
+  const t = useTranslate(displayLocales);
+  const formatter = useWorkoutFormatter();
+  const { kind } = workout;
+  if (kind === 'strength') {
+    const volume = `${formatter.formatWeight(workout.volumeKg, 0)} ${formatter.weightLabel}`;
+    return [t('setCount', { count: workout.setCount }), volume];
+  }
+  const rate = `${formatter.formatRate(kind, workout)} ${formatter.getRateLabel(kind)}`;
+  return [formatter.formatDistanceWithUnit(workout.distanceMeters), rate];
+}
+
+export function WorkoutRow({ workout }: { workout: WorkoutSummary }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { formatDate } = useFormatter();
+  const name = useWorkoutFormatter().getName(workout);
+  const [mainFigure, secondFigure] = useFigures(workout);
+  const day = formatDate(parseLocalDate(workout.date), 'dayMonthShort');
+  const detail = `${day} · ${formatDuration(workout.durationMs / 1000)}`;
+
+  return (
+    <Touchable
+      label={[name, detail, mainFigure, secondFigure].join(', ')}
+      onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
+      style={styles.root}
+      pressedStyle={styles.pressed}
+    >
+      <Icon name={ICON_BY_KIND[workout.kind]} size={32} />
+      <View style={styles.description}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="metadata" color="secondaryText">
+          {detail}
+        </Text>
+      </View>
+      <View style={styles.figures}>
+        <Text variant="button" align="right">
+          {mainFigure}
+        </Text>
+        <Text variant="metadata" color="secondaryText" align="right">
+          {secondFigure}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  root: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.fill },
+  description: { flex: 1 },
+  figures: { maxWidth: '40%' },
+}));
