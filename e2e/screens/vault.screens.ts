@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { OTHER_PIN, TEST_PIN } from '../../dev/testSecrets';
-import { getButton, openApp, pressButton, pressControl, test } from '../support/app';
+import { getButton, openApp, pickFiles, pressButton, pressControl, test } from '../support/app';
+import { getSamplePhotoPath } from '../support/scanner';
 import { takeScreenshot } from '../support/screenshots';
 
 async function enterDigits(page: Page, digits: string) {
@@ -44,9 +45,9 @@ test('content', async ({ page }) => {
   await openApp(page, { samples: ['vault'] });
   await pressButton(page, 'Vault');
   await enterDigits(page, TEST_PIN);
-  await expect(getButton(page, /^Loan agreement/)).toBeVisible();
+  await expect(getButton(page, /^Signed lease/)).toBeVisible();
   await takeScreenshot(page, 'vault-files');
-  await pressButton(page, /^Loan agreement/);
+  await pressButton(page, /^Signed lease/);
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
   await takeScreenshot(page, 'vault-pdf');
   await pressButton(page, 'More');
@@ -54,4 +55,20 @@ test('content', async ({ page }) => {
   await expect(page.getByText('Moved to Files')).toBeVisible();
   await pressControl(page, 'tab', 'Images');
   await takeScreenshot(page, 'vault-images');
+});
+
+test('saving a scan', async ({ page }) => {
+  await openApp(page, { fingerprint: 'no sensor', blockedPermissions: ['camera'] });
+  await pressButton(page, /^Scanner/);
+  await pickFiles(page, 'Use a photo', getSamplePhotoPath('letter'));
+  await pressButton(page, 'Save PDF');
+  await takeScreenshot(page, 'vault-save-scan');
+  await pressButton(page, 'Save to Vault');
+  await enterDigits(page, TEST_PIN + TEST_PIN);
+  await pressButton(page, 'Saved to Vault, Open');
+  await expect(page.getByText('Page 1 of 1')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Files');
+  await pressButton(page, 'Lock now');
+  await takeScreenshot(page, 'vault-files-locked');
 });

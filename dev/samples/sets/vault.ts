@@ -10,8 +10,8 @@ import { importLandscapes } from '../landscapePhotos';
 import { loadSamplePhoto } from '../samplePhotoUrls';
 
 const SCANS = [
-  { name: 'Loan agreement', photoName: 'agreement' },
-  { name: 'Identity card', photoName: 'id-front' },
+  { name: 'Signed lease', photoName: 'agreement' },
+  { name: 'Club card', photoName: 'id-front' },
 ];
 const PDF_OPTIONS = { layout: 'document', pageSize: 'fit', quality: 'small' } as const;
 

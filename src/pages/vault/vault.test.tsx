@@ -104,6 +104,24 @@ describe('with a PIN', () => {
     expect(await screen.findByText('will.txt')).toBeVisible();
   });
 
+  it('finishes an import that a lock interrupts', async () => {
+    let resumeCopy;
+    const [first, second] = ['first.txt', 'second.txt'].map(name =>
+      createPickedFile(device.fileSystem, { name, bytes: Uint8Array.of(1) }),
+    );
+    const copyTo = path =>
+      new Promise(resolve => (resumeCopy = resolve)).then(() => first.copyTo(path));
+    device.filePicker.pickFiles = async () => [{ ...first, copyTo }, second];
+    await openTool(vaultTool, device);
+    await enterPin();
+    await pressButton('Add');
+    await suspendApp(device, 60_000);
+    await enterPin();
+    await screen.findByText(/^Files in the Vault are encrypted/);
+    await act(async () => resumeCopy());
+    expect(await screen.findAllByText(/^(first|second)\.txt$/)).toHaveLength(2);
+  });
+
   it('decrypts only the thumbnails near the screen among 2,000 images', async () => {
     await addVaultImages(await unlockTestVault(device), 2_000, Uint8Array.of(1));
     const readFile = jest.spyOn(device.fileSystem, 'readFile');
@@ -160,6 +178,19 @@ describe('with a PIN', () => {
       await pressButton('Saved to Files, Open');
       await enterPin();
       expect(await findHeading(/^Scan /)).toBeVisible();
+    });
+
+    it('hides a reopened scan at a relock', async () => {
+      await pressButton('Save to Files');
+      await pressButton('Saved to Files, Open');
+      await enterPin();
+      await pressButton('More');
+      await pressButton('Edit pages');
+      await screen.findByText('Page 1/1');
+      await suspendApp(device, 60_000);
+      await pressButton('Back');
+      await pressButton(/^Scanner.*Resume$/);
+      expect(await screen.findByText('Enter your PIN')).toBeVisible();
     });
 
     it('saves to the Vault after the PIN', async () => {

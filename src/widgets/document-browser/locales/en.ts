@@ -4,6 +4,7 @@ export default {
   importPhotos: 'Import photos',
   originalsRemain:
     'The originals are still in your gallery. Delete them there to keep them private.',
+  gotIt: 'Got it',
   imageCount_one: '{{count}} photo',
   imageCount_other: '{{count}} photos',
   'moveTo.vault': 'Move to Vault',

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DOCUMENTS_RESOURCE, importDocument, useDocuments } from '../../../entities/document';
 import { useFileImport, useSavedToast } from '../../../features/import-files';
-import { commonLocales, useTranslate } from '../../../shared/i18n';
+import { useTranslate } from '../../../shared/i18n';
 import { useOpenRoute } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
@@ -30,7 +30,6 @@ export function ImageGridScreen({
   getViewerRoute,
 }: BrowserScreenProps): ReactNode {
   const t = useTranslate(documentBrowserLocales);
-  const tCommon = useTranslate(commonLocales);
   const services = useServices();
   const openRoute = useOpenRoute();
   const showSavedToast = useSavedToast();
@@ -77,7 +76,7 @@ export function ImageGridScreen({
           {isNoticeVisible && (
             <Notice
               message={t('originalsRemain')}
-              action={{ label: tCommon('ok'), onPress: () => setIsNoticeVisible(false) }}
+              action={{ label: t('gotIt'), onPress: () => setIsNoticeVisible(false) }}
             />
           )}
         </>
