@@ -1,0 +1,2 @@
+export { savedLocationSetting, type SavedLocation } from './model/savedLocation';
+export { getZonedDate, isSupportedTimeZone } from './model/zonedDate';

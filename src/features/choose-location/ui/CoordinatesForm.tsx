@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { savedLocationSetting } from '../../../entities/saved-location';
+import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
+import { useSetting } from '../../../shared/storage';
+import { spacing } from '../../../shared/theme';
+import { Button, Section, TextField } from '../../../shared/ui';
+import { locationLocales } from '../locales';
+import { parseCoordinate, type Axis } from '../model/parseCoordinate';
+import { useSaveLocation } from './useSaveLocation';
+
+const AXES: Axis[] = ['latitude', 'longitude'];
+const PLACEHOLDERS = { latitude: '51.5 N', longitude: '0.12 W' };
+const FRACTION_DIGIT_COUNT = 5;
+const MAX_TEXT_LENGTH = 30;
+// The decimal pads lack a minus sign and the hemisphere letters.
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
+
+export function CoordinatesForm({ onSaved }: { onSaved: () => void }): ReactNode {
+  const t = useTranslate(locationLocales);
+  const tCommon = useTranslate(commonLocales);
+  const { formatNumber } = useFormatter();
+  const [location] = useSetting(savedLocationSetting);
+  const saveLocation = useSaveLocation('manual');
+  const [editedTexts, setEditedTexts] = useState<Partial<Record<Axis, string>>>({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const getText = (axis: Axis): string =>
+    editedTexts[axis] ?? (location ? formatNumber(location[axis], FRACTION_DIGIT_COUNT) : '');
+  const getDegrees = (axis: Axis): number | null => parseCoordinate(getText(axis), axis);
+
+  function submitCoordinates(): void {
+    setIsSubmitted(true);
+    const [latitude, longitude] = AXES.map(getDegrees);
+    if (latitude === null || longitude === null) return;
+    // Saving unedited coordinates would reset a time zone that the user has chosen.
+    if (AXES.some(axis => axis in editedTexts)) saveLocation({ latitude, longitude });
+    onSaved();
+  }
+
+  return (
+    <Section title={t('orByHand')} gap={spacing.lg}>
+      <View style={styles.fields}>
+        {AXES.map(axis => (
+          <TextField
+            key={axis}
+            label={t(axis)}
+            placeholder={PLACEHOLDERS[axis]}
+            value={getText(axis)}
+            onChangeText={text => setEditedTexts({ ...editedTexts, [axis]: text })}
+            onSubmitEditing={submitCoordinates}
+            keyboardType={KEYBOARD_TYPE}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={MAX_TEXT_LENGTH}
+            errorMessage={
+              isSubmitted && getDegrees(axis) === null ? t(`invalid.${axis}`) : undefined
+            }
+            style={styles.field}
+          />
+        ))}
+      </View>
+      <Button label={tCommon('save')} onPress={submitCoordinates} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: spacing.md },
+  field: { flex: 1 },
+});
