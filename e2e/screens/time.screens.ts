@@ -14,9 +14,11 @@ test('timers', async ({ page }) => {
   await takeScreenshot(page, 'time-timer-running');
   await pressButton(page, 'Pause');
   await takeScreenshot(page, 'time-timer-paused');
+  // The scheduler's debounce reads `Date.now`, so the fixed time must move between two writes.
+  await page.clock.setFixedTime('2027-01-08T09:42:43Z');
   await pressButton(page, 'Resume');
   await expect(getButton(page, 'Pause')).toBeVisible();
-  await page.clock.setFixedTime('2027-01-08T09:46:00Z');
+  await page.clock.setFixedTime('2027-01-08T09:46:01Z');
   await pressButton(page, /^Time is up/);
   await takeScreenshot(page, 'time-timer-finished');
   await pressControl(page, 'tab', 'Stopwatch');
@@ -26,10 +28,8 @@ test('timers', async ({ page }) => {
   await pressControl(page, 'tab', 'Interval');
   await takeScreenshot(page, 'time-interval');
   await pressButton(page, 'Start');
-  await pressButton(page, 'Skip');
-  await expect(page.getByText('Work · round 1 of 8')).toBeVisible();
-  await page.clock.setFixedTime('2027-01-08T09:46:47Z');
-  await pressButton(page, /^Rest/);
+  await expect(getButton(page, 'Skip')).toBeVisible();
+  await page.clock.setFixedTime('2027-01-08T09:46:04Z');
   await takeScreenshot(page, 'time-interval-running');
 });
 

@@ -1,5 +1,5 @@
 export { ActivityPanel } from './ui/ActivityPanel';
-export { PauseButton, ResetIconButton, SkipButton, StartButton } from './ui/TimerButtons';
+export { PauseButton, ResetButton, SkipButton, StartButton } from './ui/TimerButtons';
 export { TimerDisplay } from './ui/TimerDisplay';
 export { TimerPanel } from './ui/TimerPanel';
 export { useClockSelector, usePhaseIndex } from './ui/useClockSelector';

@@ -23,12 +23,12 @@ export function useReminderPermission(): NotificationPermission | undefined {
 }
 
 /** A mutation, so that the scheduler reconciles once the user has answered. */
-function usePermissionMutation(mutationFn: () => Promise<NotificationPermission>): () => void {
+function usePermissionMutation(mutationFn: () => Promise<unknown>): () => void {
   const queryClient = useQueryClient();
   const { mutate } = useMutation({
     mutationKey: PERMISSION_KEY,
     mutationFn,
-    onSuccess: permission => queryClient.setQueryData(PERMISSION_KEY, permission),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
   });
   return useCallback(() => mutate(), [mutate]);
 }
@@ -45,6 +45,5 @@ export function useOpenReminderSettings(): () => void {
   return usePermissionMutation(async () => {
     const permission = await notifications.requestPermission();
     if (permission !== 'granted') await notifications.openSettings(permission);
-    return permission;
   });
 }

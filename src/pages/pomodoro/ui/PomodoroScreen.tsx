@@ -6,7 +6,7 @@ import { useSetting } from '../../../shared/storage';
 import { ButtonRow, IconButton, QueryScreen, Screen } from '../../../shared/ui';
 import {
   PauseButton,
-  ResetIconButton,
+  ResetButton,
   SkipButton,
   StartButton,
   TimerDisplay,
@@ -49,7 +49,7 @@ function SessionScreen({ storedTimer }: { storedTimer: Timer | undefined }): Rea
 
   const actions = (
     <>
-      {storedTimer && <ResetIconButton kind="pomodoro" timer={timer} />}
+      {storedTimer && <ResetButton kind="pomodoro" timer={timer} />}
       <IconButton icon="settings-2" label={t('settings')} onPress={() => setIsSheetOpen(true)} />
     </>
   );

@@ -10,8 +10,8 @@ import { timeLocales } from '../locales';
 
 /** In display order, numbered as by `Date.getDay`. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
+export const MONDAY_TO_FRIDAY = WEEKDAYS.slice(0, 5);
 
-const MONDAY_TO_FRIDAY = WEEKDAYS.slice(0, 5);
 const SCHEDULED_DAY_COUNT = 30;
 const RINGING_TIMEOUT_MS = millisecondsInHour;
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   pauseTimer,
   resumeTimer,
@@ -7,7 +8,8 @@ import {
   type TimerKind,
 } from '../../../entities/timer';
 import { useTranslate } from '../../../shared/i18n';
-import { Button, IconButton, type IconName } from '../../../shared/ui';
+import { spacing } from '../../../shared/theme';
+import { Button, TextButton, type IconName } from '../../../shared/ui';
 import { timerDisplayLocales } from '../locales';
 import { useTimerActions } from './useTimerActions';
 
@@ -45,8 +47,15 @@ export function SkipButton({ kind }: { kind: TimerKind }): ReactNode {
   return <Button variant="secondary" label={t('skip')} onPress={() => changeTimer(skipPhase)} />;
 }
 
-export function ResetIconButton({ kind, timer }: TimerButtonProps): ReactNode {
+/** For a screen's header. */
+export function ResetButton({ kind, timer }: TimerButtonProps): ReactNode {
   const t = useTranslate(timerDisplayLocales);
   const { resetTimer } = useTimerActions(kind);
-  return <IconButton icon="reload" label={t('reset')} onPress={() => resetTimer(timer)} />;
+  return (
+    <View style={styles.headerAction}>
+      <TextButton label={t('reset')} onPress={() => resetTimer(timer)} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ headerAction: { paddingHorizontal: spacing.sm } });

@@ -7,9 +7,9 @@ import { useAppNavigation } from '../../../../shared/navigation';
 import { useCurrentTime } from '../../../../shared/services';
 import { spacing } from '../../../../shared/theme';
 import {
+  Button,
   EmptyState,
   Icon,
-  IconButton,
   Notice,
   Panel,
   QueryContent,
@@ -92,11 +92,7 @@ export function AlarmsTab(): ReactNode {
     <TimeTabScreen
       tab="alarms"
       layout={hasAlarms ? 'scroll' : 'fullBleed'}
-      floatingAction={
-        hasAlarms && (
-          <IconButton variant="floating" icon="plus" label={t('newAlarm')} onPress={addAlarm} />
-        )
-      }
+      footer={hasAlarms && <Button icon="plus" label={t('newAlarm')} onPress={addAlarm} />}
     >
       <QueryContent query={query}>
         {alarms =>

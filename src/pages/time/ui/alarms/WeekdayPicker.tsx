@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslate } from '../../../../shared/i18n';
 import { Chip, ChipGroup, Section } from '../../../../shared/ui';
 import { timeLocales } from '../../locales';
-import { WEEKDAYS, type Weekday } from '../../model/alarm';
+import { MONDAY_TO_FRIDAY, WEEKDAYS, type Weekday } from '../../model/alarm';
 
 interface WeekdayPickerProps {
   weekdays: Weekday[];
@@ -13,18 +13,21 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
   const t = useTranslate(timeLocales);
   const isEveryDay = weekdays.length === WEEKDAYS.length;
+  const renderChip = (weekday: Weekday): ReactNode => (
+    <Chip
+      key={weekday}
+      role="checkbox"
+      label={t(`weekday.${weekday}`)}
+      isSelected={weekdays.includes(weekday)}
+      onPress={() => onChange(xor(weekdays, [weekday]))}
+    />
+  );
+
   return (
     <Section title={t('repeat')}>
+      <ChipGroup>{MONDAY_TO_FRIDAY.map(renderChip)}</ChipGroup>
       <ChipGroup>
-        {WEEKDAYS.map(weekday => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            label={t(`weekday.${weekday}`)}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => onChange(xor(weekdays, [weekday]))}
-          />
-        ))}
+        {xor(WEEKDAYS, MONDAY_TO_FRIDAY).map(renderChip)}
         <Chip
           role="checkbox"
           icon="repeat"

@@ -67,6 +67,7 @@ export function CountdownSetup(): ReactNode {
         {PRESET_MINUTES.map(minutes => (
           <Chip
             key={minutes}
+            icon="play"
             label={t('minutes', { minutes })}
             accessibilityLabel={t('startPreset', { minutes })}
             onPress={() => startCountdown(minutes * millisecondsInMinute)}

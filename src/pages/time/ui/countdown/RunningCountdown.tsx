@@ -6,7 +6,7 @@ import { useServices } from '../../../../shared/services';
 import { Button, ButtonRow } from '../../../../shared/ui';
 import {
   PauseButton,
-  ResetIconButton,
+  ResetButton,
   TimerDisplay,
   usePhaseIndex,
   useTimerActions,
@@ -47,7 +47,7 @@ export function RunningCountdown({ timer }: { timer: Timer }): ReactNode {
   return (
     <TimeTabScreen
       tab="timer"
-      actions={!isFinished && <ResetIconButton kind="countdown" timer={timer} />}
+      actions={!isFinished && <ResetButton kind="countdown" timer={timer} />}
       footer={footer}
     >
       <TimerDisplay

@@ -5,7 +5,7 @@ import { useWakeLock } from '../../../../shared/navigation';
 import { Button, ButtonRow } from '../../../../shared/ui';
 import {
   PauseButton,
-  ResetIconButton,
+  ResetButton,
   SkipButton,
   TimerDisplay,
   usePhaseIndex,
@@ -34,7 +34,7 @@ export function RunningInterval({ timer }: { timer: Timer }): ReactNode {
   return (
     <TimeTabScreen
       tab="interval"
-      actions={!isFinished && <ResetIconButton kind="interval" timer={timer} />}
+      actions={!isFinished && <ResetButton kind="interval" timer={timer} />}
       footer={footer}
     >
       <TimerDisplay timer={timer} label={getIntervalLabel(timer, phaseIndex)} caption={caption} />

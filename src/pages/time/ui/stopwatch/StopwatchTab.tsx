@@ -20,7 +20,7 @@ function StopwatchButtons({ timer }: { timer: Timer | undefined }): ReactNode {
       {timer.resumedAt === null ? (
         <Button
           variant="secondary"
-          icon="reload"
+          icon="undo"
           label={t('reset')}
           onPress={() => resetTimer(timer)}
         />
