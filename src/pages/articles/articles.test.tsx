@@ -52,5 +52,7 @@ it('opens an outside link only after a confirmation', async () => {
   await screen.findByText(href);
   expect(device.links.openedUrls).toEqual([]);
   await pressButton('Open');
+  await pressButton('Back');
+  await findHeading('1 article');
   expect(device.links.openedUrls).toEqual([href]);
 });

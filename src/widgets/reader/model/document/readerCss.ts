@@ -1,5 +1,7 @@
 import { radii, sizes, spacing } from '../../../../shared/theme/tokens';
 
+const RETURN_BUTTON_CLEARANCE = sizes.touchTarget + spacing.xxl;
+
 /** A book's sanitised CSS follows it, and overrides all but the `!important` declarations. */
 export const READER_CSS = `
 html {
@@ -29,7 +31,7 @@ body {
   min-height: 100vh;
   max-width: 40rem;
   margin: 0 auto;
-  padding: ${spacing.lg}px ${spacing.xl}px ${spacing.xl}px;
+  padding: ${spacing.lg}px ${spacing.xl}px ${RETURN_BUTTON_CLEARANCE}px;
 }
 #holdall-content { display: block; overflow: hidden; }
 h1, h2, h3, h4, h5, h6 { margin: 1.2em 0 0.6em; font-size: 1em; line-height: 1.25; }
@@ -56,7 +58,7 @@ table { display: block; margin: 1em 0; overflow-x: auto; border-collapse: collap
 td, th { padding: 0.2em 0.5em; vertical-align: top; }
 th, caption { text-align: start; }
 math { max-width: 100%; padding: 2px 0; overflow: auto hidden; }
-.holdall-target { border-radius: ${radii.thumbnail}px; background: var(--strong-fill); }
+.holdall-target { border-radius: ${radii.thumbnail}px; background: var(--strong-fill); box-shadow: 0 0 0 ${spacing.xs}px var(--strong-fill); }
 .holdall-caption { margin-bottom: 0.6em; font: 0.7rem/1.4 var(--mono-family); color: var(--secondary-text); }
 button[data-event] {
   display: block;
