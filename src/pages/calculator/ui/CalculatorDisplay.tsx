@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
+import { spacing } from '../../../shared/theme';
 import { PixelText, Text, Touchable } from '../../../shared/ui';
 import { InputLine, useSeparators } from '../../../widgets/number-entry';
 import { calculatorLocales } from '../locales';
@@ -65,5 +66,5 @@ export function CalculatorDisplay({
 }
 
 const styles = StyleSheet.create({
-  result: { minHeight: RESULT_HEIGHT, justifyContent: 'center' },
+  result: { marginTop: spacing.xs, minHeight: RESULT_HEIGHT, justifyContent: 'center' },
 });

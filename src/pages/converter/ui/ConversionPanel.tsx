@@ -115,7 +115,7 @@ export function ConversionPanel({
 
 const useStyles = createStyleHook(colors => ({
   panel: { gap: spacing.xs, padding: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   unitButton: {
     flexDirection: 'row',
     alignItems: 'center',
