@@ -14,6 +14,8 @@ import { createIncomingFiles } from './standins/browserIncomingFiles';
 import { createFilePicker, createPhotoPicker } from './standins/browserPickers';
 import { publicKeyBox } from './standins/browserPublicKeyBox';
 import { BrowserNotifications } from './standins/browserNotifications';
+import { browserHeading } from './standins/browserHeading';
+import { browserLocation } from './standins/browserLocation';
 import { region } from './standins/browserRegion';
 import { createBrowserRichTextInput } from './standins/browserRichTextInput';
 import { createSharing } from './standins/browserSharing';
@@ -35,9 +37,11 @@ export async function createPreviewServices(): Promise<Services> {
     filePicker: createFilePicker(fileSystem),
     fileSystem,
     haptics,
+    heading: browserHeading,
     imageProcessor: createWorkerImageProcessor(),
     incomingFiles: createIncomingFiles(fileSystem),
     links,
+    location: browserLocation,
     permissions,
     notifications: new BrowserNotifications(clock),
     photoPicker: createPhotoPicker(fileSystem),

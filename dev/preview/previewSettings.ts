@@ -9,6 +9,8 @@ export interface PreviewSettings {
   storeOutcome: FakeStoreAccount['outcome'];
   purchasedAt: FakeStoreAccount['purchasedAt'];
   blockedPermissions: PermissionName[];
+  compass: 'turning' | 'east' | 'south-east' | 'uncalibrated' | 'no sensor';
+  gps: 'running' | 'cycling' | 'standing' | 'switched off';
   notificationPermission: NotificationPermission;
   fingerprint: 'matches' | 'dismissed' | 'newly enrolled' | 'no sensor';
   /** 'samples' shows the next sample page after each photo. Also 'webcam', or an image's URL. */
@@ -20,6 +22,8 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   storeOutcome: 'succeed',
   purchasedAt: null,
   blockedPermissions: [],
+  compass: 'turning',
+  gps: 'running',
   notificationPermission: 'granted',
   fingerprint: 'matches',
   cameraSource: 'samples',

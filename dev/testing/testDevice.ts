@@ -13,9 +13,11 @@ import { createWasmSqlite } from '../standins/wasmSqlite';
 import { FakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeCameraView, type FakeCamera } from './fakeCamera';
 import { FakeClock } from './fakeClock';
+import { FakeHeading } from './fakeHeading';
 import { FakeIncomingFiles } from './fakeIncomingFiles';
 import { FakeHtmlView } from './FakeHtmlView';
 import { FakeHaptics, FakeLinks } from './fakeOutputs';
+import { FakeLocation } from './fakeLocation';
 import { FakePdfView } from './FakePdfView';
 import { FakePermissions } from './fakePermissions';
 import { FakeFilePicker, FakePhotoPicker } from './fakePickers';
@@ -34,8 +36,10 @@ export interface TestDevice extends Services {
   filePicker: FakeFilePicker;
   fileSystem: MemoryFileSystem;
   haptics: FakeHaptics;
+  heading: FakeHeading;
   incomingFiles: FakeIncomingFiles;
   links: FakeLinks;
+  location: FakeLocation;
   notifications: MemoryNotifications;
   permissions: FakePermissions;
   photoPicker: FakePhotoPicker;
@@ -68,9 +72,11 @@ export function createTestDevice({
     filePicker: new FakeFilePicker(fileSystem),
     fileSystem,
     haptics: new FakeHaptics(),
+    heading: new FakeHeading(),
     imageProcessor: createCanvasKitImageProcessor(wasmLoaders.loadCanvasKit),
     incomingFiles: new FakeIncomingFiles(fileSystem),
     links: new FakeLinks(),
+    location: new FakeLocation(),
     notifications: new MemoryNotifications(clock),
     permissions: new FakePermissions(),
     photoPicker: new FakePhotoPicker(fileSystem),

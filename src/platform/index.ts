@@ -13,8 +13,10 @@ import { incomingFiles } from './files/incomingFiles';
 import { photoPicker } from './files/photoPicker';
 import { sharing } from './files/sharing';
 import { haptics } from './haptics';
+import { heading } from './heading';
 import { imageProcessor } from './imageProcessor';
 import { links } from './links';
+import { location } from './location';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { publicKeyBox } from './publicKeyBox';
@@ -36,9 +38,11 @@ export const platformServices: Services = {
   filePicker,
   fileSystem,
   haptics,
+  heading,
   imageProcessor,
   incomingFiles,
   links,
+  location,
   notifications,
   permissions,
   photoPicker,

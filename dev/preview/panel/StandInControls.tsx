@@ -8,7 +8,7 @@ import { previewSettings } from '../previewSettings';
 import { openFileChooser } from '../standins/browserPickers';
 import { Select } from './Select';
 
-const PERMISSION_NAMES: PermissionName[] = ['camera'];
+const PERMISSION_NAMES: PermissionName[] = ['camera', 'location'];
 
 const CAMERA_LABELS = new Map([
   ['samples', 'sample pages in turn'],
@@ -57,6 +57,18 @@ export function StandInControls(): ReactNode {
         values={['granted', 'denied', 'channelBlocked', 'inexact']}
         value={settings.notificationPermission}
         onChange={notificationPermission => setState({ notificationPermission })}
+      />
+      <Select
+        label="GPS"
+        values={['running', 'cycling', 'standing', 'switched off']}
+        value={settings.gps}
+        onChange={gps => setState({ gps })}
+      />
+      <Select
+        label="Compass"
+        values={['turning', 'east', 'south-east', 'uncalibrated', 'no sensor']}
+        value={settings.compass}
+        onChange={compass => setState({ compass })}
       />
       {PERMISSION_NAMES.map(name => (
         <Select

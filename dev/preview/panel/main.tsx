@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
+import { TEST_LAYER_KEY, TEST_PIN } from '../../testSecrets';
 import { previewSettings } from '../previewSettings';
 import { StandInControls } from './StandInControls';
 
@@ -24,6 +25,9 @@ function PreviewPage(): ReactNode {
         <h1>Stand-ins</h1>
         <StandInControls />
         <button onClick={loadSampleData}>Replace with sample data</button>
+        <small>
+          Its PIN is {TEST_PIN}, and its layer key is “{TEST_LAYER_KEY}”.
+        </small>
         <button onClick={() => restartApp('reinstall')}>Reinstall</button>
       </aside>
     </>

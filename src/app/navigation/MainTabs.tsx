@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useEntitlementRecheck } from '../../entities/entitlement';
+import { useRecordingRecovery } from '../../features/record-route';
 import { useReminderScheduler } from '../../features/schedule-reminders';
 import { IncomingLetterListener } from '../../pages/letters';
 import { TabBar } from './TabBar';
@@ -10,6 +11,7 @@ const Tab = createBottomTabNavigator();
 
 export function MainTabs(): ReactNode {
   useEntitlementRecheck();
+  useRecordingRecovery();
   useReminderScheduler();
   return (
     <>

@@ -3,6 +3,7 @@ import { Suspense, type ComponentType, type ReactNode } from 'react';
 import { isSetUpSetting } from '../../entities/settings';
 import { backupScreens } from '../../pages/backup';
 import { LifetimeGate, lifetimeScreens } from '../../pages/lifetime';
+import { searchScreens } from '../../pages/search';
 import { settingsScreens } from '../../pages/settings';
 import { welcomeScreens } from '../../pages/welcome';
 import { useTools, type ScreenMap, type ToolDefinition } from '../../shared/navigation';
@@ -39,6 +40,7 @@ export function RootStack(): ReactNode {
         <>
           {renderScreens({
             Tabs: MainTabs,
+            ...searchScreens,
             ...settingsScreens,
             ...backupScreens,
             ...lifetimeScreens,

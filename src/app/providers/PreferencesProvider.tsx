@@ -1,5 +1,16 @@
-import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { hapticsSetting, themeSetting } from '../../entities/settings';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {
+  applyLanguage,
+  hapticsSetting,
+  languageSetting,
+  themeSetting,
+} from '../../entities/settings';
 import { createFormatter, FormatterContext, useLanguage } from '../../shared/i18n';
 import { useServices, type HapticEffect } from '../../shared/services';
 import { useSetting } from '../../shared/storage';
@@ -8,14 +19,19 @@ import { HapticsContext } from '../../shared/ui';
 import { useRegionSettings } from './useRegionSettings';
 import { useSystemPalette } from './useSystemPalette';
 
-/** Applies the user's theme, haptics and regional formats to `children`. */
+/** Applies the user's theme, haptics, language and regional formats to `children`. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
   const { clock, haptics } = useServices();
   const [themeId] = useSetting(themeSetting);
   const [areHapticsOn] = useSetting(hapticsSetting);
   const systemPalette = useSystemPalette();
   const regionSettings = useRegionSettings();
+  const [languageChoice] = useSetting(languageSetting);
   const language = useLanguage();
+  useLayoutEffect(
+    () => applyLanguage(languageChoice, regionSettings),
+    [languageChoice, regionSettings],
+  );
 
   const formatter = useMemo(
     () => createFormatter(language, regionSettings, clock),

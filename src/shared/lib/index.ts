@@ -1,4 +1,5 @@
 export * from './buildExcerpt';
+export * from './calendarDays';
 export * from './calendarWeeks';
 export * from './createRequiredContext';
 export * from './dataUri';
@@ -10,4 +11,5 @@ export * from './parseDecimalInput';
 export * from './paths';
 export * from './searchText';
 export * from './task';
+export * from './unitFactors';
 export * from './utf8';

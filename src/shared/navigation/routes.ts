@@ -2,6 +2,7 @@
 export type RouteParams = {
   Welcome: undefined;
   Tabs: undefined;
+  Search: undefined;
   Lifetime: undefined;
   Theme: undefined;
   Units: undefined;
@@ -60,8 +61,11 @@ export type RouteParams = {
   Pomodoro: undefined;
 
   Period: undefined;
+  PeriodDay: { date: string };
+  PeriodSettings: undefined;
 
   Sun: undefined;
+  SunSettings: undefined;
 
   Compass: undefined;
 
@@ -83,6 +87,12 @@ export type RouteParams = {
   Music: undefined;
 
   Workout: undefined;
+  WorkoutSession: { workoutId: string };
+  WorkoutExercises: { workoutId: string };
+  WorkoutResults: undefined;
+  WorkoutYear: undefined;
+  WorkoutDetail: { workoutId: string };
+  WorkoutEditor: { workoutId: string };
 
   Run: undefined;
 

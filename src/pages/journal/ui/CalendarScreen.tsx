@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { GroupHeader, QueryContent, Screen, Text } from '../../../shared/ui';
 import { journalLocales } from '../locales';
 import { useMonthEntries } from '../model/journalQueries';
-import { useToday } from '../model/useToday';
+import { useToday } from '../../../shared/services';
 import { EntryCalendar } from './EntryCalendar';
 import { EntryRow } from './EntryRow';
 

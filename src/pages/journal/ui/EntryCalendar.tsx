@@ -5,7 +5,7 @@ import { useFormatter } from '../../../shared/i18n';
 import { formatLocalDate } from '../../../shared/lib';
 import { DateNavigator, MonthGrid, WeekdayHeader } from '../../../shared/ui';
 import { useMonthEntries } from '../model/journalQueries';
-import { useToday } from '../model/useToday';
+import { useToday } from '../../../shared/services';
 import { CalendarDay } from './CalendarDay';
 import { MonthPicker } from './MonthPicker';
 

@@ -14,7 +14,7 @@ import {
 } from '../../../shared/ui';
 import { journalLocales } from '../locales';
 import { useEntries } from '../model/journalQueries';
-import { useToday } from '../model/useToday';
+import { useToday } from '../../../shared/services';
 import { EntryRow } from './EntryRow';
 import { TodayPanel } from './TodayPanel';
 

@@ -48,6 +48,7 @@ const useStyles = createStyleHook(colors => ({
   floating: {
     width: sizes.floatingButton,
     height: sizes.floatingButton,
+    boxShadow: `0 0 0 ${sizes.border}px ${colors.background}`,
     borderRadius: radii.round,
     backgroundColor: colors.text,
   },
