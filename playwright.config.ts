@@ -1,9 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-// Set PREVIEW_PORT to run two suites side by side.
-const port = process.env.PREVIEW_PORT ?? '4173';
-const outputDirectory = `../../build/preview-${port}`;
+const PREVIEW_URL = 'http://127.0.0.1:4173';
 
 const SCREENSHOT_VARIANTS = [
   { name: '390-light', viewport: { width: 390, height: 844 }, colorScheme: 'light' },
@@ -12,12 +10,11 @@ const SCREENSHOT_VARIANTS = [
 
 export default defineConfig({
   testDir: 'e2e',
-  outputDir: `test-results/${port}`,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
-    baseURL: `http://127.0.0.1:${port}`,
+    baseURL: PREVIEW_URL,
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
@@ -36,8 +33,9 @@ export default defineConfig({
     })),
   ],
   webServer: {
-    command: `vite build --logLevel error --outDir ${outputDirectory} && vite preview --outDir ${outputDirectory} --host 127.0.0.1 --port ${port} --strictPort`,
-    url: `http://127.0.0.1:${port}`,
+    command: 'vite build --logLevel error && vite preview --host 127.0.0.1 --strictPort',
+    reuseExistingServer: !process.env.CI,
+    url: PREVIEW_URL,
     timeout: 300_000,
   },
 });

@@ -7,3 +7,10 @@ export {
   WEIGHT_UNITS,
   type Units,
 } from './model/units';
+export {
+  applyLanguage,
+  applyStoredLanguage,
+  LANGUAGE_CHOICES,
+  languageSetting,
+  type LanguageChoice,
+} from './model/language';

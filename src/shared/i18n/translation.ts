@@ -1,6 +1,8 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES, type Language } from './languages';
+import { LANGUAGES, selectLanguage, type Language } from './languages';
 
 type Messages = Record<string, string>;
 
@@ -10,6 +12,15 @@ type PluralCategory = 'one' | 'few' | 'many' | 'other';
 type StripPluralSuffix<Key> = Key extends `${infer Stem}_${PluralCategory}` ? Stem : Key;
 
 export type MessageKey<English extends Messages> = StripPluralSuffix<keyof English & string>;
+
+type PluralStem<Key> = Key extends `${infer Stem}_other` ? Stem : never;
+
+/** Every key of `English`, so that a missing translation fails the type check. */
+export type Translation<English extends Messages> = Record<keyof English, string>;
+
+/** Russian has two more plural forms than English. */
+export type RussianTranslation<English extends Messages> = Translation<English> &
+  Record<`${PluralStem<keyof English>}_${'few' | 'many'}`, string>;
 
 /** One slice's strings in every language. */
 export interface Locales<English extends Messages> {
@@ -41,10 +52,10 @@ i18n.init({
 /** Registers a slice's strings with i18next, under a `namespace` unique to that slice. */
 export function defineLocales<English extends Messages>(
   namespace: string,
-  messagesByLanguage: Record<Language, English>,
+  messagesByLanguage: { en: English } & Partial<Record<Language, Translation<NoInfer<English>>>>,
 ): Locales<English> {
   for (const language of LANGUAGES) {
-    i18n.addResourceBundle(language, namespace, messagesByLanguage[language]);
+    i18n.addResourceBundle(language, namespace, messagesByLanguage[language] ?? {});
   }
   return { namespace, english: messagesByLanguage.en };
 }
@@ -62,6 +73,11 @@ export function getTranslate<English extends Messages>(
   return i18n.getFixedT(null, locales.namespace);
 }
 
-export function useLanguage(): string {
-  return useTranslation(undefined, { i18n, useSuspense: false }).i18n.language;
+export function useLanguage(): Language {
+  return selectLanguage([useTranslation(undefined, { i18n, useSuspense: false }).i18n.language]);
+}
+
+/** Every mounted component switches at once. */
+export function setLanguage(language: Language): void {
+  if (i18n.language !== language) i18n.changeLanguage(language);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useIsToolLocked } from '../../../entities/entitlement';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useOpenRoute, useTools } from '../../../shared/navigation';
-import { Screen, ToolCell, ToolGrid } from '../../../shared/ui';
+import { IconButton, Screen, ToolCell, ToolGrid } from '../../../shared/ui';
 import { homeLocales } from '../locales';
 
 export function HomeScreen(): ReactNode {
@@ -13,7 +13,17 @@ export function HomeScreen(): ReactNode {
   const openRoute = useOpenRoute();
 
   return (
-    <Screen title={tCommon('appName')} backButton="none">
+    <Screen
+      title={tCommon('appName')}
+      backButton="none"
+      actions={
+        <IconButton
+          icon="search"
+          label={tCommon('search')}
+          onPress={() => openRoute({ name: 'Search' })}
+        />
+      }
+    >
       {tools.map(
         tool => tool.HomePanel && <tool.HomePanel key={tool.id} isLocked={isToolLocked(tool)} />,
       )}

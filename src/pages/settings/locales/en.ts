@@ -5,6 +5,7 @@ export default {
   lifetimeOwned: 'Yours since {{date}}',
   lookAndFeel: 'Look and feel',
   about: 'About',
+  language: 'Language',
   haptics: 'Haptics',
   version: 'Holdall {{version}}',
 

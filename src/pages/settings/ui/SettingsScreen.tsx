@@ -8,6 +8,7 @@ import { useSetting } from '../../../shared/storage';
 import { ListRow, Screen, Section, SwitchRow, Text } from '../../../shared/ui';
 import { settingsLocales } from '../locales';
 import { BackupSection } from './BackupSection';
+import { LanguageRow } from './LanguageRow';
 
 export function SettingsScreen(): ReactNode {
   const t = useTranslate(settingsLocales);
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactNode {
           value={t(`theme.${themeId}`)}
           onPress={() => navigate('Theme')}
         />
+        <LanguageRow />
         <ListRow
           icon="scale"
           title={t('units')}
