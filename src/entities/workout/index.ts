@@ -8,12 +8,7 @@ export {
 } from './model/route';
 export { insertRoutePoints, listRoutePoints } from './model/routeRepository';
 export { getLastSplit, listSplits, type Split } from './model/splits';
-export {
-  KILOGRAMS_PER_UNIT,
-  METERS_PER_UNIT,
-  type DistanceUnit,
-  type WeightUnit,
-} from './model/units';
+export type { DistanceUnit, WeightUnit } from './model/units';
 export {
   createWorkout,
   getElapsedMs,

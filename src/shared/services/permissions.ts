@@ -1,4 +1,5 @@
-export type PermissionName = 'camera';
+/** 'location' is granted also if the user allows only an approximate position. */
+export type PermissionName = 'camera' | 'location';
 
 /** 'blocked' can be changed only in the system settings. 'unavailable' means no such hardware. */
 export type PermissionStatus = 'granted' | 'requestable' | 'blocked' | 'unavailable';

@@ -1,9 +1,10 @@
 import sumBy from 'lodash-es/sumBy';
 import simplify from 'simplify-js';
+import { METERS_PER_UNIT } from '../../../shared/lib';
 import type { Coordinates } from '../../../shared/services';
-import { METERS_PER_UNIT, type DistanceUnit } from './units';
+import type { DistanceUnit } from './units';
 
-const METERS_PER_DEGREE = 111_320;
+const METERS_PER_DEGREE = 111_319.5;
 // The outline is cut back to the lower count whenever it passes the upper one. That bounds the
 // cost of extending and drawing it, and still leaves a vertex every few pixels.
 const MAX_VERTEX_COUNT = 400;

@@ -1,5 +1,6 @@
+import { METERS_PER_UNIT } from '../../../shared/lib';
 import type { Route } from './route';
-import { METERS_PER_UNIT, type DistanceUnit } from './units';
+import type { DistanceUnit } from './units';
 
 // Over a shorter distance, position error dominates the pace.
 const MIN_PARTIAL_SPLIT_METERS = 50;

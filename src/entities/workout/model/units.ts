@@ -1,5 +1,4 @@
-export const METERS_PER_UNIT = { km: 1000, mi: 1609.344 };
-export const KILOGRAMS_PER_UNIT = { kg: 1, lb: 0.45359237 };
+import type { KILOGRAMS_PER_UNIT, METERS_PER_UNIT } from '../../../shared/lib';
 
 export type DistanceUnit = keyof typeof METERS_PER_UNIT;
 export type WeightUnit = keyof typeof KILOGRAMS_PER_UNIT;

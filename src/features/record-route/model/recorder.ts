@@ -137,7 +137,7 @@ export class Recorder {
   private updateTracking(): Promise<void> {
     const workout = this.session?.workout;
     if (workout && workout.resumedAt !== null) return this.tracker.startTracking(workout.kind);
-    this.store.setState({ gps: INITIAL_GPS_STATE });
+    if (!workout) this.store.setState({ gps: INITIAL_GPS_STATE });
     return this.tracker.stopTracking();
   }
 

@@ -86,8 +86,10 @@ export class TrackFilter {
   private isFollowingOutlier({ outliers, previousFix }: Segment, fix: TimedFix): boolean {
     const outlier = outliers.at(-1);
     if (!outlier || !isReachable(outlier, fix, this.kind)) return false;
-    const isNearer = measureMeters(outlier, fix) < measureMeters(previousFix, fix);
-    return isNearer || !isReachable(previousFix, fix, this.kind);
+    if (!isReachable(previousFix, fix, this.kind)) return true;
+    // With time, a lasting jump comes within reach. It must still not count as distance.
+    const isJump = outlier.time > previousFix.time;
+    return isJump && measureMeters(outlier, fix) < measureMeters(previousFix, fix);
   }
 
   private addOutlier({ outliers }: Segment, fix: TimedFix): RoutePoint[] {

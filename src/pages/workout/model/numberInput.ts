@@ -1,6 +1,6 @@
 import round from 'lodash-es/round';
-import { KILOGRAMS_PER_UNIT, type WeightUnit } from '../../../entities/workout';
-import { parseDecimalInput } from '../../../shared/lib';
+import type { WeightUnit } from '../../../entities/workout';
+import { KILOGRAMS_PER_UNIT, parseDecimalInput } from '../../../shared/lib';
 
 export const MAX_WEIGHT_BY_UNIT: Record<WeightUnit, number> = { kg: 1000, lb: 2205 };
 export const MAX_REP_COUNT = 999;

@@ -1,8 +1,8 @@
 import { set } from 'date-fns/set';
 import { z } from 'zod';
-import { METERS_PER_UNIT, type DistanceUnit, type Workout } from '../../../entities/workout';
+import type { DistanceUnit, Workout } from '../../../entities/workout';
 import type { TranslateFor } from '../../../shared/i18n';
-import { parseLocalDate } from '../../../shared/lib';
+import { METERS_PER_UNIT, parseLocalDate } from '../../../shared/lib';
 import type { TimeOfDay } from '../../../shared/services';
 import type { workoutLocales } from '../locales';
 import { formatQuantity, parseQuantity, parseWholeNumber } from './numberInput';

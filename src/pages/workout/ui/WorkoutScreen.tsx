@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ICON_BY_KIND, useWorkouts } from '../../../entities/workout';
+import { ICON_BY_KIND, useWorkouts, type WorkoutSummary } from '../../../entities/workout';
 import { useTranslate } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation';
+import { useAppNavigation } from '../../../shared/navigation';
 import { Button, ButtonRow, MessageState, QueryContent, Screen, Section } from '../../../shared/ui';
 import { WeekPanel, WorkoutRow } from '../../../widgets/workout-display';
 import { workoutLocales } from '../locales';
@@ -10,36 +10,17 @@ import { useStartSession } from './useStartSession';
 
 const RECENT_WORKOUT_COUNT = 10;
 
-function RecentWorkouts(): ReactNode {
+function Overview({ workouts }: { workouts: WorkoutSummary[] }): ReactNode {
   const t = useTranslate(workoutLocales);
+  const navigation = useAppNavigation();
+  const isEmpty = workouts.length === 0;
   return (
-    <QueryContent query={useWorkouts('all')}>
-      {workouts =>
-        workouts.length === 0 ? (
-          <MessageState icon={ICON_BY_KIND.strength} message={t('empty')} />
-        ) : (
-          <Section title={t('recent')}>
-            {workouts.slice(0, RECENT_WORKOUT_COUNT).map(workout => (
-              <WorkoutRow key={workout.id} workout={workout} />
-            ))}
-          </Section>
-        )
-      }
-    </QueryContent>
-  );
-}
-
-export default function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): ReactNode {
-  const t = useTranslate(workoutLocales);
-  const startSession = useStartSession();
-  const { data: activeSession } = useActiveSession();
-  const startLabel = t(activeSession ? 'continue' : 'start');
-  return (
-    <Screen
-      title={t('title')}
-      footer={<Button icon="play" label={startLabel} onPress={() => startSession()} />}
-    >
-      <WeekPanel filter="all" />
+    <>
+      {isEmpty ? (
+        <MessageState icon={ICON_BY_KIND.strength} message={t('empty')} />
+      ) : (
+        <WeekPanel filter="all" />
+      )}
       <ButtonRow isEvenlySized>
         <Button
           variant="secondary"
@@ -54,7 +35,30 @@ export default function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): R
           onPress={() => navigation.navigate('WorkoutYear')}
         />
       </ButtonRow>
-      <RecentWorkouts />
+      {!isEmpty && (
+        <Section title={t('recent')}>
+          {workouts.slice(0, RECENT_WORKOUT_COUNT).map(workout => (
+            <WorkoutRow key={workout.id} workout={workout} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+export default function WorkoutScreen(): ReactNode {
+  const t = useTranslate(workoutLocales);
+  const startSession = useStartSession();
+  const { data: activeSession } = useActiveSession();
+  const startLabel = t(activeSession ? 'continue' : 'start');
+  return (
+    <Screen
+      title={t('title')}
+      footer={<Button icon="play" label={startLabel} onPress={() => startSession()} />}
+    >
+      <QueryContent query={useWorkouts('all')}>
+        {workouts => <Overview workouts={workouts} />}
+      </QueryContent>
     </Screen>
   );
 }

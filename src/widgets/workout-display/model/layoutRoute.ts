@@ -1,11 +1,7 @@
 import findLast from 'lodash-es/findLast';
 import range from 'lodash-es/range';
-import {
-  METERS_PER_UNIT,
-  type DistanceUnit,
-  type PlanePoint,
-  type Route,
-} from '../../../entities/workout';
+import type { DistanceUnit, PlanePoint, Route } from '../../../entities/workout';
+import { METERS_PER_UNIT } from '../../../shared/lib';
 
 // Keeps the line clear of the status label at the top and the scale bar at the bottom.
 const PADDING = { x: 24, y: 44 };

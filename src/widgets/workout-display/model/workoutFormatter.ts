@@ -1,14 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { Units } from '../../../entities/settings';
-import {
-  KILOGRAMS_PER_UNIT,
-  METERS_PER_UNIT,
-  type RouteKind,
-  type Split,
-  type Workout,
-} from '../../../entities/workout';
+import type { RouteKind, Split, Workout } from '../../../entities/workout';
 import type { Formatter, TranslateFor } from '../../../shared/i18n';
-import { formatDuration } from '../../../shared/lib';
+import { formatDuration, KILOGRAMS_PER_UNIT, METERS_PER_UNIT } from '../../../shared/lib';
 import type { displayLocales } from '../locales';
 
 const MIN_RATE_DISTANCE_METERS = 20;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getElapsedMs, getLastSplit } from '../../../entities/workout';
-import { isTimeOnly, useRecorderState, type Recording } from '../../../features/record-route';
+import { getElapsedMs, getLastSplit, ICON_BY_KIND } from '../../../entities/workout';
+import type { Recording } from '../../../features/record-route';
 import { useTranslate } from '../../../shared/i18n';
 import { formatDuration } from '../../../shared/lib';
 import { useCurrentTime } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
-import { PixelText, Statistic, StatisticRow, Text } from '../../../shared/ui';
+import { Icon, PixelText, Statistic, StatisticRow, Text } from '../../../shared/ui';
 import { displayLocales } from '../locales';
 import { useWorkoutFormatter } from './useWorkoutFormatter';
 
@@ -14,42 +14,48 @@ const MAIN_FONT_SIZE = 56;
 // Twice a second, so that the timer never skips one.
 const TICK_INTERVAL_MS = 500;
 
-function MainFigure({ value, label }: { value: string; label: string }): ReactNode {
+/** Replaces the figures and the map while only the time is recorded. */
+export function LiveTimer({ workout }: Pick<Recording, 'workout'>): ReactNode {
+  const t = useTranslate(displayLocales);
+  const durationMs = getElapsedMs(workout, useCurrentTime(TICK_INTERVAL_MS));
   return (
-    <View accessible aria-label={`${value} ${label}`} style={styles.mainFigure}>
-      <PixelText
-        size={MAIN_FONT_SIZE}
-        style={[styles.value, { width: value.length * MAIN_FONT_SIZE }]}
-      >
-        {value}
+    <View style={styles.timer}>
+      <Icon name={ICON_BY_KIND[workout.kind]} size={96} />
+      <PixelText size={MAIN_FONT_SIZE} align="center" role="timer">
+        {formatDuration(durationMs / 1000, 2)}
       </PixelText>
-      <Text color="secondaryText">{label}</Text>
+      <Text variant="sectionLabel" color="secondaryText">
+        {t(workout.resumedAt === null ? 'paused' : 'timeOnly')}
+      </Text>
     </View>
   );
 }
 
-export function LiveFigures({
-  recording: { workout, route },
-}: {
-  recording: Recording;
-}): ReactNode {
+export function LiveFigures({ recording }: { recording: Recording }): ReactNode {
   const t = useTranslate(displayLocales);
   const formatter = useWorkoutFormatter();
-  const hasNoGps = useRecorderState(({ gps }) => isTimeOnly(gps.status));
+  const { workout, route } = recording;
   const durationMs = getElapsedMs(workout, useCurrentTime(TICK_INTERVAL_MS));
-  const time = formatDuration(durationMs / 1000, 2);
-  if (hasNoGps && !route.lastPoint) return <MainFigure value={time} label={formatter.timeLabel} />;
-
   const distanceMeters = route.lastPoint?.distanceMeters ?? 0;
+  const distance = formatter.formatDistance(distanceMeters);
   const unit = formatter.units.distance;
   return (
     <>
-      <MainFigure
-        value={formatter.formatDistance(distanceMeters)}
-        label={formatter.distanceLabel}
-      />
+      <View
+        accessible
+        aria-label={`${distance} ${formatter.distanceLabel}`}
+        style={styles.distanceRow}
+      >
+        <PixelText
+          size={MAIN_FONT_SIZE}
+          style={[styles.distance, { width: distance.length * MAIN_FONT_SIZE }]}
+        >
+          {distance}
+        </PixelText>
+        <Text color="secondaryText">{formatter.distanceLabel}</Text>
+      </View>
       <StatisticRow>
-        <Statistic value={time} label={formatter.timeLabel} />
+        <Statistic value={formatDuration(durationMs / 1000, 2)} label={formatter.timeLabel} />
         <Statistic
           value={formatter.formatRate(workout.kind, { distanceMeters, durationMs })}
           label={formatter.getAverageLabel(workout.kind)}
@@ -64,6 +70,7 @@ export function LiveFigures({
 }
 
 const styles = StyleSheet.create({
-  mainFigure: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  value: { flexShrink: 1 },
+  timer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  distanceRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  distance: { flexShrink: 1 },
 });

@@ -1,18 +1,45 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import type { Recording } from '../../../features/record-route';
+import { isTimeOnly, useRecorderState, type Recording } from '../../../features/record-route';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useWakeLock } from '../../../shared/navigation';
 import { defineSetting, useSetting } from '../../../shared/storage';
 import { ActionSheet, Button, ButtonRow, IconButton, Screen } from '../../../shared/ui';
 import { displayLocales } from '../locales';
-import { LiveFigures } from './LiveFigures';
+import { LiveFigures, LiveTimer } from './LiveFigures';
 import { MapStatus, RecordingNotices } from './RecordingStatus';
 import { RouteMap } from './RouteMap';
 import { useEndControls, usePauseControl } from './useRecordingControls';
 
 const keepScreenOnSetting = defineSetting('recorder.keepScreenOn', z.boolean(), false);
+
+interface RecordingContentProps {
+  recording: Recording;
+  isPaused: boolean;
+}
+
+function RecordingContent({ recording, isPaused }: RecordingContentProps): ReactNode {
+  const hasNoGps = useRecorderState(({ gps }) => isTimeOnly(gps.status));
+  const hasRoute = recording.route.lastPoint !== null;
+  if (hasNoGps && !hasRoute) {
+    return (
+      <>
+        <LiveTimer workout={recording.workout} />
+        <RecordingNotices />
+      </>
+    );
+  }
+  return (
+    <>
+      <LiveFigures recording={recording} />
+      <RecordingNotices />
+      <RouteMap route={recording.route} isLive={!isPaused} style={styles.map}>
+        <MapStatus isPaused={isPaused} hasRoute={hasRoute} />
+      </RouteMap>
+    </>
+  );
+}
 
 interface LiveRecordingScreenProps {
   title: string;
@@ -24,7 +51,7 @@ export function LiveRecordingScreen({ title, recording }: LiveRecordingScreenPro
   const tCommon = useTranslate(commonLocales);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [keepsScreenOn, setKeepsScreenOn] = useSetting(keepScreenOnSetting);
-  const { workout, route } = recording;
+  const { workout } = recording;
   const isPaused = workout.resumedAt === null;
   const pauseControl = usePauseControl(isPaused);
   const { confirmFinish, confirmDiscard } = useEndControls(workout);
@@ -47,11 +74,7 @@ export function LiveRecordingScreen({ title, recording }: LiveRecordingScreenPro
         </ButtonRow>
       }
     >
-      <LiveFigures recording={recording} />
-      <RecordingNotices />
-      <RouteMap route={route} isLive={!isPaused} style={styles.map}>
-        <MapStatus isPaused={isPaused} hasRoute={route.lastPoint !== null} />
-      </RouteMap>
+      <RecordingContent recording={recording} isPaused={isPaused} />
       {isMenuOpen && (
         <ActionSheet
           title={title}

@@ -28,31 +28,22 @@ export function MapStatus({
   const t = useTranslate(displayLocales);
   const styles = useStyles();
   const status = useGpsStatus();
+  const statusLabel = t(isTimeOnly(status) ? 'timeOnly' : `gps.${status}`);
   const color = isPaused ? 'background' : 'text';
   return (
     <>
       <View aria-live="polite" style={[styles.badge, isPaused && styles.pausedBadge]}>
         <Icon name={isPaused ? 'pause' : 'gps'} size={18} color={color} />
         <Text variant="caption" color={color}>
-          {t(isPaused ? 'paused' : `gps.${status}`)}
+          {isPaused ? t('paused') : statusLabel}
         </Text>
       </View>
       {!hasRoute && (
         <View style={styles.hint}>
-          <Icon
-            name={
-              isTimeOnly(status)
-                ? 'interface-essential-stopwatch'
-                : 'map-navigation-pin-location-trip'
-            }
-            size={48}
-            color="secondaryText"
-          />
-          {!isTimeOnly(status) && (
-            <Text variant="small" color="secondaryText" align="center">
-              {t(status === 'good' || isPaused ? 'routeHint' : 'searchingHint')}
-            </Text>
-          )}
+          <Icon name="map-navigation-pin-location-trip" size={48} color="secondaryText" />
+          <Text variant="small" color="secondaryText" align="center">
+            {t(status === 'good' || isPaused ? 'routeHint' : 'searchingHint')}
+          </Text>
         </View>
       )}
     </>

@@ -39,10 +39,17 @@ function ScaleBar({
 }: CanvasProps & Pick<RouteLayout, 'scaleBar'>): ReactNode {
   const t = useTranslate(displayLocales);
   const { formatNumber } = useFormatter();
-  const { secondaryText } = useColors();
+  const { fill, secondaryText } = useColors();
   const [right, bottom] = [width - SCALE_BAR_INSET, height - SCALE_BAR_INSET];
   return (
     <>
+      <Rect
+        x={right - scaleBar.width - 4}
+        y={bottom - 22}
+        width={scaleBar.width + 8}
+        height={26}
+        fill={fill}
+      />
       <Path
         d={`M${right} ${bottom - 6}v6h${-scaleBar.width}v-6`}
         fill="none"
@@ -107,6 +114,7 @@ const RouteLine = memo(function RouteLine({
   const { start, end } = layout;
   return (
     <>
+      <ScaleBar scaleBar={layout.scaleBar} {...size} />
       <Path
         d={layout.pathData}
         fill="none"
@@ -127,7 +135,6 @@ const RouteLine = memo(function RouteLine({
       />
       {isLive && <Circle cx={end.x} cy={end.y} r={16} fill={text} opacity={0.25} />}
       <Circle cx={end.x} cy={end.y} r={8} fill={text} />
-      <ScaleBar scaleBar={layout.scaleBar} {...size} />
     </>
   );
 });

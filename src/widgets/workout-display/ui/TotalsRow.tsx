@@ -26,7 +26,6 @@ export function TotalsRow({
         value={formatNumber(workoutCount)}
         label={t(`countLabel.${filter}`, { count: workoutCount })}
       />
-      <Statistic value={formatter.formatTotalTime(durationMs)} label={formatter.timeLabel} />
       {showsVolume ? (
         <Statistic value={formatter.formatWeight(volumeKg, 0)} label={formatter.volumeLabel} />
       ) : (
@@ -35,6 +34,7 @@ export function TotalsRow({
           label={formatter.distanceLabel}
         />
       )}
+      <Statistic value={formatter.formatTotalTime(durationMs)} label={formatter.timeLabel} />
     </StatisticRow>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ICON_BY_KIND, type WorkoutSummary } from '../../../entities/workout';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
-import { formatDuration, parseLocalDate } from '../../../shared/lib';
+import { parseLocalDate } from '../../../shared/lib';
 import { useAppNavigation } from '../../../shared/navigation';
 import { createStyleHook, spacing } from '../../../shared/theme';
 import { Icon, Text, Touchable } from '../../../shared/ui';
@@ -26,10 +26,11 @@ export function WorkoutRow({ workout }: { workout: WorkoutSummary }): ReactNode 
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { formatDate } = useFormatter();
-  const name = useWorkoutFormatter().getName(workout);
+  const { formatTotalTime, getName } = useWorkoutFormatter();
+  const name = getName(workout);
   const [mainFigure, secondFigure] = useFigures(workout);
   const day = formatDate(parseLocalDate(workout.date), 'dayMonthShort');
-  const detail = `${day} · ${formatDuration(workout.durationMs / 1000)}`;
+  const detail = `${day} · ${formatTotalTime(workout.durationMs)}`;
 
   return (
     <Touchable

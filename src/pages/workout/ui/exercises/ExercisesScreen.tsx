@@ -49,6 +49,7 @@ export default function ExercisesScreen({
     <View style={styles.row}>
       <View style={styles.name}>
         <ListRow
+          icon={addedIds?.includes(exercise.id) ? 'check' : 'plus'}
           title={exercise.name}
           value={addedIds?.includes(exercise.id) ? t('alreadyAdded') : undefined}
           accessory={null}

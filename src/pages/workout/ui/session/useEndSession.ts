@@ -1,7 +1,7 @@
 import { deleteWorkout } from '../../../../entities/workout';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation } from '../../../../shared/navigation';
-import { useConfirm } from '../../../../shared/ui';
+import { useConfirm, useToast } from '../../../../shared/ui';
 import { workoutLocales } from '../../locales';
 import { useWorkoutWrite, type Session } from '../../model/queries';
 import { finishSession } from '../../model/session';
@@ -14,7 +14,12 @@ export function useEndSession({
   const tCommon = useTranslate(commonLocales);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const runDiscard = useWorkoutWrite(() => navigation.goBack());
+  const { hideToast } = useToast();
+  const runDiscard = useWorkoutWrite(() => {
+    // A pending Undo would restore sets into a workout that no longer exists.
+    hideToast();
+    navigation.goBack();
+  });
   const runFinish = useWorkoutWrite(() =>
     navigation.replace('WorkoutDetail', { workoutId: workout.id }),
   );

@@ -2,14 +2,13 @@ import { millisecondsInHour } from 'date-fns/constants';
 import range from 'lodash-es/range';
 import { useState, type ReactNode } from 'react';
 import {
-  METERS_PER_UNIT,
   sumTotals,
   useDailyTotals,
   type DailyTotals,
   type WorkoutFilter,
 } from '../../../../entities/workout';
 import { useFormatter, useTranslate } from '../../../../shared/i18n';
-import { parseLocalDate } from '../../../../shared/lib';
+import { METERS_PER_UNIT, parseLocalDate } from '../../../../shared/lib';
 import { useServices } from '../../../../shared/services';
 import { DateNavigator, QueryContent, Screen, Section } from '../../../../shared/ui';
 import { BlockColumns, TotalsRow, useWorkoutFormatter } from '../../../../widgets/workout-display';
