@@ -12,15 +12,12 @@ test('timers', async ({ page }) => {
   await expect(getButton(page, 'Pause')).toBeVisible();
   await page.clock.setFixedTime('2027-01-08T09:42:42Z');
   await takeScreenshot(page, 'time-timer-running');
-  await pressButton(page, 'Pause');
-  await takeScreenshot(page, 'time-timer-paused');
-  // The scheduler's debounce reads `Date.now`, so the fixed time must move between two writes.
-  await page.clock.setFixedTime('2027-01-08T09:42:43Z');
-  await pressButton(page, 'Resume');
-  await expect(getButton(page, 'Pause')).toBeVisible();
   await page.clock.setFixedTime('2027-01-08T09:46:01Z');
   await pressButton(page, /^Time is up/);
   await takeScreenshot(page, 'time-timer-finished');
+  await pressButton(page, '+1 min');
+  await pressButton(page, 'Pause');
+  await takeScreenshot(page, 'time-timer-paused');
   await pressControl(page, 'tab', 'Stopwatch');
   await takeScreenshot(page, 'time-stopwatch');
   await pressControl(page, 'tab', 'Alarms');

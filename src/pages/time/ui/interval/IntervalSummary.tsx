@@ -34,7 +34,7 @@ export function IntervalSummary({ phases }: { phases: Phase[] }): ReactNode {
 }
 
 const useStyles = createStyleHook(colors => ({
-  root: { flexGrow: 1, maxHeight: 210, gap: spacing.xs },
+  root: { flexGrow: 1, maxHeight: 156, gap: spacing.xs },
   chart: { flexGrow: 1, flexDirection: 'row', minHeight: spacing.xl },
   spacedChart: { gap: 2 },
   workBar: { backgroundColor: colors.text },
