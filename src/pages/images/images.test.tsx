@@ -18,12 +18,14 @@ beforeEach(async () => {
 async function importPhotos() {
   device.photoPicker.nextPhotos = photos;
   await pressButton('Add');
+  await pressButton('Got it');
   await screen.findByText('Saved to Images');
 }
 
 it('says that the originals are still in the gallery', async () => {
-  await importPhotos();
-  expect(screen.getByText(/^The originals are still in your gallery/)).toBeVisible();
+  device.photoPicker.nextPhotos = photos;
+  await pressButton('Add');
+  expect(await screen.findByText('The originals are still in your gallery')).toBeVisible();
 });
 
 it('refuses a damaged photo', async () => {

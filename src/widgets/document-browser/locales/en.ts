@@ -2,8 +2,9 @@ export default {
   searchFiles: 'Search files',
   importFiles: 'Import files',
   importPhotos: 'Import photos',
-  originalsRemain:
-    'The originals are still in your gallery. Delete them there to keep them private.',
+  originalsTitle: 'The originals are still in your gallery',
+  originalsMessage:
+    'The copies here are compressed, large photos are made smaller, and location is left out. Keep the originals if you need full quality.',
   gotIt: 'Got it',
   imageCount_one: '{{count}} photo',
   imageCount_other: '{{count}} photos',

@@ -62,7 +62,6 @@ export function DocumentListScreen({
   const documents = useDocuments(filter);
   const selection = useDocumentSelection();
   const { getActions, actionDialog } = useDocumentActions({
-    getExtraActions,
     onRemoved: selection.clearSelection,
     onRenamed: selection.clearSelection,
   });
@@ -151,7 +150,7 @@ export function DocumentListScreen({
               label: t('select'),
               onPress: () => selection.toggleDocument(menuDocument),
             },
-            ...getActions([menuDocument]),
+            ...getActions([menuDocument], getExtraActions?.(menuDocument)),
           ]}
           onClose={() => setMenuDocument(null)}
         />

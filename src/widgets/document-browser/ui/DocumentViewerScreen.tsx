@@ -31,7 +31,6 @@ function DocumentViewer({ document, getExtraActions }: DocumentViewerProps): Rea
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { getActions, shareDocuments, actionDialog } = useDocumentActions({
-    getExtraActions,
     onRemoved: () => navigation.goBack(),
   });
   const name = getDisplayName(document);
@@ -65,7 +64,7 @@ function DocumentViewer({ document, getExtraActions }: DocumentViewerProps): Rea
         <ActionSheet
           title={name}
           isUserTitle
-          actions={getActions([document])}
+          actions={getActions([document], getExtraActions?.(document))}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

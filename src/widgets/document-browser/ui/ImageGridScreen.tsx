@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DOCUMENTS_RESOURCE, importDocument, useDocuments } from '../../../entities/document';
 import { useFileImport, useSavedToast } from '../../../features/import-files';
@@ -6,7 +6,7 @@ import { useTranslate } from '../../../shared/i18n';
 import { useOpenRoute } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
-import { EmptyState, IconButton, Notice, PagedList, Screen } from '../../../shared/ui';
+import { EmptyState, IconButton, PagedList, Screen, useConfirm } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import { IMAGE_FILTER } from '../model/imageFilter';
 import { useDocumentSelection } from '../model/useDocumentSelection';
@@ -34,7 +34,7 @@ export function ImageGridScreen({
   const openRoute = useOpenRoute();
   const showSavedToast = useSavedToast();
   const { width } = useWindowDimensions();
-  const [isNoticeVisible, setIsNoticeVisible] = useState(false);
+  const confirm = useConfirm();
 
   const images = useDocuments(IMAGE_FILTER);
   const selection = useDocumentSelection();
@@ -46,8 +46,13 @@ export function ImageGridScreen({
   const { startImport, importDialog } = useFileImport({
     resourceNames: [DOCUMENTS_RESOURCE],
     importFile: (store, file) => importDocument(services, store, file, 'image'),
-    onImported(documents) {
-      setIsNoticeVisible(true);
+    async onImported(documents) {
+      await confirm({
+        title: t('originalsTitle'),
+        message: t('originalsMessage'),
+        confirmLabel: t('gotIt'),
+        cancelLabel: null,
+      });
       // The last one imported comes first in the viewer.
       showSavedToast(title, getViewerRoute(documents[documents.length - 1]));
     },
@@ -70,17 +75,7 @@ export function ImageGridScreen({
           {actions}
         </>
       }
-      subheader={
-        <>
-          {subheader}
-          {isNoticeVisible && (
-            <Notice
-              message={t('originalsRemain')}
-              action={{ label: t('gotIt'), onPress: () => setIsNoticeVisible(false) }}
-            />
-          )}
-        </>
-      }
+      subheader={subheader}
       floatingAction={
         hasImages && (
           <IconButton

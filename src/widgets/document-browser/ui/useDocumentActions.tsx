@@ -14,24 +14,22 @@ import { NameSheet, useConfirm, useToast, type SheetAction } from '../../../shar
 import { documentBrowserLocales } from '../locales';
 import { useMoveAction } from './useMoveAction';
 
-/** A tool's own actions. One that takes `documents` out of the list then calls `onRemoved`. */
-export type GetExtraActions = (documents: StoredDocument[], onRemoved: () => void) => SheetAction[];
+/** A tool's own entries in a document's menu. */
+export type GetExtraActions = (document: StoredDocument) => SheetAction[];
 
 interface DocumentActions {
-  getActions: (documents: StoredDocument[]) => SheetAction[];
+  getActions: (documents: StoredDocument[], extraActions?: SheetAction[]) => SheetAction[];
   shareDocuments: (documents: StoredDocument[]) => void;
   /** Render it anywhere in the screen. */
   actionDialog: ReactNode;
 }
 
 interface DocumentActionOptions {
-  getExtraActions?: GetExtraActions;
   onRemoved: () => void;
   onRenamed?: () => void;
 }
 
 export function useDocumentActions({
-  getExtraActions,
   onRemoved,
   onRenamed,
 }: DocumentActionOptions): DocumentActions {
@@ -72,7 +70,10 @@ export function useDocumentActions({
     if (isConfirmed) deleteDocuments(documents.map(({ id }) => id));
   }
 
-  function getActions(documents: StoredDocument[]): SheetAction[] {
+  function getActions(
+    documents: StoredDocument[],
+    extraActions: SheetAction[] = [],
+  ): SheetAction[] {
     const renameAction: SheetAction = {
       icon: 'pencil',
       label: tCommon('rename'),
@@ -82,7 +83,7 @@ export function useDocumentActions({
       { icon: 'upload', label: tCommon('share'), onPress: () => shareDocuments(documents) },
       { icon: 'download', label: t('export'), onPress: () => exportDocuments(documents) },
       ...(documents.length === 1 ? [renameAction] : []),
-      ...(getExtraActions?.(documents, onRemoved) ?? []),
+      ...extraActions,
       ...getMoveActions(documents),
       {
         icon: 'trash',
