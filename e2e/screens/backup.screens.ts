@@ -30,6 +30,13 @@ function pickBackup(page: Page, buttonName: string, buffer: Buffer) {
   return pickFiles(page, buttonName, { name, mimeType: 'application/octet-stream', buffer });
 }
 
+/** Keeps a task in progress, by never reporting the end of a write to the preview's files. */
+function suspendFileWrites(page: Page) {
+  return page.evaluate(() => {
+    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set: () => undefined });
+  });
+}
+
 test('backup and restore', async ({ page }) => {
   await openApp(page, { samples: ['notes'] });
   await pressControl(page, 'tab', 'Settings');
@@ -40,6 +47,9 @@ test('backup and restore', async ({ page }) => {
   await submitBackupForm(page, PASSPHRASE);
   await expect(getHeading(page, 'Your backup is ready')).toBeVisible();
   await takeScreenshot(page, 'backup-ready');
+  await pressButton(page, 'Back');
+  await takeScreenshot(page, 'backup-discard');
+  await pressButton(page, 'Cancel');
   const backupBytes = await readFile(await (await downloadFile(page, 'Share')).path());
   await takeScreenshot(page, 'backup-complete');
   await pressButton(page, 'Done');
@@ -61,6 +71,13 @@ test('backup and restore', async ({ page }) => {
   await pressButton(page, 'Replace');
   await expect(getHeading(page, 'Holdall')).toBeVisible();
   await takeScreenshot(page, 'restore-done');
+
+  await pressControl(page, 'tab', 'Settings');
+  await suspendFileWrites(page);
+  await pickBackup(page, 'Restore', backupBytes);
+  await expect(page.getByLabel('Loading').locator('div').first()).toBeVisible();
+  // `takeScreenshot` would wait for the loading indicator to go.
+  await page.screenshot({ path: `${test.info().project.name}/restore-opening.png` });
 });
 
 test('backup without the PIN', async ({ page }) => {
@@ -82,4 +99,7 @@ test('backup without the PIN', async ({ page }) => {
   await pickBackup(page, 'Restore backup', backupBytes);
   await submitRestoreForm(page, PASSPHRASE, 'Restore this backup?');
   await takeScreenshot(page, 'restore-partial');
+  await suspendFileWrites(page);
+  await pressButton(page, 'Restore');
+  await takeScreenshot(page, 'restore-progress');
 });

@@ -1,3 +1,4 @@
+import type * as QuickCrypto from 'react-native-quick-crypto';
 import { AUTH_TAG_BYTES, type Crypto } from '../shared/services';
 import { getErrorText } from './nativeError';
 
@@ -5,7 +6,7 @@ const CIPHER_NAME = 'chacha20-poly1305';
 // The text with which ChaCha20Poly1305Cipher.cpp reports a tag mismatch. It has no error code.
 const TAG_MISMATCH_TEXT = 'Failed to finalize';
 
-function loadLibrary(): Promise<typeof import('react-native-quick-crypto')> {
+function loadLibrary(): Promise<typeof QuickCrypto> {
   return import('react-native-quick-crypto');
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { TEST_PIN } from '../../../dev/testSecrets';
 import {
@@ -46,6 +46,12 @@ async function submitRestoreForm(key = passphrase) {
   await pressButton('Restore');
 }
 
+/** Home renders before the effects that connect the new navigator have run. */
+async function waitForRemount() {
+  await findHeading('Holdall');
+  await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+}
+
 async function readCardCode(): Promise<string> {
   await pressButton('Letters');
   await pressControl('tab', 'My card');
@@ -70,7 +76,7 @@ it('acceptance check 8: only the right key restores all data on a new installati
   expect(await screen.findByText('Key incorrect')).toBeVisible();
 
   await submitRestoreForm();
-  await findHeading('Holdall');
+  await waitForRemount();
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
   expect(await readCardCode()).toBe(expectedCode);
   await pressButton('Notes');
@@ -142,6 +148,7 @@ describe('Restore from Settings', () => {
 
   it('shows only the restored data, without a restart', async () => {
     await pressButton('Replace');
+    await waitForRemount();
     await pressButton('Notes');
     expect(await screen.findByText('Archived note')).toBeOnTheScreen();
     expect(screen.queryByText('Current note')).toBeNull();
@@ -149,7 +156,7 @@ describe('Restore from Settings', () => {
 
   it('deletes the replaced data at the next launch', async () => {
     await pressButton('Replace');
-    await findHeading('Holdall');
+    await waitForRemount();
     await renderApp(device, []);
     expect(await listGenerations()).toEqual([expect.not.stringMatching(/^1$/)]);
   });

@@ -6,7 +6,7 @@ export const CHUNK_BYTES = 1024 * 1024;
 /** Returns the next chunk of a stream, or null at its end. Calls must not overlap. */
 export type ChunkReader = () => Promise<Uint8Array | null>;
 
-/** Appends `chunk` to a stream. Calls must not overlap. */
+/** Appends `chunk` to a stream. Calls must not overlap, and `chunk` must not change afterwards. */
 export type ChunkWriter = (chunk: Uint8Array) => Promise<void>;
 
 /** Random access to bytes of a known length. */

@@ -1,3 +1,4 @@
+import noop from 'lodash-es/noop';
 import type { Crypto, FileSystem, Services } from '../services';
 import {
   concatenateBytes,
@@ -42,10 +43,22 @@ export async function writeStreamedFile(
   path: string,
   produceContent: (writeChunk: ChunkWriter) => Promise<void>,
 ): Promise<void> {
+  let pendingWrite = Promise.resolve();
+
+  /** Returns once `chunk` is being written, so that the next one is computed meanwhile. */
+  async function writeChunk(chunk: Uint8Array): Promise<void> {
+    await pendingWrite;
+    pendingWrite = fileSystem.appendFile(path, chunk);
+    // The next await rethrows a failure. Until then it must not count as unhandled.
+    pendingWrite.catch(noop);
+  }
+
   try {
     await fileSystem.writeFile(path, new Uint8Array());
-    await produceContent(chunk => fileSystem.appendFile(path, chunk));
+    await produceContent(writeChunk);
+    await pendingWrite;
   } catch (error) {
+    await Promise.allSettled([pendingWrite]);
     await fileSystem.deletePath(path);
     throw error;
   }
