@@ -1,5 +1,5 @@
 import { Qibla as computeQiblaBearing } from 'adhan';
-import { getDistance } from 'geolib';
+import { getDistance, getPreciseDistance } from 'geolib';
 import { magvar } from 'magvar';
 import type { Coordinates } from '../../../shared/services';
 
@@ -16,10 +16,16 @@ export interface Qibla {
   distanceMeters: number;
 }
 
+function computeKaabaDistance(position: Coordinates): number {
+  const distanceMeters = getPreciseDistance(position, KAABA);
+  // Vincenty's formula does not converge near the antipode.
+  return Number.isNaN(distanceMeters) ? getDistance(position, KAABA) : distanceMeters;
+}
+
 export function computeQibla({ latitude, longitude }: Coordinates): Qibla {
   return {
     bearingDegrees: computeQiblaBearing({ latitude, longitude }),
-    distanceMeters: getDistance({ latitude, longitude }, KAABA),
+    distanceMeters: computeKaabaDistance({ latitude, longitude }),
   };
 }
 

@@ -12,7 +12,7 @@ export default {
   polarNight: 'The sun does not rise',
   prayerTimes: 'Prayer times',
   estimatedPrayerTimes: 'Estimated prayer times',
-  estimateNotice: 'These are estimates, from the nearest latitude where the sun marks all five.',
+  estimateNotice: 'Estimated from the nearest latitude that has both day and night.',
   zoneNotice: 'Times are in {{timeZone}} time.',
   updateLocation: 'Update location',
   tomorrowTimeLeft: 'tomorrow, {{timeLeft}}',

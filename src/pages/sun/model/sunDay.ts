@@ -10,6 +10,8 @@ const HIGH_LATITUDE_DEGREES = 48;
 const LATITUDE_STEP_DEGREES = 0.5;
 // At the edge of polar day or night, two prayers would fall within a minute of each other.
 const MIN_ESTIMATED_GAP_MS = 10 * millisecondsInMinute;
+// adhan 4.4.6 adds 3 minutes, which is 2 later than the official UAE timetable all year.
+const DUBAI_ASR_ADJUSTMENT_MINUTES = 1;
 
 export interface PrayerTime {
   prayer: Prayer;
@@ -43,6 +45,7 @@ function createCalculator(
   const parameters = CalculationMethod[settings.method]();
   parameters.madhab = settings.asrSchool === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
   parameters.highLatitudeRule = HighLatitudeRule[rule];
+  if (settings.method === 'Dubai') parameters.methodAdjustments.asr = DUBAI_ASR_ADJUSTMENT_MINUTES;
 
   const calculateTimes = (latitude: number, day: string): PrayerTimes =>
     new PrayerTimes(new Coordinates(latitude, location.longitude), parseLocalDate(day), parameters);

@@ -42,14 +42,15 @@ export function TodayTab({ history, onOpenCalendar }: TodayTabProps): ReactNode 
         <Text variant="metadata" color="secondaryText" align="center">
           {detail}
         </Text>
-        {history.cycles.length === 0 && (
+        {history.cycles.length === 0 ? (
           <TextButton label={t('logEarlier')} onPress={onOpenCalendar} />
+        ) : (
+          <Text variant="metadata" color="secondaryText" align="center">
+            {t('disclaimer')}
+          </Text>
         )}
       </View>
       <DayLog date={history.today} isToday />
-      <Text variant="metadata" color="secondaryText">
-        {t('disclaimer')}
-      </Text>
     </TabScrollView>
   );
 }

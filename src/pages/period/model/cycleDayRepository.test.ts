@@ -1,0 +1,47 @@
+import { openTestStore } from '../../../../dev/testing/testStore';
+import { listCycleDays, readCycleDay, readHistory, updateCycleDay } from './cycleDayRepository';
+
+const DATE = '2027-01-08';
+
+it('stores every field of a day', async () => {
+  const { database } = await openTestStore();
+  const day = {
+    date: DATE,
+    flow: 'heavy',
+    symptoms: ['cramps', 'acne'],
+    mood: 2,
+    pill: true,
+    pregTest: 'neg',
+    tempC: 36.55,
+    weightKg: 61.2,
+    note: `'); -- "tired" 🌙`,
+  };
+  await updateCycleDay(database, DATE, day);
+  expect(await readCycleDay(database, DATE)).toEqual(day);
+});
+
+it('keeps both of two concurrent updates', async () => {
+  const { database } = await openTestStore();
+  await Promise.all(
+    ['cramps', 'acne'].map(symptom =>
+      updateCycleDay(database, DATE, day => ({ symptoms: [...day.symptoms, symptom] })),
+    ),
+  );
+  expect((await readCycleDay(database, DATE)).symptoms).toEqual(['cramps', 'acne']);
+});
+
+it('deletes the row of a day that becomes empty', async () => {
+  const { database } = await openTestStore();
+  await updateCycleDay(database, DATE, { flow: 'light' });
+  await updateCycleDay(database, DATE, { flow: 'none' });
+  expect(await listCycleDays(database, DATE, DATE)).toEqual([]);
+});
+
+it.each([
+  ['spotting', DATE, { symptoms: ['spotting'] }],
+  ['flow after today', '2027-01-09', { flow: 'light' }],
+])('starts no cycle for %s', async (_name, date, update) => {
+  const { database } = await openTestStore();
+  await updateCycleDay(database, date, update);
+  expect((await readHistory(database, DATE)).cycles).toEqual([]);
+});
