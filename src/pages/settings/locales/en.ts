@@ -62,10 +62,11 @@ export default {
   'privacy.tracking.body':
     'Holdall has no server, no ads and no analytics. We cannot see what you keep here, or how you use it.',
   'privacy.sharing.title': 'You decide what leaves',
-  'privacy.sharing.body': 'Something leaves the app only when you share or export it.',
+  'privacy.sharing.body':
+    'Something leaves the app only when you share it, export it or back it up.',
   'privacy.backups.title': 'Not in cloud backups',
   'privacy.backups.body':
-    'Your content is left out of iCloud and Google backups. Deleting the app deletes it, so keep your own copy of what matters.',
+    'Your content is left out of iCloud and Google backups. Deleting the app deletes it, so make a backup in Settings now and then.',
   'privacy.store.title': 'The store',
   'privacy.store.body':
     'Buying and checking Lifetime goes through your phone’s app store, which sees none of your content.',
