@@ -1,5 +1,6 @@
-import { App, registerNotificationHandler } from './src/app';
+import { App, registerNotificationHandler, registerPlaybackHandler } from './src/app';
 import { platformServices, registerApp } from './src/platform';
 
 registerApp(App, platformServices);
 registerNotificationHandler(platformServices);
+registerPlaybackHandler(platformServices);

@@ -1,5 +1,5 @@
 // The entry point of debug builds. The fake store lets paid tools be tried without a store account.
-import { App, registerNotificationHandler } from '../src/app';
+import { App, registerNotificationHandler, registerPlaybackHandler } from '../src/app';
 import { platformServices, registerApp } from '../src/platform';
 import { createFakeBilling } from './billing.fake';
 
@@ -7,3 +7,4 @@ const services = { ...platformServices, billing: createFakeBilling(platformServi
 
 registerApp(App, services);
 registerNotificationHandler(services);
+registerPlaybackHandler(services);

@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
-import { App, registerNotificationHandler } from '../../src/app';
+import { App, registerNotificationHandler, registerPlaybackHandler } from '../../src/app';
 import { addSampleData } from '../samples/sampleData';
 import { createPreviewServices } from './previewServices';
 import { clearBrowserStores } from './standins/browserStores';
@@ -25,6 +25,7 @@ async function startApp(): Promise<void> {
   const sampleNames = query.get('samples')?.split(',').filter(Boolean);
   if (sampleNames) await addSampleData(services, sampleNames);
   registerNotificationHandler(services);
+  registerPlaybackHandler(services);
   createRoot(document.body.children[0]).render(<App services={services} />);
 }
 

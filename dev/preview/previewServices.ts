@@ -5,10 +5,12 @@ import { lazy } from 'react';
 import type { Services } from '../../src/shared/services';
 import { createFakeBilling } from '../billing.fake';
 import { createWasmSqlite } from '../standins/wasmSqlite';
+import { createBrowserAudioPlayer } from './standins/browserAudioPlayer';
 import { browserClipboard } from './standins/browserClipboard';
 import { browserCrypto } from './standins/browserCrypto';
 import { appLifecycle, haptics, links, permissions, secureStorage } from './standins/browserDevice';
 import { biometricKeyStore } from './standins/browserBiometrics';
+import { createDirectoryPicker } from './standins/browserDirectoryPicker';
 import { BrowserFileSystem } from './standins/browserFileSystem';
 import { createIncomingFiles } from './standins/browserIncomingFiles';
 import { createFilePicker, createPhotoPicker } from './standins/browserPickers';
@@ -29,11 +31,13 @@ export async function createPreviewServices(): Promise<Services> {
   const fileSystem = await BrowserFileSystem.load();
   return {
     appLifecycle,
+    audioPlayer: createBrowserAudioPlayer(),
     billing: createFakeBilling(clock, storeAccount),
     biometricKeyStore,
     clipboard: browserClipboard,
     clock,
     crypto: browserCrypto,
+    directoryPicker: createDirectoryPicker(fileSystem),
     filePicker: createFilePicker(fileSystem),
     fileSystem,
     haptics,

@@ -11,8 +11,10 @@ import { createMemorySecureStorage } from '../standins/memorySecureStorage';
 import { createWasmPublicKeyBox } from '../standins/wasmPublicKeyBox';
 import { createWasmSqlite } from '../standins/wasmSqlite';
 import { FakeAppLifecycle } from './fakeAppLifecycle';
+import { FakeAudioPlayer } from './fakeAudioPlayer';
 import { createFakeCameraView, type FakeCamera } from './fakeCamera';
 import { FakeClock } from './fakeClock';
+import { FakeDirectoryPicker } from './fakeDirectoryPicker';
 import { FakeHeading } from './fakeHeading';
 import { FakeIncomingFiles } from './fakeIncomingFiles';
 import { FakeHtmlView } from './FakeHtmlView';
@@ -30,9 +32,11 @@ import { createTestCrypto } from './testCrypto';
 /** One phone: in-memory services that a test can set up and inspect. SQLite and Skia are real. */
 export interface TestDevice extends Services {
   appLifecycle: FakeAppLifecycle;
+  audioPlayer: FakeAudioPlayer;
   biometricKeyStore: MemoryBiometricKeyStore;
   camera: FakeCamera;
   clock: FakeClock;
+  directoryPicker: FakeDirectoryPicker;
   filePicker: FakeFilePicker;
   fileSystem: MemoryFileSystem;
   haptics: FakeHaptics;
@@ -63,12 +67,14 @@ export function createTestDevice({
   const fileSystem = new MemoryFileSystem();
   return {
     appLifecycle: new FakeAppLifecycle(),
+    audioPlayer: new FakeAudioPlayer(),
     billing: createFakeBilling(clock, storeAccount),
     biometricKeyStore: new MemoryBiometricKeyStore(),
     camera,
     clipboard: createMemoryClipboard(),
     clock,
     crypto: createTestCrypto(),
+    directoryPicker: new FakeDirectoryPicker(fileSystem),
     filePicker: new FakeFilePicker(fileSystem),
     fileSystem,
     haptics: new FakeHaptics(),

@@ -1,2 +1,3 @@
+export { registerPlaybackHandler } from '../features/play-audio';
 export { App } from './App';
 export { registerNotificationHandler } from './registerNotificationHandler';

@@ -2,11 +2,13 @@ import { lazy } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../shared/services';
 import { appLifecycle } from './appLifecycle';
+import { audioPlayer } from './audioPlayer';
 import { billing } from './billing';
 import { biometricKeyStore } from './biometricKeyStore';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { crypto } from './crypto';
+import { directoryPicker } from './files/directoryPicker';
 import { filePicker } from './files/filePicker';
 import { fileSystem } from './files/fileSystem';
 import { incomingFiles } from './files/incomingFiles';
@@ -30,11 +32,13 @@ export { registerApp } from './registerApp';
 
 export const platformServices: Services = {
   appLifecycle,
+  audioPlayer,
   billing,
   biometricKeyStore,
   clipboard,
   clock,
   crypto,
+  directoryPicker,
   filePicker,
   fileSystem,
   haptics,

@@ -29,7 +29,7 @@ function createPickedFile({ uri, name, size }: DocumentPickerResponse): PickedFi
   };
 }
 
-async function mapCancellation<T>(request: Promise<T>): Promise<T | 'cancelled'> {
+export async function mapCancellation<T>(request: Promise<T>): Promise<T | 'cancelled'> {
   try {
     return await request;
   } catch (error) {

@@ -84,7 +84,11 @@ export type RouteParams = {
   Articles: { itemIds?: string[] } | undefined;
   ArticleReader: { itemId: string };
 
-  Music: undefined;
+  Music: { trackIds?: string[] } | undefined;
+  MusicFolder: { folderId: string };
+  MusicFolderEditor: { folderId: string };
+  MusicPlayer: undefined;
+  MusicQueue: undefined;
 
   Workout: undefined;
   WorkoutSession: { workoutId: string };

@@ -1,11 +1,13 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { AppLifecycle } from './appLifecycle';
+import type { AudioPlayer } from './audioPlayer';
 import type { Billing } from './billing';
 import type { BiometricKeyStore } from './biometricKeyStore';
 import type { CameraViewProps } from './cameraView';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { Crypto } from './crypto';
+import type { DirectoryPicker } from './directoryPicker';
 import type { FilePicker } from './filePicker';
 import type { FileSystem } from './fileSystem';
 import type { Haptics } from './haptics';
@@ -31,11 +33,13 @@ import type { WakeLock } from './wakeLock';
 /** Everything that needs the device. An entry point builds it and passes it to `<App>`. */
 export interface Services {
   appLifecycle: AppLifecycle;
+  audioPlayer: AudioPlayer;
   billing: Billing;
   biometricKeyStore: BiometricKeyStore;
   clipboard: Clipboard;
   clock: Clock;
   crypto: Crypto;
+  directoryPicker: DirectoryPicker;
   filePicker: FilePicker;
   fileSystem: FileSystem;
   haptics: Haptics;
