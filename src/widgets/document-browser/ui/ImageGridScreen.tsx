@@ -47,12 +47,14 @@ export function ImageGridScreen({
     resourceNames: [DOCUMENTS_RESOURCE],
     importFile: (store, file) => importDocument(services, store, file, 'image'),
     async onImported(documents) {
-      await confirm({
+      const isAcknowledged = await confirm({
         title: t('originalsTitle'),
         message: t('originalsMessage'),
         confirmLabel: t('gotIt'),
         cancelLabel: null,
       });
+      // A lock also closes the dialog, and must leave no toast.
+      if (!isAcknowledged) return;
       // The last one imported comes first in the viewer.
       showSavedToast(title, getViewerRoute(documents[documents.length - 1]));
     },
