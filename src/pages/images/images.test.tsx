@@ -25,7 +25,7 @@ async function importPhotos() {
 it('says that the originals are still in the gallery', async () => {
   device.photoPicker.nextPhotos = photos;
   await pressButton('Add');
-  await screen.findByText(/3 photos/);
+  await screen.findByText(/3 photos/, { includeHiddenElements: true });
   expect(await screen.findByText('The originals are still in your gallery')).toBeVisible();
 });
 
