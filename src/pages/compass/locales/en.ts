@@ -26,5 +26,5 @@ export default {
   'distance.km': '{{distance}} km to Mecca',
   'distance.mi': '{{distance}} mi to Mecca',
   calibrationHint: 'Hold the phone flat, away from metal. Move it in a figure 8 to calibrate.',
-  needsCalibration: 'The compass is unsure. Move the phone in a figure 8, away from metal.',
+  needsCalibration: 'Low accuracy. Move the phone in a figure 8.',
 };

@@ -1,7 +1,7 @@
 import { useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
-import { getFirstWeekday } from '../../../../shared/lib';
+import { getFirstWeekday, parseLocalDate } from '../../../../shared/lib';
 import { useServices } from '../../../../shared/services';
 import { spacing } from '../../../../shared/theme';
 import { IconButton, WeekdayHeader } from '../../../../shared/ui';
@@ -13,6 +13,8 @@ import { PhaseLegend } from './PhaseLegend';
 
 // From this window height, last month fits above the current one.
 const TWO_MONTH_WINDOW_HEIGHT = 840;
+// After this day of the month, today could then lie below the visible rows.
+const LAST_TWO_MONTH_DAY = 21;
 
 export function CalendarTab({ history }: { history: CycleHistory }): ReactNode {
   const t = useTranslate(periodLocales);
@@ -24,7 +26,9 @@ export function CalendarTab({ history }: { history: CycleHistory }): ReactNode {
     () => listMonthLayouts(today, getFirstWeekday(region.getSettings().countryCode)),
     [region, today],
   );
-  const fitsTwoMonths = useWindowDimensions().height >= TWO_MONTH_WINDOW_HEIGHT;
+  const fitsTwoMonths =
+    useWindowDimensions().height >= TWO_MONTH_WINDOW_HEIGHT &&
+    parseLocalDate(today).getDate() <= LAST_TWO_MONTH_DAY;
   const initialIndex = fitsTwoMonths ? CURRENT_MONTH_INDEX - 1 : CURRENT_MONTH_INDEX;
 
   return (
