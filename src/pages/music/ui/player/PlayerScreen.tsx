@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Track } from '../../../../entities/track';
+import { playbackLocales, usePlaybackState } from '../../../../features/play-audio';
+import { useTranslate } from '../../../../shared/i18n';
+import type { ScreenProps } from '../../../../shared/navigation';
+import { spacing } from '../../../../shared/theme';
+import { IconButton, Screen, Text } from '../../../../shared/ui';
+import { musicLocales } from '../../locales';
+import { useUpdateTrack } from '../../model/trackQueries';
+import { ChapterButton } from './ChapterButton';
+import { CoverPanel } from './CoverPanel';
+import { EmptyQueueScreen } from './EmptyQueueScreen';
+import { PlaybackOptions } from './PlaybackOptions';
+import { SeekBar } from './SeekBar';
+import { TransportButtons } from './TransportButtons';
+
+function TrackHeading({ track }: { track: Track }): ReactNode {
+  const t = useTranslate(musicLocales);
+  const tPlayback = useTranslate(playbackLocales);
+  const { mutate: updateTrack } = useUpdateTrack();
+  return (
+    <View style={styles.heading}>
+      <View style={styles.labels}>
+        <Text variant="subheading" role="heading" numberOfLines={2}>
+          {track.title}
+        </Text>
+        <Text color="secondaryText" numberOfLines={1}>
+          {track.artist ?? tPlayback('unknownArtist')}
+        </Text>
+      </View>
+      <IconButton
+        icon="heart"
+        label={t(track.isFavorite ? 'removeFromFavorites' : 'addToFavorites')}
+        isSelected={track.isFavorite}
+        onPress={() => updateTrack({ ...track, isFavorite: !track.isFavorite })}
+      />
+    </View>
+  );
+}
+
+export default function PlayerScreen({ navigation }: ScreenProps<'MusicPlayer'>): ReactNode {
+  const t = useTranslate(musicLocales);
+  const track = usePlaybackState(state => state.track);
+  if (!track) return <EmptyQueueScreen title={t('playing')} />;
+  return (
+    <Screen
+      title={t('playing')}
+      actions={
+        <IconButton
+          icon="bulletlist"
+          label={t('queue')}
+          onPress={() => navigation.navigate('MusicQueue')}
+        />
+      }
+    >
+      <View style={styles.content}>
+        <CoverPanel coverPath={track.coverPath} />
+        <View>
+          <TrackHeading track={track} />
+          <ChapterButton trackId={track.id} />
+          <SeekBar durationSec={track.durationSec} />
+        </View>
+        <TransportButtons />
+        <PlaybackOptions />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labels: { flex: 1 },
+});
