@@ -1,4 +1,5 @@
 import { defineLocales } from '../../../shared/i18n';
+import de from './de';
 import en from './en';
 
-export const scannerLocales = defineLocales('scanner', { en });
+export const scannerLocales = defineLocales('scanner', { en, de });

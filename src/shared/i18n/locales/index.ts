@@ -1,4 +1,5 @@
 import { defineLocales } from '../translation';
+import de from './de';
 import en from './en';
 
-export const commonLocales = defineLocales('common', { en });
+export const commonLocales = defineLocales('common', { en, de });

@@ -1,0 +1,43 @@
+import type { Translation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  searchFiles: 'Dateien suchen',
+  importFiles: 'Dateien importieren',
+  importPhotos: 'Fotos importieren',
+  originalsTitle: 'Die Originale sind noch in deiner Galerie',
+  originalsMessage:
+    'Die Kopien hier sind komprimiert, große Fotos verkleinert und Ortsangaben entfernt. Behalte die Originale, wenn du die volle Qualität brauchst.',
+  gotIt: 'Verstanden',
+  imageCount_one: '{{count}} Foto',
+  imageCount_other: '{{count}} Fotos',
+  'moveTo.vault': 'In den Tresor legen',
+  'moveTo.files': 'In „Dateien“ legen',
+  'moveTo.images': 'In „Bilder“ legen',
+  'movedTo.vault': 'In den Tresor verschoben',
+  'movedTo.files': 'In „Dateien“ verschoben',
+  'movedTo.images': 'In „Bilder“ verschoben',
+  moving: 'Wird verschoben',
+  unsavedScan:
+    'Nichts wurde verschoben. Speichere oder verwirf zuerst deine Änderungen im Scanner.',
+  sort: 'Sortieren',
+  'order.newest': 'Neueste zuerst',
+  'order.oldest': 'Älteste zuerst',
+  'order.name': 'Name',
+  'order.largest': 'Größte zuerst',
+  pageCount_one: '{{count}} Seite',
+  pageCount_other: '{{count}} Seiten',
+  pagePosition: 'Seite {{number}} von {{total}}',
+  actionsFor: 'Aktionen für {{name}}',
+  export: 'Export',
+  exported: 'Exportiert',
+  select: 'Auswählen',
+  selectAll: 'Alle auswählen',
+  selectedCount: '{{count}} gewählt',
+  deleteOneTitle: '„{{name}}“ löschen?',
+  deleteManyTitle_one: '{{count}} Objekt löschen?',
+  deleteManyTitle_other: '{{count}} Objekte löschen?',
+  deleteMessage: 'Das lässt sich nicht rückgängig machen.',
+  noPreview: 'Holdall bewahrt diese Datei auf, kann sie aber nicht anzeigen.',
+  openElsewhere: 'In anderer App öffnen',
+} satisfies Translation<typeof en>;
