@@ -33,5 +33,5 @@ export default {
   'distance.mi': '{{distance}} mi bis Mekka',
   calibrationHint:
     'Halte das Handy flach und fern von Metall. Bewege es zum Kalibrieren in einer Acht.',
-  needsCalibration: 'Der Kompass ist ungenau. Bewege das Handy fern von Metall in einer Acht.',
+  needsCalibration: 'Ungenau. Bewege das Handy in einer Acht.',
 } satisfies Translation<typeof en>;
