@@ -101,5 +101,6 @@ test('backup without the PIN', async ({ page }) => {
   await takeScreenshot(page, 'restore-partial');
   await suspendFileWrites(page);
   await pressButton(page, 'Restore');
+  await expect(getHeading(page, 'Restoring')).toBeVisible();
   await takeScreenshot(page, 'restore-progress');
 });

@@ -7,7 +7,7 @@ import {
   readUserData,
 } from '../../../../dev/testing/testBackups';
 import { createTestDevice, type TestDevice } from '../../../../dev/testing/testDevice';
-import { writeCardSecretKey } from '../../../entities/letter-card';
+import { readCardSecretKey, writeCardSecretKey } from '../../../entities/letter-card';
 import { deleteInactiveGenerations } from './deleteInactiveGenerations';
 import { restoreBackup } from './restoreBackup';
 
@@ -22,6 +22,13 @@ async function runLaunchCleanup(device: TestDevice) {
   const { services, closeConnections } = injectFault(device, 'crash', Infinity);
   await deleteInactiveGenerations(services);
   await closeConnections();
+}
+
+function hasSameFiles({ fileSystem: first }: TestDevice, { fileSystem: second }: TestDevice) {
+  return (
+    first.entries.size === second.entries.size &&
+    [...first.entries].every(([path, bytes]) => second.entries.get(path) === bytes)
+  );
 }
 
 it.each(FAULTS)('leaves wholly old or wholly new data after a %s at any operation', async fault => {
@@ -44,7 +51,14 @@ it.each(FAULTS)('leaves wholly old or wholly new data after a %s at any operatio
     await closeConnections();
 
     await runLaunchCleanup(device);
-    expect(await readUserData(device)).toEqual(expectedDataByStatus[status]);
+    // Untouched files are not parsed again, because there are hundreds of iterations.
+    const data = hasSameFiles(device, oldDevice)
+      ? {
+          ...expectedDataByStatus.rejected,
+          cardSecretKey: await readCardSecretKey(device.secureStorage, '1'),
+        }
+      : await readUserData(device);
+    expect(data).toEqual(expectedDataByStatus[status]);
     expect(await device.fileSystem.listDirectory('/storage/data')).toHaveLength(1);
     if (!hasFailed()) break;
     interruptedStatuses.add(status);

@@ -52,9 +52,12 @@ export function useRestore(): Restore {
   const { mutate, isPending, error, reset } = useMutation({
     async mutationFn(source: BackupSource) {
       if (!(await confirmRestore(await inspectBackup(services, source)))) return;
-      // iOS keeps the keychain items of a deleted installation.
-      if (!isSetUp) await services.secureStorage.deleteAllItems();
-      replaceStorage(await runTask(task => restoreBackup(services, source, task)));
+      const storage = await runTask(async task => {
+        // iOS keeps the keychain items of a deleted installation.
+        if (!isSetUp) await services.secureStorage.deleteAllItems();
+        return restoreBackup(services, source, task);
+      });
+      replaceStorage(storage);
       showToast({ message: t('restored') });
     },
     // The screen shows the failure, in place of the default toast.
