@@ -35,7 +35,6 @@ function buildTextStyle(fontFamily: string, fontSize: number, lineHeight: number
     fontFamily,
     fontSize,
     lineHeight,
-    fontVariant: ['no-contextual', 'no-common-ligatures'],
     includeFontPadding: false,
   };
 }

@@ -19,7 +19,6 @@ html:not(.holdall-ready) body { visibility: hidden; }
 body {
   font-family: var(--text-family);
   font-size: 1rem !important;
-  font-variant-ligatures: no-contextual;
   line-height: 1.6;
   overflow-wrap: break-word;
 }
