@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   face: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
