@@ -88,3 +88,11 @@ it('puts Asr one minute after the astronomical time for the Dubai method', () =>
   const { asr } = getTimes(dubai, '2027-01-08', { method: 'Dubai' });
   expect(asr - getTimes(dubai, '2027-01-08').asr).toBe(millisecondsInMinute);
 });
+
+it.each(['UmmAlQura', 'MoonsightingCommittee'])(
+  'keeps Isha before the next Fajr in polar day with %s',
+  method => {
+    const { isha } = getTimes(MCMURDO, '2027-12-21', { method });
+    expect(isha).toBeLessThan(getTimes(MCMURDO, '2027-12-22', { method }).fajr);
+  },
+);

@@ -10,6 +10,8 @@ const HIGH_LATITUDE_DEGREES = 48;
 const LATITUDE_STEP_DEGREES = 0.5;
 // At the edge of polar day or night, two prayers would fall within a minute of each other.
 const MIN_ESTIMATED_GAP_MS = 10 * millisecondsInMinute;
+// Covers the daily change of Fajr near the polar circle.
+const MIN_NIGHT_GAP_MS = 20 * millisecondsInMinute;
 // adhan 4.4.6 adds 3 minutes, which is 2 later than the official UAE timetable all year.
 const DUBAI_ASR_ADJUSTMENT_MINUTES = 1;
 
@@ -64,11 +66,18 @@ function isInOrder(times: PrayerTimes, minGapMs: number): boolean {
     .every((time, index) => time.getTime() - sequence[index].getTime() >= minGapMs);
 }
 
+/** A fixed or seasonal interval can outlast a very short night, and put Isha after the next Fajr. */
+function overrunsNight({ fajr, isha, calculationParameters }: PrayerTimes): boolean {
+  const { ishaInterval, method } = calculationParameters;
+  const usesInterval = ishaInterval > 0 || method === 'MoonsightingCommittee';
+  return usesInterval && fajr.getTime() + millisecondsInDay - isha.getTime() < MIN_NIGHT_GAP_MS;
+}
+
 /** The nearest-latitude rule. adhan's `AqrabBalad` can return prayers out of order. */
 function estimateTimes(calculateTimes: Calculator, latitude: number): PrayerTimes {
   for (let degrees = Math.abs(latitude); degrees > 0; degrees -= LATITUDE_STEP_DEGREES) {
     const times = calculateTimes(Math.sign(latitude) * degrees);
-    if (isInOrder(times, MIN_ESTIMATED_GAP_MS)) return times;
+    if (isInOrder(times, MIN_ESTIMATED_GAP_MS) && !overrunsNight(times)) return times;
   }
   return calculateTimes(0);
 }
