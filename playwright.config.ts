@@ -3,11 +3,6 @@ import which from 'which';
 
 const PREVIEW_URL = 'http://127.0.0.1:4173';
 
-const SCREENSHOT_VARIANTS = [
-  { name: '390-light', viewport: { width: 390, height: 844 }, colorScheme: 'light' },
-  { name: '320-dark', viewport: { width: 320, height: 568 }, colorScheme: 'dark' },
-] as const;
-
 export default defineConfig({
   testDir: 'e2e',
   reporter: 'list',
@@ -26,11 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    ...SCREENSHOT_VARIANTS.map(({ name, ...use }) => ({
-      name: `screenshots/${name}`,
-      testMatch: '*.screens.ts',
-      use: { ...use, deviceScaleFactor: 1.5 },
-    })),
+    { name: 'screenshots', testMatch: '*.screens.ts', timeout: 400_000 },
   ],
   webServer: {
     command: 'vite build --logLevel error && vite preview --host 127.0.0.1 --strictPort',

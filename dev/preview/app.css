@@ -54,3 +54,7 @@ textarea,
 textarea {
   field-sizing: content;
 }
+
+::selection {
+  background: color-mix(in srgb, gray 40%, transparent);
+}

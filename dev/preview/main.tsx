@@ -1,12 +1,16 @@
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 import { App, registerNotificationHandler, registerPlaybackHandler } from '../../src/app';
+import { setLanguage } from '../../src/shared/i18n';
 import { addSampleData } from '../samples/sampleData';
 import { createPreviewServices } from './previewServices';
 import { clearBrowserStores } from './standins/browserStores';
 
 // The bottom sheet's text input calls this method, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// Screenshots switch the language without leaving the state that they show.
+Object.assign(window, { setLanguage });
 
 // A browser scrolls even a clipping view to show a focused field, which displaces an opening sheet.
 function undoClippedScroll({ target }: Event): void {

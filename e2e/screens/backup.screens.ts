@@ -9,7 +9,7 @@ import {
   pressControl,
   test,
 } from '../support/app';
-import { takeScreenshot } from '../support/screenshots';
+import { getScreenshotPath, takeScreenshot } from '../support/screenshots';
 
 const PASSPHRASE = 'correct horse';
 
@@ -77,7 +77,7 @@ test('backup and restore', async ({ page }) => {
   await pickBackup(page, 'Restore', backupBytes);
   await expect(page.getByLabel('Loading').locator('div').first()).toBeVisible();
   // `takeScreenshot` would wait for the loading indicator to go.
-  await page.screenshot({ path: `${test.info().project.name}/restore-opening.png` });
+  await page.screenshot({ path: getScreenshotPath('restore-opening') });
 });
 
 test('backup without the PIN', async ({ page }) => {
