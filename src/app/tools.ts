@@ -11,6 +11,7 @@ import { imagesTool } from '../pages/images';
 import { journalTool } from '../pages/journal';
 import { layersTool } from '../pages/layers';
 import { lettersTool } from '../pages/letters';
+import { musicTool } from '../pages/music';
 import { notesTool } from '../pages/notes';
 import { periodTool } from '../pages/period';
 import { pomodoroTool } from '../pages/pomodoro';
@@ -35,6 +36,7 @@ export const TOOLS: ToolDefinition[] = [
   layersTool,
   booksTool,
   articlesTool,
+  musicTool,
   budgetTool,
   periodTool,
   workoutTool,

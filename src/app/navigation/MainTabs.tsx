@@ -28,8 +28,8 @@ export function MainTabs(): ReactNode {
           </>
         )}
       >
-        {TABS.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
+        {TABS.map(({ name, getComponent }) => (
+          <Tab.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tab.Navigator>
     </>
