@@ -18,7 +18,6 @@ export {
   type RouteKind,
   type Workout,
   type WorkoutFilter,
-  type WorkoutKind,
 } from './model/workout';
 export {
   useDailyTotals,

@@ -75,3 +75,23 @@ it('removes a deleted workout from Results', async () => {
     await screen.findByText('Finished workouts, runs and rides appear here.'),
   ).toBeOnTheScreen();
 });
+
+it('keeps the sets of a deleted exercise under its latest name', async () => {
+  await openTool(workoutTool);
+  await pressButton('Start workout');
+  await pressButton('Add exercise');
+  await pressButton('New exercise');
+  await typeText('Name', 'Sled');
+  await pressButton('Save');
+  await pressButton('Add exercise');
+  await pressButton('Edit Sled');
+  await pressButton('Rename');
+  await typeText('Name', 'Sled push');
+  await pressButton('Save');
+  await pressButton('Edit Sled push');
+  await pressButton('Delete');
+  await pressButton('Delete');
+  await waitFor(() => expect(screen.queryByText('Sled push')).toBeNull());
+  await pressButton('Close');
+  expect(await screen.findByLabelText('Sled push, set 1, reps')).toBeOnTheScreen();
+});

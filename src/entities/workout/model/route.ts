@@ -9,7 +9,7 @@ const METERS_PER_DEGREE = 111_319.5;
 // cost of extending and drawing it, and still leaves a vertex every few pixels.
 const MAX_VERTEX_COUNT = 400;
 const REDUCED_VERTEX_COUNT = 360;
-const TOLERANCE_GROWTH_FACTOR = 1.2;
+const MIN_TOLERANCE_GROWTH_FACTOR = 1.2;
 
 export interface RoutePoint extends Coordinates {
   /** Rises after each pause. The step between two segments is neither drawn nor counted. */
@@ -89,13 +89,16 @@ function countVertices(outline: PlanePoint[][]): number {
 }
 
 function reduceOutline(route: Route): Route {
-  let { outline, toleranceMeters } = route;
-  for (;;) {
-    outline = outline.map(line => simplify(line, toleranceMeters, true));
-    if (countVertices(outline) <= REDUCED_VERTEX_COUNT)
-      return { ...route, outline, toleranceMeters };
-    toleranceMeters *= TOLERANCE_GROWTH_FACTOR;
-  }
+  const outline = route.outline.map(line => simplify(line, route.toleranceMeters, true));
+  const excessRatio = countVertices(outline) / REDUCED_VERTEX_COUNT;
+  if (excessRatio <= 1) return { ...route, outline };
+  // On a smooth curve, the vertex count falls with the square root of the tolerance.
+  const growthFactor = Math.max(MIN_TOLERANCE_GROWTH_FACTOR, Math.sqrt(excessRatio));
+  return reduceOutline({
+    ...route,
+    outline,
+    toleranceMeters: route.toleranceMeters * growthFactor,
+  });
 }
 
 /** Returns `route` with `points` appended. The cost does not depend on the length of `route`. */

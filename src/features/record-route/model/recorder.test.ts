@@ -1,8 +1,9 @@
 import { moveDevice } from '../../../../dev/testing/moveDevice';
 import { createTestDevice, type TestDevice } from '../../../../dev/testing/testDevice';
-import { fillDisk, openTestStore } from '../../../../dev/testing/testStore';
+import { openTestStore } from '../../../../dev/testing/testStore';
 import { listRoutePoints, listWorkouts } from '../../../entities/workout';
 import { ALL_ROWS, migrateDatabase } from '../../../shared/database';
+import { DiskFullError } from '../../../shared/services';
 import { activateStorage, getStorage, openGeneration } from '../../../shared/storage';
 import { getRecorder, type Recorder } from './recorder';
 
@@ -116,10 +117,13 @@ describe('500 m into a run', () => {
   });
 
   it('stores the points of a failed write once the disk has space', async () => {
-    fillDisk(device);
+    const { database } = (await getStorage(device)).mainStore;
+    const transactionSpy = jest
+      .spyOn(database, 'runTransaction')
+      .mockRejectedValue(new DiskFullError());
     await moveNorth(500, 800);
     expect(recorder.store.getState().hasWriteFailure).toBe(true);
-    device.fileSystem.onBeforeChange = () => undefined;
+    transactionSpy.mockRestore();
     expect((await finishWorkout()).points).toHaveLength(9);
   });
 

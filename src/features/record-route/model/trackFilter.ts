@@ -11,8 +11,8 @@ import {
   type TimedFix,
 } from './fixRules';
 
-// Noise leaves the drift radius for a fix or two, and movement stays outside it.
-const DEPARTURE_FIX_COUNT = 3;
+// Noise leaves the drift radius for a few seconds, and movement stays outside it.
+const MIN_DEPARTURE_MS = 8000;
 // After this many consistent fixes beyond a jump, the new position is the true one.
 const RELOCATION_FIX_COUNT = 5;
 // With no point for longer than this, the user has stopped and the last fix is only drift.
@@ -77,9 +77,12 @@ export class TrackFilter {
     const { segment } = this;
     if (!segment) return [];
     this.segment = null;
-    const points = segment.departures.flatMap(fix => this.acceptFix(segment, fix));
+    if (!segment.hasPoints) return [];
+    const points = segment.departures.flatMap(fix =>
+      isBeyondDrift(segment.anchor, fix) ? this.acceptFix(segment, fix) : [],
+    );
     const finalStepMs = segment.previousFix.time - segment.anchor.time;
-    const hasFinalStep = segment.hasPoints && finalStepMs > 0 && finalStepMs <= MAX_FINAL_STEP_MS;
+    const hasFinalStep = finalStepMs > 0 && finalStepMs <= MAX_FINAL_STEP_MS;
     return hasFinalStep ? [...points, ...this.acceptFix(segment, segment.previousFix)] : points;
   }
 
@@ -88,7 +91,7 @@ export class TrackFilter {
     if (!outlier || !isReachable(outlier, fix, this.kind)) return false;
     if (!isReachable(previousFix, fix, this.kind)) return true;
     // With time, a lasting jump comes within reach. It must still not count as distance.
-    const isJump = outlier.time > previousFix.time;
+    const isJump = outlier.time > previousFix.time && isBeyondDrift(previousFix, fix);
     return isJump && measureMeters(outlier, fix) < measureMeters(previousFix, fix);
   }
 
@@ -102,7 +105,8 @@ export class TrackFilter {
     segment.departures = takeRightWhile([...segment.departures, fix], departure =>
       isBeyondDrift(segment.anchor, departure),
     );
-    if (segment.departures.length < DEPARTURE_FIX_COUNT) return [];
+    const departureMs = fix.time - (segment.departures.at(0) ?? fix).time;
+    if (departureMs < MIN_DEPARTURE_MS) return [];
     const [confirmedFix] = segment.departures.splice(0, 1);
     return this.acceptFix(segment, confirmedFix);
   }
