@@ -86,9 +86,10 @@ function buildRiffChunk(chunkId: string, ...parts: BytePart[]): Uint8Array {
 export function buildWavFile(
   tags: SampleTags,
   samples: Int16Array = new Int16Array(SAMPLE_RATE_HZ),
+  sampleRateHz: number = SAMPLE_RATE_HZ,
   formatTag: number = PCM_FORMAT_TAG,
 ): Uint8Array {
-  const rates = [SAMPLE_RATE_HZ, SAMPLE_RATE_HZ * 2].flatMap(rate => encodeUint32(rate).reverse());
+  const rates = [sampleRateHz, sampleRateHz * 2].flatMap(rate => encodeUint32(rate).reverse());
   return buildRiffChunk(
     'RIFF',
     'WAVE',

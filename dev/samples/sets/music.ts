@@ -3,9 +3,8 @@ import { importTrack } from '../../../src/pages/music/model/importTrack';
 import type { Services } from '../../../src/shared/services';
 import type { DataStore } from '../../../src/shared/storage';
 import { createPickedFile } from '../../standins/pickedFile';
-import { buildWavFile, type SampleTags } from '../audio/audioFiles';
-import { synthesizeTune } from '../audio/synthesizeTune';
-import { drawCoastPhoto } from '../coastPhotos';
+import type { SampleTags } from '../audio/audioFiles';
+import type { SampleMedia } from '../sampleMedia';
 
 const FAVORITE_TITLES = ['Slow Tide', 'Paper Boats', 'Lantern'];
 
@@ -21,12 +20,16 @@ const AUDIOBOOK: SampleTags = {
   })),
 };
 
-export default async function addMusicSamples(services: Services, store: DataStore): Promise<void> {
+export default async function addMusicSamples(
+  services: Services,
+  store: DataStore,
+  media: SampleMedia,
+): Promise<void> {
   const { signal } = new AbortController();
   const lowWater = {
     artist: 'Harbour Lights',
     album: 'Low Water',
-    coverBytes: await drawCoastPhoto('dusk'),
+    coverBytes: await media.drawCoast('dusk'),
   };
   const branchLine = { artist: 'The Low Fields', album: 'Branch Line' };
   const upwind = { artist: 'Kite Season', album: 'Upwind' };
@@ -40,7 +43,7 @@ export default async function addMusicSamples(services: Services, store: DataSto
   ];
 
   function addTrack(tags: SampleTags, index: number, durationSec: number): Promise<string> {
-    const bytes = buildWavFile(tags, synthesizeTune(index, durationSec));
+    const bytes = media.buildTrack(tags, index, durationSec);
     const file = createPickedFile(services.fileSystem, {
       name: `${index + 1} ${tags.title}.wav`,
       bytes,
