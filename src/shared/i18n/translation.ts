@@ -52,10 +52,10 @@ i18n.init({
 /** Registers a slice's strings with i18next, under a `namespace` unique to that slice. */
 export function defineLocales<English extends Messages>(
   namespace: string,
-  messagesByLanguage: { en: English } & Partial<Record<Language, Translation<NoInfer<English>>>>,
+  messagesByLanguage: { en: English } & Record<Language, Translation<NoInfer<English>>>,
 ): Locales<English> {
   for (const language of LANGUAGES) {
-    i18n.addResourceBundle(language, namespace, messagesByLanguage[language] ?? {});
+    i18n.addResourceBundle(language, namespace, messagesByLanguage[language]);
   }
   return { namespace, english: messagesByLanguage.en };
 }

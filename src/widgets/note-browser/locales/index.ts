@@ -1,5 +1,9 @@
 import { defineLocales } from '../../../shared/i18n';
 import de from './de';
 import en from './en';
+import es from './es';
+import fr from './fr';
+import pt from './pt';
+import ru from './ru';
 
-export const noteBrowserLocales = defineLocales('noteBrowser', { en, de });
+export const noteBrowserLocales = defineLocales('noteBrowser', { en, de, es, fr, pt, ru });

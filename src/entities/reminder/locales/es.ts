@@ -1,0 +1,8 @@
+import type { Translation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  inMinutes: 'en {{minutes}} min',
+  inHours: 'en {{hours}} h {{minutes}} min',
+  inDays: 'en {{days}} d {{hours}} h',
+} satisfies Translation<typeof en>;

@@ -1,0 +1,8 @@
+import type { Translation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  inMinutes: 'dans {{minutes}} min',
+  inHours: 'dans {{hours}} h {{minutes}} min',
+  inDays: 'dans {{days}} j {{hours}} h',
+} satisfies Translation<typeof en>;

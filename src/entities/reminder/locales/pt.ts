@@ -1,0 +1,8 @@
+import type { Translation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  inMinutes: 'em {{minutes}} min',
+  inHours: 'em {{hours}} h {{minutes}} min',
+  inDays: 'em {{days}} d {{hours}} h',
+} satisfies Translation<typeof en>;

@@ -1,0 +1,8 @@
+import type { RussianTranslation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  inMinutes: 'через {{minutes}} мин',
+  inHours: 'через {{hours}} ч {{minutes}} мин',
+  inDays: 'через {{days}} д {{hours}} ч',
+} satisfies RussianTranslation<typeof en>;

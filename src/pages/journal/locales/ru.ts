@@ -1,0 +1,30 @@
+import type { RussianTranslation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  title: 'Дневник',
+  empty: 'Записывайте пару строк о каждом дне.',
+  searchJournal: 'Поиск в дневнике',
+  closeSearch: 'Закрыть поиск',
+  calendar: 'Календарь',
+  writeToday: 'Запись за сегодня',
+  todayPrompt: 'Как прошёл день?',
+  continuePrompt: 'Что ещё было сегодня?',
+  dayPrompt: 'Каким был этот день?',
+  entry: 'Запись',
+  entryText: 'Текст записи',
+  moodValue: 'Настроение: {{mood}}',
+  hasEntry: 'Есть запись',
+  entryCount_one: '{{count}} запись',
+  entryCount_few: '{{count}} записи',
+  entryCount_many: '{{count}} записей',
+  entryCount_other: '{{count}} записи',
+  emptyMonth: 'В этом месяце записей нет. Нажмите на день, чтобы начать.',
+  changeDate: 'Изменить дату',
+  changeDateFrom: 'Изменить дату, {{date}}',
+  moved: 'Новая дата: {{date}}',
+  occupiedTitle: '{{date}}: запись уже есть',
+  occupiedMessage: 'В день можно сделать одну запись, поэтому эта останется на месте.',
+  openThatDay: 'Открыть тот день',
+  deleted: 'Запись удалена',
+} satisfies RussianTranslation<typeof en>;

@@ -1,0 +1,31 @@
+import type { RussianTranslation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  title: 'Помодоро',
+  workLabel: 'Фокус · раунд {{round}} из {{total}}',
+  restLabel: 'Перерыв · раунд {{round}} из {{total}}',
+  finished: 'Сессия завершена',
+  plan: '{{work}} мин фокуса, затем {{rest}} мин перерыва',
+  breakAt: 'Перерыв {{minutes}} мин в {{time}}',
+  roundAt: 'Раунд {{round}} в {{time}}',
+  endsAt: 'Закончится в {{time}}',
+  finishedHint: 'Начните снова, когда будете готовы.',
+  noRoundsToday: 'Сегодня раундов ещё не было',
+  roundsToday_one: '{{count}} раунд сегодня · {{minutes}} мин',
+  roundsToday_few: '{{count}} раунда сегодня · {{minutes}} мин',
+  roundsToday_many: '{{count}} раундов сегодня · {{minutes}} мин',
+  roundsToday_other: '{{count}} раунда сегодня · {{minutes}} мин',
+  settings: 'Сессия',
+  settingsHint: 'Изменения действуют со следующей сессии.',
+  workMinutes: 'Фокус',
+  breakMinutes: 'Перерыв',
+  longBreakMinutes: 'Долгий перерыв',
+  roundCount: 'Раунды',
+  minutes: '{{minutes}} мин',
+  off: 'Выкл.',
+  roundFinished: 'Раунд {{round}} из {{total}} завершён',
+  breakFinished: 'Перерыв окончен',
+  takeBreak: 'Отдохните {{minutes}} мин.',
+  startRound: 'Начинается раунд {{round}} из {{total}}.',
+} satisfies RussianTranslation<typeof en>;

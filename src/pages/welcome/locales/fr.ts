@@ -1,0 +1,9 @@
+import type { Translation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  tagline: 'Vos outils du quotidien.\nSur ce téléphone, et nulle part ailleurs.',
+  promises: 'sans compte · sans cloud · sans pub',
+  startFresh: 'Commencer',
+  restoreBackup: 'Restaurer mes données',
+} satisfies Translation<typeof en>;

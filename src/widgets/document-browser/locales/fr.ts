@@ -1,0 +1,43 @@
+import type { Translation } from '../../../shared/i18n';
+import type en from './en';
+
+export default {
+  searchFiles: 'Chercher un fichier',
+  importFiles: 'Importer des fichiers',
+  importPhotos: 'Importer des photos',
+  originalsTitle: 'Les originaux sont toujours dans votre galerie',
+  originalsMessage:
+    'Ici, les copies sont compressées, les grandes photos réduites et le lieu retiré. Gardez les originaux pour la pleine qualité.',
+  gotIt: 'Compris',
+  imageCount_one: '{{count}} photo',
+  imageCount_other: '{{count}} photos',
+  'moveTo.vault': 'Déplacer vers le Coffre',
+  'moveTo.files': 'Déplacer vers Fichiers',
+  'moveTo.images': 'Déplacer vers Images',
+  'movedTo.vault': 'Déplacé vers le Coffre',
+  'movedTo.files': 'Déplacé vers Fichiers',
+  'movedTo.images': 'Déplacé vers Images',
+  moving: 'Déplacement',
+  unsavedScan:
+    'Rien n’a été déplacé. Enregistrez ou abandonnez d’abord vos modifications dans Scanner.',
+  sort: 'Trier',
+  'order.newest': 'Plus récents',
+  'order.oldest': 'Plus anciens',
+  'order.name': 'Nom',
+  'order.largest': 'Plus volumineux',
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
+  pagePosition: 'Page {{number}} sur {{total}}',
+  actionsFor: 'Actions pour {{name}}',
+  export: 'Exporter',
+  exported: 'Exporté',
+  select: 'Sélectionner',
+  selectAll: 'Tout sélectionner',
+  selectedCount: 'Choisis : {{count}}',
+  deleteOneTitle: 'Supprimer « {{name}} » ?',
+  deleteManyTitle_one: 'Supprimer {{count}} élément ?',
+  deleteManyTitle_other: 'Supprimer {{count}} éléments ?',
+  deleteMessage: 'Cette action est irréversible.',
+  noPreview: 'Holdall garde ce fichier, mais ne peut pas l’afficher.',
+  openElsewhere: 'Ouvrir avec…',
+} satisfies Translation<typeof en>;
