@@ -35,7 +35,8 @@ export function RootStack(): ReactNode {
   const [isSetUp] = useSetting(isSetUpSetting);
   const tools = useTools();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // From iOS 26, a full-screen back gesture would compete with pagers and sliders.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       {isSetUp ? (
         <>
           {renderScreens({

@@ -23,6 +23,7 @@ export * from './layout/Pager';
 export * from './layout/Panel';
 export * from './layout/Screen';
 export * from './layout/Section';
+export * from './layout/SummaryPanel';
 export * from './layout/ToolGrid';
 export * from './layout/useLayoutSize';
 export * from './lists/GroupHeader';

@@ -37,7 +37,7 @@ export function useFileImport<Item>({
   const t = useTranslate(importFilesLocales);
   const { showToast } = useToast();
   // A lock unmounts the screen. The import then finishes, and reports failures without names.
-  const { runTask, progressDialog } = useProgressTask(t('importing'), String, {
+  const { runTask, progressDialog } = useProgressTask(t('importing'), {
     survivesUnmount: true,
   });
   const isMounted = useRef(false);

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { readCardSecretKey } from '../../../entities/letter-card';
 import type { BackupSummary } from '../../../entities/settings';
 import { hasVaultPin } from '../../../entities/vault';
-import { useFormatter, useTranslate } from '../../../shared/i18n';
+import { useTranslate } from '../../../shared/i18n';
 import { useWakeLock } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { useAppStorage } from '../../../shared/storage';
@@ -35,13 +35,12 @@ interface BackupCreation {
 /** The PIN is the last step, so that a screen that is left open holds no permission to back up. */
 export function useBackupCreation(): BackupCreation {
   const t = useTranslate(backupLocales);
-  const { formatFileSize } = useFormatter();
   const services = useServices();
   const { generation, mainStore } = useAppStorage();
   const confirm = useConfirm();
   const [pendingPassphrase, setPendingPassphrase] = useState<string | null>(null);
   const [phase, setPhase] = useState<'sealing' | 'checking'>('sealing');
-  const { runTask, progressDialog } = useProgressTask(t(phase), formatFileSize);
+  const { runTask, progressDialog } = useProgressTask(t(phase), { showsPercentage: true });
 
   function confirmCardOmission(): Promise<boolean> {
     return confirm({

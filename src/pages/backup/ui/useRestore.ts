@@ -23,13 +23,13 @@ interface Restore {
 /** Checks the key, asks for confirmation, restores, and remounts the app on the restored data. */
 export function useRestore(): Restore {
   const t = useTranslate(backupLocales);
-  const { formatDate, formatFileSize } = useFormatter();
+  const { formatDate } = useFormatter();
   const services = useServices();
   const confirm = useConfirm();
   const { showToast } = useToast();
   const replaceStorage = useReplaceStorage();
   const [isSetUp] = useSetting(isSetUpSetting);
-  const { runTask, progressDialog } = useProgressTask(t('restoring'), formatFileSize);
+  const { runTask, progressDialog } = useProgressTask(t('restoring'), { showsPercentage: true });
 
   async function confirmRestore({ createdAt, includesProtectedData }: Manifest): Promise<boolean> {
     if (isSetUp) {

@@ -28,6 +28,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** Like `footer`, but from edge to edge. */
   bottomBar?: ReactNode;
   floatingAction?: ReactNode;
+  /** 'top' is under the header, where a toast does not cover a keypad. */
+  toastPosition?: 'top' | 'bottom';
 }
 
 /** The root of every screen. It alone handles safe areas, the keyboard and the toast's position. */
@@ -39,6 +41,7 @@ export function Screen({
   footer,
   bottomBar,
   floatingAction,
+  toastPosition = 'bottom',
   ...headerProps
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -92,7 +95,7 @@ export function Screen({
             pointerEvents="box-none"
             style={styles.floatingLayer}
           >
-            {isTopmost && <ToastOutlet />}
+            {isTopmost && toastPosition === 'bottom' && <ToastOutlet />}
             {floatingAction && <View style={styles.floatingAction}>{floatingAction}</View>}
           </KeyboardStickyView>
         </View>
@@ -104,6 +107,11 @@ export function Screen({
           {footer && <View style={styles.footer}>{footer}</View>}
           {bottomBar}
         </KeyboardStickyView>
+        {isTopmost && toastPosition === 'top' && (
+          <View style={[styles.topToastLayer, { top: insets.top + sizes.header }]}>
+            <ToastOutlet />
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -135,6 +143,7 @@ const useStyles = createStyleHook(colors => ({
     gap: spacing.lg,
   },
   floatingAction: { alignSelf: 'flex-end' },
+  topToastLayer: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
   bottomArea: { backgroundColor: colors.background },
   footer: {
     gap: spacing.md,

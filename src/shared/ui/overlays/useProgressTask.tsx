@@ -19,14 +19,16 @@ interface ProgressTask {
 
 const NO_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
 
-/**
- * `formatCount` writes each side of "3 of 12", for tasks that count bytes. The task is cancelled
- * if the calling component unmounts, unless `survivesUnmount`.
- */
+interface ProgressTaskOptions {
+  /** Shows "25%" in place of "3 of 12". */
+  showsPercentage?: boolean;
+  /** By default, the task is cancelled when the calling component unmounts. */
+  survivesUnmount?: boolean;
+}
+
 export function useProgressTask(
   title: string,
-  formatCount: (count: number) => string = String,
-  { survivesUnmount = false }: { survivesUnmount?: boolean } = {},
+  { showsPercentage = false, survivesUnmount = false }: ProgressTaskOptions = {},
 ): ProgressTask {
   const t = useTranslate(commonLocales);
   const [controller, setController] = useState<AbortController | null>(null);
@@ -51,18 +53,15 @@ export function useProgressTask(
     }
   };
 
-  const counts = { completed: formatCount(completedCount), total: formatCount(totalCount) };
+  const fraction = completedCount / Math.max(1, totalCount);
+  const progressText = showsPercentage
+    ? `${Math.floor(fraction * 100)}%`
+    : t('progress', { completed: completedCount, total: totalCount });
   const progressDialog = controller && (
     <Dialog
       title={title}
-      message={totalCount > 0 ? t('progress', counts) : t('loading')}
-      content={
-        <BlockMeter
-          label={title}
-          fraction={completedCount / Math.max(1, totalCount)}
-          blockCount={20}
-        />
-      }
+      message={totalCount > 0 ? progressText : t('loading')}
+      content={<BlockMeter label={title} fraction={fraction} blockCount={20} />}
       onClose={() => controller.abort()}
     >
       <Button variant="secondary" label={t('cancel')} onPress={() => controller.abort()} />

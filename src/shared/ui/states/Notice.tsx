@@ -2,27 +2,41 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { TextButton } from '../controls/TextButton';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
 interface NoticeProps {
   message: string;
   isError?: boolean;
+  icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Follows `action`. */
+  secondaryAction?: NoticeProps['action'];
 }
 
 /** A message that stays inside a screen's content for as long as it applies. */
-export function Notice({ message, isError = false, action }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  isError = false,
+  icon = 'info-box',
+  action,
+  secondaryAction,
+}: NoticeProps): ReactNode {
   const styles = useStyles();
   const color = isError ? 'danger' : 'text';
   return (
     <View style={[styles.root, action && styles.rootWithAction]}>
-      <Icon name={isError ? 'warning-box' : 'info-box'} color={color} />
+      <Icon name={isError ? 'warning-box' : icon} color={color} />
       <View style={styles.content}>
         <Text variant="small" color={color} role="alert" aria-live="polite" style={styles.message}>
           {message}
         </Text>
-        {action && <TextButton {...action} />}
+        {action && (
+          <View style={styles.actions}>
+            <TextButton {...action} />
+            {secondaryAction && <TextButton {...secondaryAction} color="secondaryText" />}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -37,6 +51,7 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.fill,
   },
   rootWithAction: { paddingBottom: 0 },
+  actions: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
   content: { flex: 1, alignItems: 'flex-start' },
   message: { alignSelf: 'stretch', paddingTop: 2 },
 }));
