@@ -21,6 +21,7 @@ export default {
   categoryLimit: 'Ein Monat fasst bis zu {{limit}} Kategorien',
   categoryDeleted: '„{{category}}“ gelöscht',
   amountLabel: 'Betrag für {{category}}',
+  amountNotSaved: 'Der Betrag für „{{category}}“ wurde nicht gespeichert',
   'failure.notNumber': 'Gib eine Zahl ein, etwa {{example}}',
   'failure.tooManyDecimals': 'Höchstens 2 Nachkommastellen',
   'failure.ambiguous': 'Höchstens 2 Nachkommastellen, oder tippe {{digits}}',

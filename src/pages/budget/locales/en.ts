@@ -18,6 +18,7 @@ export default {
   categoryLimit: 'A month holds up to {{limit}} categories',
   categoryDeleted: 'Deleted {{category}}',
   amountLabel: 'Amount for {{category}}',
+  amountNotSaved: 'The amount for {{category}} was not saved',
   'failure.notNumber': 'Enter a number, like {{example}}',
   'failure.tooManyDecimals': 'Use up to 2 decimals',
   'failure.ambiguous': 'Use up to 2 decimals, or type {{digits}}',

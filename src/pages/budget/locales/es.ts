@@ -21,6 +21,7 @@ export default {
   categoryLimit: 'Un mes admite hasta {{limit}} categorías',
   categoryDeleted: 'Se eliminó «{{category}}»',
   amountLabel: 'Importe de {{category}}',
+  amountNotSaved: 'No se guardó el importe de «{{category}}»',
   'failure.notNumber': 'Escribe un número, como {{example}}',
   'failure.tooManyDecimals': 'Usa hasta 2 decimales',
   'failure.ambiguous': 'Usa hasta 2 decimales o escribe {{digits}}',

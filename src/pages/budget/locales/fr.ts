@@ -21,6 +21,7 @@ export default {
   categoryLimit: 'Un mois compte jusqu’à {{limit}} catégories',
   categoryDeleted: 'Catégorie « {{category}} » supprimée',
   amountLabel: 'Montant pour {{category}}',
+  amountNotSaved: 'Le montant pour « {{category}} » n’a pas été enregistré',
   'failure.notNumber': 'Saisissez un nombre, comme {{example}}',
   'failure.tooManyDecimals': '2 décimales au plus',
   'failure.ambiguous': '2 décimales au plus, ou tapez {{digits}}',

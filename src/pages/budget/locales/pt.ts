@@ -21,6 +21,7 @@ export default {
   categoryLimit: 'Um mês comporta até {{limit}} categorias',
   categoryDeleted: 'Categoria “{{category}}” excluída',
   amountLabel: 'Valor de {{category}}',
+  amountNotSaved: 'O valor de “{{category}}” não foi salvo',
   'failure.notNumber': 'Digite um número, como {{example}}',
   'failure.tooManyDecimals': 'Use até 2 casas decimais',
   'failure.ambiguous': 'Use até 2 casas decimais ou digite {{digits}}',

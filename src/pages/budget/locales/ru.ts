@@ -21,6 +21,7 @@ export default {
   categoryLimit: 'В месяце может быть до {{limit}} категорий',
   categoryDeleted: 'Категория «{{category}}» удалена',
   amountLabel: 'Сумма: {{category}}',
+  amountNotSaved: 'Сумма в категории «{{category}}» не сохранена',
   'failure.notNumber': 'Введите число, например {{example}}',
   'failure.tooManyDecimals': 'Не больше 2 знаков после запятой',
   'failure.ambiguous': 'Оставьте 2 знака после запятой или введите {{digits}}',
