@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildWavFile } from '../../../dev/samples/audio/audioFiles';
 import { createMemorySecureStorage } from '../../../dev/standins/memorySecureStorage';
 import {
@@ -24,6 +24,13 @@ async function importDirectory(fileNames) {
   await pressButton('Import a folder');
 }
 
+/** Also waits for the render that a new list makes one frame after its first rows. */
+async function findListText(text) {
+  const element = await screen.findByText(text);
+  await act(() => new Promise(resolve => requestAnimationFrame(resolve)));
+  return element;
+}
+
 async function playSong() {
   await pressButton(/^Lantern, /);
   await screen.findByRole('button', { name: 'Pause' });
@@ -33,6 +40,7 @@ beforeEach(async () => {
   device = createTestDevice();
   await insertTestTrack((await openTestStore(device)).database, 'Lantern');
   await openTool(musicTool, device);
+  await findListText('Lantern');
 });
 
 it('acceptance check 12: a directory of 5 files gives 5 songs that the toast opens', async () => {
@@ -48,7 +56,7 @@ it('acceptance check 12: a directory of 5 files gives 5 songs that the toast ope
   expect(listTitles()).toHaveLength(5);
 
   await pressButton(/^Saved to Music/);
-  await screen.findByText('5 songs');
+  await findListText('5 songs');
   expect(listTitles()).toEqual(['Song 1', 'Song 2', 'Song 3', 'Song 4', 'Song 10']);
   expect(screen.queryByText('Lantern')).toBeNull();
   expect(device.directoryPicker.releaseCount).toBe(1);
@@ -68,7 +76,8 @@ it('puts a song in a new folder', async () => {
   await screen.findByRole('checkbox', { name: 'Evening', checked: true });
   await pressButton('Done');
   await pressControl('tab', 'Folders');
-  expect(await screen.findByRole('button', { name: 'Evening, 1 song' })).toBeOnTheScreen();
+  await findListText('Evening');
+  expect(screen.getByRole('button', { name: 'Evening, 1 song' })).toBeOnTheScreen();
 });
 
 it('stops playing a song that is deleted', async () => {

@@ -56,10 +56,10 @@ it('reports progress only in the playing state', async () => {
   expect(listener.mock.calls).toEqual([[{ type: 'progress', positionSec: 31 }]]);
 });
 
-it('loads an item at its start position', async () => {
-  await (await createNativePlayer(listener)).loadItem(ITEM);
+it.each([0, 30])('loads an item at start position %i', async startPositionSec => {
+  await (await createNativePlayer(listener)).loadItem({ ...ITEM, startPositionSec });
   expect(TrackPlayer.load).toHaveBeenCalledWith({ url: ITEM.uri, title: 'A', duration: 90 });
-  expect(TrackPlayer.seekTo).toHaveBeenCalledWith(30);
+  expect(TrackPlayer.seekTo).toHaveBeenCalledWith(startPositionSec);
 });
 
 it('keeps the process alive when the app is swiped away', async () => {

@@ -90,7 +90,8 @@ async function loadItem(item: AudioItem): Promise<void> {
     artwork: item.artworkUri,
     duration: item.durationSec,
   });
-  if (item.startPositionSec > 0) await TrackPlayer.seekTo(item.startPositionSec);
+  // Also for position 0: iOS would apply the pending seek of an item that never finished loading.
+  await TrackPlayer.seekTo(item.startPositionSec);
   await TrackPlayer.setRate(item.rate);
 }
 

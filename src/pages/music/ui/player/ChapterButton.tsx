@@ -5,7 +5,7 @@ import { usePlaybackState, usePlayer } from '../../../../features/play-audio';
 import { useTranslate } from '../../../../shared/i18n';
 import { formatDuration } from '../../../../shared/lib';
 import { spacing } from '../../../../shared/theme';
-import { Chip, RadioRow, Sheet } from '../../../../shared/ui';
+import { Chip, RadioListSheet, RadioRow } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
 import { useChapters } from '../../model/trackQueries';
 
@@ -44,19 +44,19 @@ export function ChapterButton({ trackId }: { trackId: string }): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('chapters')} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup">
-            {chapters.map(({ startSec }, index) => (
-              <RadioRow
-                key={index}
-                title={titles[index]}
-                subtitle={formatDuration(startSec)}
-                isSelected={index === currentIndex}
-                onPress={() => selectChapter(startSec)}
-              />
-            ))}
-          </View>
-        </Sheet>
+        <RadioListSheet
+          title={t('chapters')}
+          onClose={() => setIsOpen(false)}
+          items={chapters}
+          renderItem={({ startSec }, index) => (
+            <RadioRow
+              title={titles[index]}
+              subtitle={formatDuration(startSec)}
+              isSelected={index === currentIndex}
+              onPress={() => selectChapter(startSec)}
+            />
+          )}
+        />
       )}
     </View>
   );

@@ -110,5 +110,10 @@ export function PlaybackOptions(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  root: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.md },
+  root: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.xs,
+  },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Track } from '../../../../entities/track';
 import { playbackLocales, usePlaybackState } from '../../../../features/play-audio';
 import { useTranslate } from '../../../../shared/i18n';
@@ -14,6 +14,8 @@ import { EmptyQueueScreen } from './EmptyQueueScreen';
 import { PlaybackOptions } from './PlaybackOptions';
 import { SeekBar } from './SeekBar';
 import { TransportButtons } from './TransportButtons';
+
+const MIN_SPACIOUS_WINDOW_HEIGHT = 760;
 
 function TrackHeading({ track }: { track: Track }): ReactNode {
   const t = useTranslate(musicLocales);
@@ -42,6 +44,8 @@ function TrackHeading({ track }: { track: Track }): ReactNode {
 export default function PlayerScreen({ navigation }: ScreenProps<'MusicPlayer'>): ReactNode {
   const t = useTranslate(musicLocales);
   const track = usePlaybackState(state => state.track);
+  const gap =
+    useWindowDimensions().height < MIN_SPACIOUS_WINDOW_HEIGHT ? spacing.sm : spacing.gutter;
   if (!track) return <EmptyQueueScreen title={t('playing')} />;
   return (
     <Screen
@@ -54,7 +58,7 @@ export default function PlayerScreen({ navigation }: ScreenProps<'MusicPlayer'>)
         />
       }
     >
-      <View style={styles.content}>
+      <View style={[styles.content, { gap }]}>
         <CoverPanel coverPath={track.coverPath} />
         <View>
           <TrackHeading track={track} />
@@ -69,7 +73,7 @@ export default function PlayerScreen({ navigation }: ScreenProps<'MusicPlayer'>)
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm },
+  content: { flexGrow: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   labels: { flex: 1 },
 });
