@@ -8,6 +8,8 @@ type Fault = (typeof FAULTS)[number];
 const METHODS_THAT_NEED_SPACE = /^(append|copy|create|move|set|write)/;
 const STATEMENTS_THAT_NEED_NO_SPACE = /^\s*(SELECT|ROLLBACK)\b/;
 const SYNCHRONOUS_METHOD_NAMES = ['getFileUri'];
+// Creating or emptying all tables is a loop in one transaction, which any failure rolls back.
+const BATCH_STATEMENT = /^\s*(CREATE |PRAGMA user_version =|DELETE FROM "\w+"$)/;
 
 interface FaultyDevice {
   services: TestDevice;
@@ -24,7 +26,7 @@ function needsSpace(methodName: string, [firstArgument]: unknown[]): boolean {
 
 /**
  * Counts the file, SQL and keychain operations on `device`. From the one at `operationIndex` on,
- * a crash fails all of them, and a full disk fails those that need space.
+ * a crash fails all of them. A full disk counts and fails only those that need space.
  */
 export function injectFault(
   device: TestDevice,
@@ -33,11 +35,17 @@ export function injectFault(
 ): FaultyDevice {
   const connections: SqliteConnection[] = [];
   let operationCount = 0;
+  let wasBatchStatement = false;
 
   function startOperation(methodName: string, parameters: unknown[]): void {
-    if (operationCount++ < operationIndex) return;
+    if (fault === 'diskFull' && !needsSpace(methodName, parameters)) return;
+    const isBatchStatement =
+      methodName === 'execute' && BATCH_STATEMENT.test(String(parameters[0]));
+    if (!(isBatchStatement && wasBatchStatement)) operationCount++;
+    wasBatchStatement = isBatchStatement;
+    if (operationCount <= operationIndex) return;
     if (fault === 'crash') throw new Error(`Simulated crash before ${methodName}`);
-    if (needsSpace(methodName, parameters)) throw new DiskFullError(`No space for ${methodName}`);
+    throw new DiskFullError(`No space for ${methodName}`);
   }
 
   function interceptMethods<Service extends object>(service: Service): Service {

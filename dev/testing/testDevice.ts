@@ -2,7 +2,6 @@ import noop from 'lodash-es/noop';
 import { Fragment } from 'react';
 import type { Services } from '../../src/shared/services';
 import { createFakeBilling, type FakeStoreAccount } from '../billing.fake';
-import { createCanvasKitImageProcessor } from '../standins/canvasKitImageProcessor';
 import { MemoryBiometricKeyStore } from '../standins/memoryBiometricKeyStore';
 import { createMemoryClipboard } from '../standins/memoryClipboard';
 import { MemoryFileSystem } from '../standins/memoryFileSystem';
@@ -28,6 +27,10 @@ import { FakeRichTextInput } from './FakeRichTextInput';
 import { FakeSharing } from './fakeSharing';
 import { FakeTimePicker } from './FakeTimePicker';
 import { createTestCrypto } from './testCrypto';
+import { createTestImageProcessor } from './testImageProcessor';
+
+// Each table and index takes a page, and each commit copies the whole database.
+const SQLITE_PAGE_BYTES = 1024;
 
 /** One phone: in-memory services that a test can set up and inspect. SQLite and Skia are real. */
 export interface TestDevice extends Services {
@@ -79,7 +82,7 @@ export function createTestDevice({
     fileSystem,
     haptics: new FakeHaptics(),
     heading: new FakeHeading(),
-    imageProcessor: createCanvasKitImageProcessor(wasmLoaders.loadCanvasKit),
+    imageProcessor: createTestImageProcessor(),
     incomingFiles: new FakeIncomingFiles(fileSystem),
     links: new FakeLinks(),
     location: new FakeLocation(),
@@ -90,7 +93,7 @@ export function createTestDevice({
     region: new FakeRegion(),
     secureStorage: createMemorySecureStorage(),
     sharing: new FakeSharing(fileSystem),
-    sqlite: createWasmSqlite(wasmLoaders.loadSqlite, fileSystem),
+    sqlite: createWasmSqlite(wasmLoaders.loadSqlite, fileSystem, SQLITE_PAGE_BYTES),
     storeAccount,
     wakeLock: { acquireLock: () => noop },
     CameraView: createFakeCameraView(camera),

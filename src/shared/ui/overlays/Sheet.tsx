@@ -1,10 +1,11 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFlatList,
   BottomSheetScrollView,
   BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonLocales, useTranslate } from '../../i18n';
@@ -47,13 +48,19 @@ function SheetBackground(): ReactNode {
   return <View style={useStyles().background} />;
 }
 
-/**
- * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={…} />}`.
- * Keep a text field's state in a component among `children`: props cross the portal one render
- * late, which would move the cursor of a controlled input.
- */
-export function Sheet({ title, isUserTitle = false, onClose, children }: SheetProps): ReactNode {
-  const styles = useStyles();
+function SheetTitle({ title, isUserTitle }: Pick<SheetProps, 'title' | 'isUserTitle'>): ReactNode {
+  return isUserTitle ? (
+    <Text variant="subheading" role="heading" numberOfLines={2}>
+      {title}
+    </Text>
+  ) : (
+    <PixelText size={TITLE_FONT_SIZE} role="heading">
+      {title}
+    </PixelText>
+  );
+}
+
+function SheetFrame({ onClose, children }: Pick<SheetProps, 'onClose' | 'children'>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Overlay onClose={onClose}>
@@ -70,25 +77,58 @@ export function Sheet({ title, isUserTitle = false, onClose, children }: SheetPr
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            {isUserTitle ? (
-              <Text variant="subheading" role="heading" numberOfLines={2}>
-                {title}
-              </Text>
-            ) : (
-              <PixelText size={TITLE_FONT_SIZE} role="heading">
-                {title}
-              </PixelText>
-            )}
-            <InputComponentContext value={BottomSheetTextInput}>{children}</InputComponentContext>
-          </View>
-        </BottomSheetScrollView>
+        {children}
       </BottomSheet>
     </Overlay>
+  );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={…} />}`.
+ * Keep a text field's state in a component among `children`: props cross the portal one render
+ * late, which would move the cursor of a controlled input.
+ */
+export function Sheet({ onClose, children, ...titleProps }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  return (
+    <SheetFrame onClose={onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View role="dialog" style={[styles.content, { gap: spacing.lg, paddingBottom }]}>
+          <SheetTitle {...titleProps} />
+          <InputComponentContext value={BottomSheetTextInput}>{children}</InputComponentContext>
+        </View>
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+interface RadioListSheetProps<Item> extends Pick<SheetProps, 'title' | 'onClose'> {
+  items: Item[];
+  renderItem: (item: Item, index: number) => ReactElement;
+}
+
+/** A `Sheet` of any number of `RadioRow`s. It renders only those near the visible range. */
+export function RadioListSheet<Item>({
+  title,
+  onClose,
+  items,
+  renderItem,
+}: RadioListSheetProps<Item>): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  return (
+    <SheetFrame onClose={onClose}>
+      <BottomSheetFlatList
+        role="radiogroup"
+        aria-label={title}
+        data={items}
+        renderItem={({ item, index }: { item: Item; index: number }) => renderItem(item, index)}
+        ListHeaderComponent={<SheetTitle title={title} />}
+        ListHeaderComponentStyle={{ marginBottom: spacing.lg }}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
+    </SheetFrame>
   );
 }
 
@@ -114,5 +154,5 @@ const useStyles = createStyleHook(colors => ({
     marginVertical: spacing.md,
     backgroundColor: colors.decoration,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 }));

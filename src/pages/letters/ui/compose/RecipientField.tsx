@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
 import { useOpenRoute } from '../../../../shared/navigation';
 import { createStyleHook, radii, sizes, spacing } from '../../../../shared/theme';
-import { Icon, Notice, RadioRow, Sheet, Text, Touchable } from '../../../../shared/ui';
+import { Icon, Notice, RadioListSheet, RadioRow, Text, Touchable } from '../../../../shared/ui';
 import { lettersLocales } from '../../locales';
 import { formatFingerprint } from '../../model/cardPayload';
 import type { Correspondent } from '../../model/letter';
@@ -23,22 +22,22 @@ function RecipientSheet({
 }: RecipientFieldProps & { onClose: () => void }): ReactNode {
   const t = useTranslate(lettersLocales);
   return (
-    <Sheet title={t('direction.out')} onClose={onClose}>
-      <View role="radiogroup">
-        {correspondents.map(({ id, label, publicKey }) => (
-          <RadioRow
-            key={id}
-            title={label}
-            subtitle={formatFingerprint(publicKey)}
-            isSelected={id === recipient?.id}
-            onPress={() => {
-              onClose();
-              onChange(id);
-            }}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <RadioListSheet
+      title={t('direction.out')}
+      onClose={onClose}
+      items={correspondents}
+      renderItem={({ id, label, publicKey }) => (
+        <RadioRow
+          title={label}
+          subtitle={formatFingerprint(publicKey)}
+          isSelected={id === recipient?.id}
+          onPress={() => {
+            onClose();
+            onChange(id);
+          }}
+        />
+      )}
+    />
   );
 }
 
