@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
+import { createTaskContext } from '../../../dev/standins/taskContext';
 import {
   findHeading,
   pressButton,
@@ -9,9 +10,13 @@ import {
 } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
 import { loadTestPhoto } from '../../../dev/testing/testPhotos';
-import { fillDisk, listMediaPaths } from '../../../dev/testing/testStore';
+import { fillDisk, listMediaPaths, openTestStore } from '../../../dev/testing/testStore';
 import { filesTool } from '../files';
 import { scannerTool } from '.';
+import { addPhoto } from './model/addPhoto';
+import { deletePage } from './model/pageRepository';
+import { saveScan } from './model/saveScan';
+import { getDraft, reopenScan } from './model/scanRepository';
 
 let device;
 
@@ -29,10 +34,27 @@ async function takePhoto(photoName) {
   await pressButton('Take photo');
 }
 
+/** Presses the shutter, and returns a function that lets the camera finish the photo. */
+async function startPhoto(photoName) {
+  const { bytes } = await loadTestPhoto(photoName);
+  let resolvePhoto;
+  device.camera.photoBytes = new Promise(resolve => (resolvePhoto = resolve));
+  await pressButton('Take photo');
+  await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+  return () => act(async () => resolvePhoto(bytes));
+}
+
+async function storeDraft(...photoNames) {
+  const store = await openTestStore(device);
+  for (const name of photoNames) {
+    await addPhoto(device.imageProcessor, store, (await loadTestPhoto(name)).bytes);
+  }
+  return store;
+}
+
 async function reviewPhotos(...photoNames) {
+  await storeDraft(...photoNames);
   await openScanner();
-  device.photoPicker.nextPhotos = await Promise.all(photoNames.map(name => loadTestPhoto(name)));
-  await pressButton('Import photos');
   await findHeading(`Page 1/${photoNames.length}`);
 }
 
@@ -86,6 +108,22 @@ describe('capture', () => {
     expect(await findHeading('Crop')).toBeVisible();
   });
 
+  it('asks before closing while the first photo is being taken', async () => {
+    await openScanner();
+    const finishPhoto = await startPhoto('letter');
+    await pressButton('Close');
+    await finishPhoto();
+    expect(await findHeading('Leave this scan?')).toBeVisible();
+  });
+
+  it('starts the pages of an ID card unfiltered', async () => {
+    await openScanner();
+    await pressControl('checkbox', 'ID card');
+    await takePhoto('letter');
+    await pressButton('Review 1 page');
+    expect(await screen.findByRole('radio', { name: 'Original' })).toBeChecked();
+  });
+
   it('reports a full disk', async () => {
     await openScanner();
     fillDisk(device);
@@ -128,8 +166,11 @@ describe('with the camera denied', () => {
 
 describe('an unsaved scan', () => {
   it('is offered on Home after the app is killed', async () => {
-    await reviewPhotos(...Array(7).fill('letter'));
-    await renderApp(device);
+    await openScanner();
+    device.photoPicker.nextPhotos = Array(7).fill(await loadTestPhoto('letter'));
+    await pressButton('Import photos');
+    await findHeading('Page 1/7');
+    await renderApp(device, [scannerTool]);
     expect(await screen.findByText('7 pages not saved yet')).toBeVisible();
   });
 
@@ -150,7 +191,7 @@ describe('review', () => {
     await screen.findByRole('radio', { name: 'B&W', checked: true });
     await pressButton('Apply all');
     await screen.findByText('B&W applied to all pages');
-    await runAccessibilityAction('slider', 'Page 1 of 2', 'increment');
+    await runAccessibilityAction('adjustable', 'Page 1 of 2', 'increment');
     await findHeading('Page 2/2');
     expect(screen.getByRole('radio', { name: 'B&W' })).toBeChecked();
   });
@@ -164,15 +205,22 @@ describe('review', () => {
 
   it('returns to the same page after a retake', async () => {
     await reviewPhotos('letter', 'invoice');
-    await runAccessibilityAction('slider', 'Page 1 of 2', 'increment');
+    await runAccessibilityAction('adjustable', 'Page 1 of 2', 'increment');
     await pressButton('Retake');
     await takePhoto('agreement');
     expect(await findHeading('Page 2/2')).toBeVisible();
   });
 
+  it('disables the shutter once a retake has started', async () => {
+    await reviewPhotos('letter');
+    await pressButton('Retake');
+    await startPhoto('invoice');
+    expect(screen.getByLabelText('Take photo')).toBeDisabled();
+  });
+
   it('lets a screen reader reorder pages', async () => {
     await reviewPhotos('letter', 'invoice');
-    await runAccessibilityAction('slider', 'Page 1 of 2', 'increment');
+    await runAccessibilityAction('adjustable', 'Page 1 of 2', 'increment');
     await pressButton('Reorder pages');
     await runAccessibilityAction('button', 'Page 2 of 2', 'moveEarlier');
     await pressButton('Done');
@@ -187,12 +235,7 @@ describe('saving', () => {
     await typeText('Name', 'Gas bill + fee 1/2');
   });
 
-  it('returns to Home', async () => {
-    await pressButton('Save to Files');
-    expect(await findHeading('Holdall')).toBeVisible();
-  });
-
-  it('opens the PDF from the toast', async () => {
+  it('opens the PDF from the toast on Home', async () => {
     await pressButton('Save to Files');
     await findHeading('Holdall');
     await pressButton('Saved to Files, Open');
@@ -207,5 +250,40 @@ describe('saving', () => {
         'Gas bill + fee 1-2 2.jpg',
       ]),
     );
+  });
+});
+
+describe('a saved scan', () => {
+  let store;
+  let document;
+
+  beforeEach(async () => {
+    const options = { layout: 'document', pageSize: 'a4', quality: 'small' };
+    store = await storeDraft('letter');
+    document = await saveScan(device, store, { name: 'Lease', options }, createTaskContext());
+  });
+
+  it('gains a page through "Edit pages" in Files', async () => {
+    await renderApp(device, [scannerTool, filesTool]);
+    for (const name of ['Files', 'Actions for Lease', 'Edit pages', 'Add page']) {
+      await pressButton(name);
+    }
+    await takePhoto('invoice');
+    await pressButton('Review 2 pages');
+    await findHeading(/^Page \d\/2$/);
+    await pressButton('Save PDF');
+    await pressButton('Save to Files');
+    await findHeading('Files');
+    expect(await screen.findByRole('button', { name: /^Lease.*2 pages/ })).toBeVisible();
+  });
+
+  it('is not the target of a new scan after its edit was emptied', async () => {
+    await reopenScan(store.database, document.id);
+    await deletePage(store.database, (await getDraft(store.database)).pages[0].id);
+    await openScanner();
+    await takePhoto('invoice');
+    await pressButton('Review 1 page');
+    await pressButton('Save PDF');
+    expect(await screen.findByDisplayValue(/^Scan /)).toBeVisible();
   });
 });

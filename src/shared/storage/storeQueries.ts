@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryFunctionContext,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationOptions,
@@ -22,14 +23,14 @@ const PAGE_ROW_COUNT = 60;
 /** Loads from the current store. The first element of `queryKey` names the resource. */
 export function useStoreQuery<Data>(
   queryKey: QueryKey,
-  loadData: (store: DataStore) => Promise<Data>,
+  loadData: (store: DataStore, context: QueryFunctionContext) => Promise<Data>,
   options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
 ): UseQueryResult<Data> {
   const store = useDataStore();
   return useQuery({
     ...options,
     queryKey: [store.id, ...queryKey],
-    queryFn: () => loadData(store),
+    queryFn: context => loadData(store, context),
   });
 }
 

@@ -19,7 +19,8 @@ export async function addPhoto(
   photoBytes: Uint8Array,
   replacedPageId?: string,
 ): Promise<ScanPage> {
-  const pageCount = (await findDraft(store.database))?.pages.length ?? 0;
+  const draft = await findDraft(store.database);
+  const pageCount = draft?.pages.length ?? 0;
   if (replacedPageId === undefined && pageCount >= MAX_PAGE_COUNT) {
     throw new PageLimitError(`pageCount ${pageCount} has reached MAX_PAGE_COUNT`);
   }
@@ -33,11 +34,12 @@ export async function addPhoto(
       photoPath: await media.writeFile('.photo', photoBytes),
       previewPath: await media.writeFile('.jpg', preview.bytes),
       rotation: 0,
-      filter: DEFAULT_FILTER,
+      // The other filters take a card's pale background for paper, and turn it white.
+      filter: draft?.layout === 'idCard' ? 'original' : DEFAULT_FILTER,
     };
     await store.database.runTransaction(async transaction => {
-      const draft = await findOrCreateDraft(transaction);
-      await savePage(transaction, draft.id, page);
+      const { id: scanId } = await findOrCreateDraft(transaction);
+      await savePage(transaction, scanId, page);
     });
     return page;
   });

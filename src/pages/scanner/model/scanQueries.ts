@@ -1,9 +1,9 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { DOCUMENTS_RESOURCE } from '../../../entities/document';
 import type { SqlExecutor } from '../../../shared/database';
 import { useStoreMutation, useStoreQuery } from '../../../shared/storage';
 import type { Scan } from './scan';
 import { findDraft } from './scanRepository';
-import { DOCUMENTS_RESOURCE } from '../../../entities/document';
 
 // Deleting a document also deletes a draft that edits it, so the two share one resource.
 export const DRAFT_RESOURCE = DOCUMENTS_RESOURCE;

@@ -1,6 +1,6 @@
 import { buildFileName, throwIfCancelled, type TaskContext } from '../../../shared/lib';
 import type { Services } from '../../../shared/services';
-import { createTemporaryDirectory, type DataStore } from '../../../shared/storage';
+import { createStoreTemporaryDirectory, type DataStore } from '../../../shared/storage';
 import { getJpegOptions } from './pdf/pdfOptions';
 import type { SaveRequest } from './saveScan';
 import { getPageEdits } from './scan';
@@ -9,12 +9,12 @@ import { getDraft } from './scanRepository';
 /** Writes each page as a temporary JPEG for sharing, and returns the paths in page order. */
 export async function writePageImages(
   { fileSystem, imageProcessor }: Pick<Services, 'fileSystem' | 'imageProcessor'>,
-  { database, media }: DataStore,
+  { id: storeId, database, media }: DataStore,
   { name, options }: SaveRequest,
   { signal, reportProgress }: TaskContext,
 ): Promise<string[]> {
   const draft = await getDraft(database);
-  const directory = await createTemporaryDirectory(fileSystem);
+  const directory = await createStoreTemporaryDirectory(fileSystem, storeId);
   const digitCount = String(draft.pages.length).length;
   const paths: string[] = [];
   for (const [pageIndex, page] of draft.pages.entries()) {

@@ -1,32 +1,35 @@
-import {
-  useNavigationState,
-  usePreventRemove,
-  useRoute,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import type { SqlExecutor } from '../../../shared/database';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { Button, Dialog } from '../../../shared/ui';
 import { scannerLocales } from '../locales';
 import { useChangeDraft } from '../model/scanQueries';
 import { discardDraft, discardUnchangedDraft } from '../model/scanRepository';
-import { isScannerRoute } from './scannerRoutes';
+import { useIsTakingPhoto } from './capture/useCameraCapture';
+import { useIsEntryRoute } from './scannerRoutes';
 
-/** Asks before the user leaves Scanner with unsaved pages. Each entry screen renders it. */
+/**
+ * Keeps a screen open until a photo in progress is stored, and asks before the user leaves Scanner
+ * with unsaved pages. Each entry screen renders it.
+ */
 export function LeaveScanGuard(): ReactNode {
   const t = useTranslate(scannerLocales);
   const tCommon = useTranslate(commonLocales);
   const navigation = useAppNavigation();
-  const route = useRoute();
-  const entryRouteKey = useNavigationState(state => state.routes.find(isScannerRoute)?.key);
+  const isEntryRoute = useIsEntryRoute();
+  const isTakingPhoto = useIsTakingPhoto();
   const { mutate: changeDraft } = useChangeDraft<boolean | void>();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(route.key === entryRouteKey, ({ data: { action } }) =>
-    changeDraft(discardUnchangedDraft, {
-      onSettled: wasDiscarded =>
-        wasDiscarded ? navigation.dispatch(action) : setLeaveAction(action),
+  async function checkCanLeave(transaction: SqlExecutor): Promise<boolean> {
+    return !isEntryRoute || discardUnchangedDraft(transaction);
+  }
+
+  usePreventRemove(isEntryRoute || isTakingPhoto, ({ data: { action } }) =>
+    changeDraft(checkCanLeave, {
+      onSettled: canLeave => (canLeave ? navigation.dispatch(action) : setLeaveAction(action)),
     }),
   );
 

@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { PinGate } from '../../../features/unlock-vault';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
@@ -14,10 +15,7 @@ import { useChangeDraft } from '../model/scanQueries';
 import { discardDraft, reopenScan } from '../model/scanRepository';
 
 /** Opens a saved scan in Review, unless another scan is in progress. */
-export default function ReopenScreen({
-  navigation,
-  route,
-}: ScreenProps<'ScannerReopen'>): ReactNode {
+function ReopenContent({ navigation, route }: ScreenProps<'ScannerReopen'>): ReactNode {
   const t = useTranslate(scannerLocales);
   const tCommon = useTranslate(commonLocales);
   const confirm = useConfirm();
@@ -57,5 +55,14 @@ export default function ReopenScreen({
         </MessageState>
       )}
     </Screen>
+  );
+}
+
+export default function ReopenScreen(props: ScreenProps<'ScannerReopen'>): ReactNode {
+  const t = useTranslate(scannerLocales);
+  return (
+    <PinGate title={t('title')} icon="scanner">
+      <ReopenContent {...props} />
+    </PinGate>
   );
 }

@@ -94,6 +94,11 @@ it('identifies the page that exceeds MAX_PDF_BYTES', async () => {
 it('has a size within 10% of estimatePdfBytes', async () => {
   const pages = repeatPage(8);
   const { bytes } = await buildScanPdf(processor, pages, OPTIONS, createTask());
-  const estimatedByteCount = await estimatePdfBytes(processor, pages, OPTIONS);
+  const estimatedByteCount = await estimatePdfBytes(processor, pages, OPTIONS, createTask().signal);
   expect(Math.abs(estimatedByteCount / bytes.length - 1)).toBeLessThan(0.1);
+});
+
+it('renders no further sample for a cancelled estimate', async () => {
+  const estimate = estimatePdfBytes(processor, repeatPage(3), OPTIONS, AbortSignal.abort());
+  await expect(estimate).rejects.toThrow(CancellationError);
 });

@@ -1,22 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 import { useTranslate } from '../../../../shared/i18n';
 import { useServices } from '../../../../shared/services';
-import { defineSetting, useSetting } from '../../../../shared/storage';
-import { IconButton, Screen, SegmentedControl, useIsOverlayOpen } from '../../../../shared/ui';
+import { useSetting } from '../../../../shared/storage';
+import { IconButton, Screen, useIsOverlayOpen } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
-import { useChangeDraft, useDraft } from '../../model/scanQueries';
-import { setDraftLayout } from '../../model/scanRepository';
+import { useDraft } from '../../model/scanQueries';
 import { CaptureHint, ViewfinderLabel } from './CaptureHint';
+import { captureModeSetting, CaptureOptions } from './CaptureOptions';
 import { ShutterRow } from './ShutterRow';
-import { useCameraCapture } from './useCameraCapture';
+import { useCameraCapture, useIsTakingPhoto } from './useCameraCapture';
 import type { PageInput } from './usePageInput';
 import { Viewfinder } from './Viewfinder';
-
-const CAPTURE_MODES = ['auto', 'manual'] as const;
-const captureModeSetting = defineSetting('scanner.captureMode', z.enum(CAPTURE_MODES), 'auto');
 
 interface CameraScreenProps {
   pageInput: PageInput;
@@ -28,20 +23,16 @@ export function CameraScreen({ pageInput, onCameraError }: CameraScreenProps): R
   const { CameraView } = useServices();
   const isFocused = useIsFocused();
   const isOverlayOpen = useIsOverlayOpen();
+  const isTakingPhoto = useIsTakingPhoto();
   const { data: draft } = useDraft();
-  const { mutate: changeDraft } = useChangeDraft();
-  const [captureMode, setCaptureMode] = useSetting(captureModeSetting);
+  const [captureMode] = useSetting(captureModeSetting);
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   const isActive = isFocused && !isOverlayOpen && !pageInput.isImporting;
-  const isAutomatic = captureMode === 'auto' && isActive;
+  const isAutomatic = captureMode === 'auto' && isActive && pageInput.acceptsPhoto;
   const isIdCard = draft?.layout === 'idCard';
   const capture = useCameraCapture(isAutomatic, pageInput.addCapturedPhoto);
-
-  function toggleIdCard(): void {
-    changeDraft(transaction => setDraftLayout(transaction, isIdCard ? 'document' : 'idCard'));
-  }
 
   return (
     <Screen
@@ -49,34 +40,18 @@ export function CameraScreen({ pageInput, onCameraError }: CameraScreenProps): R
       backButton="close"
       layout="fullBleed"
       actions={
-        <>
+        hasTorch && (
           <IconButton
-            icon="card-id"
-            label={t('idCard')}
-            isSelected={isIdCard}
-            onPress={toggleIdCard}
+            icon={isTorchOn ? 'zap' : 'zap-off'}
+            label={t('torch')}
+            isSelected={isTorchOn}
+            onPress={() => setIsTorchOn(!isTorchOn)}
           />
-          {hasTorch && (
-            <IconButton
-              icon={isTorchOn ? 'zap' : 'zap-off'}
-              label={t('torch')}
-              isSelected={isTorchOn}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          )}
-        </>
+        )
       }
       footer={
         <>
-          <View style={styles.modeControl}>
-            <SegmentedControl
-              label={t('captureMode')}
-              values={CAPTURE_MODES}
-              selectedValue={captureMode}
-              getLabel={mode => t(`captureMode.${mode}`)}
-              onChange={setCaptureMode}
-            />
-          </View>
+          <CaptureOptions isRetaking={pageInput.isRetaking} />
           <ShutterRow
             pageInput={pageInput}
             lastPage={draft?.pages.at(-1)}
@@ -90,7 +65,8 @@ export function CameraScreen({ pageInput, onCameraError }: CameraScreenProps): R
         camera={
           <CameraView
             ref={capture.cameraRef}
-            isActive={isActive}
+            // Stopping the camera would abort the photo that it is taking.
+            isActive={isActive || isTakingPhoto}
             isTorchOn={isTorchOn}
             onFrame={capture.handleFrame}
             onReady={capabilities => setHasTorch(capabilities.hasTorch)}
@@ -106,5 +82,3 @@ export function CameraScreen({ pageInput, onCameraError }: CameraScreenProps): R
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ modeControl: { alignSelf: 'center', minWidth: 198 } });

@@ -1,46 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import type { ScreenProps } from '../../../../shared/navigation';
 import { usePermission } from '../../../../shared/services';
 import { CAMERA_PALETTE, ThemeContext } from '../../../../shared/theme';
-import { Button, MessageState, Screen } from '../../../../shared/ui';
+import { Screen } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
+import { useChangeDraft, useDraft } from '../../model/scanQueries';
+import { discardUnchangedDraft } from '../../model/scanRepository';
 import { LeaveScanGuard } from '../LeaveScanGuard';
+import { useIsEntryRoute } from '../scannerRoutes';
 import { withDraftGate } from '../withDraftGate';
 import { CameraScreen } from './CameraScreen';
+import { NoCameraScreen } from './NoCameraScreen';
 import { usePageInput, type PageInput } from './usePageInput';
-
-interface NoCameraScreenProps {
-  message: string;
-  actionLabel: string;
-  onAction: () => void;
-  pageInput: PageInput;
-}
-
-function NoCameraScreen({
-  message,
-  actionLabel,
-  onAction,
-  pageInput,
-}: NoCameraScreenProps): ReactNode {
-  const t = useTranslate(scannerLocales);
-  const { pageCount, importPhotos, openReview } = pageInput;
-  return (
-    <Screen title={t('title')} layout="fullBleed">
-      <MessageState icon="photography-camera-1" message={message}>
-        <Button label={actionLabel} onPress={onAction} />
-        <Button variant="secondary" label={t('usePhoto')} onPress={importPhotos} />
-        {pageCount > 0 && (
-          <Button
-            variant="secondary"
-            label={t('reviewPages', { count: pageCount })}
-            onPress={openReview}
-          />
-        )}
-      </MessageState>
-    </Screen>
-  );
-}
 
 function CaptureContent({ pageInput }: { pageInput: PageInput }): ReactNode {
   const t = useTranslate(scannerLocales);
@@ -79,7 +51,19 @@ function CaptureContent({ pageInput }: { pageInput: PageInput }): ReactNode {
   );
 }
 
+/** A new scan must not continue an emptied edit, because saving would replace that document. */
+function useEmptyEditCleanup(): void {
+  const { data: draft } = useDraft();
+  const { mutate: changeDraft } = useChangeDraft<boolean>();
+  const isEmptyEdit = Boolean(draft?.documentId) && draft?.pages.length === 0;
+  const needsCleanup = useIsEntryRoute() && isEmptyEdit;
+  useEffect(() => {
+    if (needsCleanup) changeDraft(discardUnchangedDraft);
+  }, [changeDraft, needsCleanup]);
+}
+
 function CaptureScreen({ route }: ScreenProps<'ScannerCapture'>): ReactNode {
+  useEmptyEditCleanup();
   const pageInput = usePageInput(route.params?.retakePageId);
   return (
     <>

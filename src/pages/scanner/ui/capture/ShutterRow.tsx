@@ -20,7 +20,7 @@ interface ShutterRowProps {
 export function ShutterRow({ pageInput, lastPage, onShutter }: ShutterRowProps): ReactNode {
   const t = useTranslate(scannerLocales);
   const styles = useStyles();
-  const { pageCount, importPhotos, openReview } = pageInput;
+  const { acceptsPhoto, pageCount, importPhotos, openReview } = pageInput;
   return (
     <View style={styles.root}>
       <View style={styles.start}>
@@ -31,8 +31,13 @@ export function ShutterRow({ pageInput, lastPage, onShutter }: ShutterRowProps):
           onPress={importPhotos}
         />
       </View>
-      <Touchable label={t('takePhoto')} onPress={onShutter} style={styles.shutter}>
-        <View style={styles.shutterFace} />
+      <Touchable
+        label={t('takePhoto')}
+        isDisabled={!acceptsPhoto}
+        onPress={onShutter}
+        style={styles.shutter}
+      >
+        <View style={[styles.shutterFace, !acceptsPhoto && styles.disabledFace]} />
       </Touchable>
       <View style={styles.end}>
         {pageCount > 0 && (
@@ -70,6 +75,7 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.round,
   },
   shutterFace: { flex: 1, borderRadius: radii.round, backgroundColor: colors.text },
+  disabledFace: { backgroundColor: colors.decoration },
   stack: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   thumbnail: { width: 42, height: 58 },
   badge: {

@@ -1,4 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import noop from 'lodash-es/noop';
 import { useRef, useState, type RefObject } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
@@ -15,6 +16,8 @@ import {
 } from '../../model/captureTracker';
 import { computePageSignature } from '../../model/pageSignature';
 
+const CAPTURE_MUTATION_KEY = ['capturePhoto'];
+
 /** Changes on every frame, so only the outline and the hint subscribe to it. */
 export type TrackerStore = StoreApi<CaptureTracker>;
 
@@ -27,9 +30,14 @@ export interface CameraCapture {
   handleFrame: (frame: LumaImage) => Promise<void>;
 }
 
+export function useIsTakingPhoto(): boolean {
+  return useIsMutating({ mutationKey: CAPTURE_MUTATION_KEY }) > 0;
+}
+
+/** Calls `onShutter` as soon as a photo starts. It must handle the rejection of `photo`. */
 export function useCameraCapture(
   isAutomatic: boolean,
-  onPhoto: (photoBytes: Uint8Array) => void,
+  onShutter: (photo: Promise<Uint8Array>) => void,
 ): CameraCapture {
   const t = useTranslate(scannerLocales);
   const { clock, imageProcessor } = useServices();
@@ -38,21 +46,22 @@ export function useCameraCapture(
   const [trackerStore] = useState(() => createStore(() => INITIAL_TRACKER));
   const [photoCount, setPhotoCount] = useState(0);
 
-  const { mutate: capturePhoto } = useMutation({
+  const { mutateAsync: capturePhoto } = useMutation({
+    mutationKey: CAPTURE_MUTATION_KEY,
     scope: { id: 'camera' },
     mutationFn: (camera: CameraHandle) => camera.capturePhoto(),
-    onSuccess(photoBytes) {
+    onSuccess() {
       playHaptic('impact');
       AccessibilityInfo.announceForAccessibility(t('pageCaptured'));
       setPhotoCount(count => count + 1);
-      onPhoto(photoBytes);
     },
+    onError: noop,
   });
 
   function takePhoto(): void {
     if (cameraRef.current === null) return;
     trackerStore.setState(trackCapture);
-    capturePhoto(cameraRef.current);
+    onShutter(capturePhoto(cameraRef.current));
   }
 
   async function handleFrame(frame: LumaImage): Promise<void> {

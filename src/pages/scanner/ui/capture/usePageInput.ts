@@ -20,7 +20,9 @@ export interface PageInput {
   isImporting: boolean;
   /** Includes photos that are still being processed. */
   pageCount: number;
-  addCapturedPhoto: (photoBytes: Uint8Array) => void;
+  /** False while the one photo of a retake is on its way. */
+  acceptsPhoto: boolean;
+  addCapturedPhoto: (photo: Promise<Uint8Array>) => void;
   importPhotos: () => void;
   openReview: () => void;
   importDialog: ReactNode;
@@ -53,7 +55,8 @@ export function usePageInput(retakePageId: string | undefined): PageInput {
 
   const capture = useStoreMutation(
     [DRAFT_RESOURCE],
-    (store, photoBytes: Uint8Array) => addPhoto(imageProcessor, store, photoBytes, retakePageId),
+    async (store, photo: Promise<Uint8Array>) =>
+      addPhoto(imageProcessor, store, await photo, retakePageId),
     {
       scope: DRAFT_SCOPE,
       onError: error =>
@@ -61,12 +64,16 @@ export function usePageInput(retakePageId: string | undefined): PageInput {
     },
   );
 
-  async function addCapturedPhoto(photoBytes: Uint8Array): Promise<void> {
+  async function addCapturedPhoto(photo: Promise<Uint8Array>): Promise<void> {
+    const closing = new AbortController();
+    const unsubscribe = navigation.addListener('beforeRemove', () => closing.abort());
     setPendingPhotoCount(count => count + 1);
-    const [result] = await Promise.allSettled([capture.mutateAsync(photoBytes)]);
+    const [result] = await Promise.allSettled([capture.mutateAsync(photo), photo]);
+    unsubscribe();
     setPendingPhotoCount(count => count - 1);
     if (result.status === 'rejected') return;
     setFirstAddedPageId(pageId => pageId ?? result.value.id);
+    if (closing.signal.aborted) return;
     if (isRetaking) openReview(retakePageId);
     openCropIfNeeded([result.value]);
   }
@@ -89,6 +96,7 @@ export function usePageInput(retakePageId: string | undefined): PageInput {
     isRetaking,
     isImporting,
     pageCount: isRetaking ? 0 : storedPageCount + pendingPhotoCount,
+    acceptsPhoto: !isRetaking || pendingPhotoCount === 0,
     addCapturedPhoto,
     importPhotos: () =>
       startImport(() => photoPicker.pickPhotos({ maxCount, maxDimension: MAX_PHOTO_DIMENSION })),

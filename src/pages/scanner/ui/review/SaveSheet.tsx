@@ -11,6 +11,7 @@ import {
   SegmentedControl,
   Sheet,
   SwitchRow,
+  Text,
   TextButton,
   TextField,
 } from '../../../../shared/ui';
@@ -82,7 +83,10 @@ function SaveForm({ draft, output }: SaveFormProps): ReactNode {
           getLabel={value => t(`quality.${value}`)}
           onChange={setQuality}
         />
-        <SizeEstimate draft={draft} options={options} />
+        <Text variant="metadata" color="secondaryText" aria-live="polite">
+          {t('pageCount', { count: draft.pages.length })}
+          {!output.isBusy && <SizeEstimate draft={draft} options={options} />}
+        </Text>
       </Section>
       <View style={styles.actions}>
         <Button label={t('saveToFiles')} onPress={() => output.saveToFiles(request)} />

@@ -23,6 +23,7 @@ export interface ScanOutput {
   /** Like `saveToFiles`, after the PIN has been set or entered. */
   saveToVault: (request: SaveRequest) => void;
   shareAsImages: (request: SaveRequest) => void;
+  isBusy: boolean;
   progressDialog: ReactNode;
 }
 
@@ -98,5 +99,6 @@ export function useScanOutput(): ScanOutput {
     requestVault(vault => vaultSave.mutate({ ...request, vault }, { onSuccess }));
   }
 
-  return { saveToFiles, saveToVault, shareAsImages: share.mutate, progressDialog };
+  const isBusy = isSaving || share.isPending;
+  return { saveToFiles, saveToVault, shareAsImages: share.mutate, isBusy, progressDialog };
 }
