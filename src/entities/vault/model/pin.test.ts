@@ -1,5 +1,6 @@
 import { FAULTS, injectFault } from '../../../../dev/testing/faultInjection';
 import { createTestDevice } from '../../../../dev/testing/testDevice';
+import { fillDisk } from '../../../../dev/testing/testStore';
 import { setTestPin } from '../../../../dev/testing/testVault';
 import { OTHER_PIN, TEST_PIN } from '../../../../dev/testSecrets';
 import { WrongKeyError } from '../../../shared/crypto';
@@ -7,7 +8,7 @@ import { getStorage } from '../../../shared/storage';
 import { enableBiometricUnlock, isBiometricUnlockEnabled } from './biometrics';
 import { openVault } from './openVault';
 import { changePin, createVault, verifyPin } from './pin';
-import { getPinRetryTime } from './pinThrottle';
+import { getPinDelay } from './pinThrottle';
 
 let device;
 let storage;
@@ -20,8 +21,8 @@ beforeEach(async () => {
 });
 
 async function getDelayMs() {
-  const retryTime = await getPinRetryTime(storage.metadataDatabase, device.clock);
-  return Math.max(0, retryTime - device.clock.getTime());
+  const { endTime } = await getPinDelay(storage.metadataDatabase, device.clock);
+  return endTime === null ? 0 : endTime - device.clock.getMonotonicTime();
 }
 
 async function failAttempts(attemptCount) {
@@ -91,12 +92,40 @@ describe('throttling', () => {
     expect(results.filter(result => result === 'incorrect')).toHaveLength(5);
   });
 
-  it('keeps the delay bounded when the clock is turned back', async () => {
+  it.each(['2020-01-01T00:00:00Z', '2030-01-01T00:00:00Z'])(
+    'keeps the delay when the clock is set to %s',
+    async isoInstant => {
+      await failAttempts(5);
+      device.clock.setTime(isoInstant);
+      expect(await getDelayMs()).toBe(30_000);
+    },
+  );
+
+  it('accepts the correct PIN once the delay has passed', async () => {
     await failAttempts(5);
-    device.clock.setTime('2020-01-01T00:00:00Z');
-    expect(await getDelayMs()).toBe(30_000);
     device.clock.advanceTime(30_000);
     expect(await verifyPin(device, storage, TEST_PIN)).toEqual(vaultKey);
+  });
+});
+
+describe('on a full disk', () => {
+  beforeEach(() => fillDisk(device));
+
+  it('gives no free attempt after a restart', async () => {
+    device.clock.advanceTime(60_000);
+    expect(await verifyPin(device, await getStorage({ ...device }), TEST_PIN)).toBe('throttled');
+  });
+
+  it('accepts the correct PIN after the initial delay', async () => {
+    await verifyPin(device, storage, TEST_PIN);
+    device.clock.advanceTime(30_000);
+    expect(await verifyPin(device, storage, TEST_PIN)).toEqual(vaultKey);
+  });
+
+  it('still lengthens the delay', async () => {
+    await verifyPin(device, storage, OTHER_PIN);
+    await failAttempts(6);
+    expect(await getDelayMs()).toBe(60_000);
   });
 });
 

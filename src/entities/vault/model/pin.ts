@@ -46,7 +46,7 @@ export async function verifyPin(
   if (!(await registerPinAttempt(metadataDatabase, clock))) return 'throttled';
   try {
     const key = await decryptBytes(crypto, getKeySlotContext(pin), keySlot);
-    await resetPinFailures(metadataDatabase);
+    await resetPinFailures(metadataDatabase, clock);
     return key;
   } catch (error) {
     if (error instanceof WrongKeyError) return 'incorrect';

@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
-import type { Database, SqlExecutor } from '../../../shared/database';
-import type { Clock } from '../../../shared/services';
+import type { Database } from '../../../shared/database';
+import { DiskFullError, type Clock } from '../../../shared/services';
 import { readMetadata, writeMetadata } from '../../../shared/storage';
 
 const FAILURES_KEY = 'pinFailures';
@@ -8,33 +9,60 @@ const UNTHROTTLED_ATTEMPT_COUNT = 5;
 const INITIAL_DELAY_MS = 30_000;
 const MAX_DELAY_MS = 3_600_000;
 
-const failuresSchema = z.object({ count: z.number(), latestTime: z.number() });
-type PinFailures = z.infer<typeof failuresSchema>;
-const NO_FAILURES: PinFailures = { count: 0, latestTime: 0 };
+const failuresSchema = z.object({ count: z.number() });
 
-function writeFailures(metadataDatabase: SqlExecutor, failures: PinFailures): Promise<void> {
-  return writeMetadata(metadataDatabase, FAILURES_KEY, JSON.stringify(failures));
+interface ThrottleState {
+  failureCount: number;
+  /** Monotonic, so that setting the clock cannot shorten the delay. A new process restarts it. */
+  delayStartTime: number;
+  /** True if the latest attempt could not be stored. */
+  isDiskFull: boolean;
 }
 
-/** Restarts the delay if the clock is now before the latest failure, so that it stays bounded. */
-async function loadFailures(transaction: SqlExecutor, currentTime: number): Promise<PinFailures> {
-  const json = await readMetadata(transaction, FAILURES_KEY);
-  const failures = json === null ? NO_FAILURES : failuresSchema.parse(JSON.parse(json));
-  if (failures.latestTime <= currentTime) return failures;
-  const restartedFailures = { ...failures, latestTime: currentTime };
-  await writeFailures(transaction, restartedFailures);
-  return restartedFailures;
+interface PinDelay {
+  /** The monotonic time from which the next PIN is checked, or null if there is no delay. */
+  endTime: number | null;
+  isDiskFull: boolean;
 }
 
-function computeRetryTime({ count, latestTime }: PinFailures): number {
-  if (count < UNTHROTTLED_ATTEMPT_COUNT) return 0;
-  const delayMs = INITIAL_DELAY_MS * 2 ** (count - UNTHROTTLED_ATTEMPT_COUNT);
-  return latestTime + Math.min(delayMs, MAX_DELAY_MS);
+const stateByDatabase = new WeakMap<Database, ThrottleState>();
+const enqueue = pLimit(1);
+
+async function loadState(metadataDatabase: Database, clock: Clock): Promise<ThrottleState> {
+  const cachedState = stateByDatabase.get(metadataDatabase);
+  if (cachedState) return cachedState;
+  const json = await readMetadata(metadataDatabase, FAILURES_KEY);
+  const failureCount = json === null ? 0 : failuresSchema.parse(JSON.parse(json)).count;
+  const state = { failureCount, delayStartTime: clock.getMonotonicTime(), isDiskFull: false };
+  stateByDatabase.set(metadataDatabase, state);
+  return state;
 }
 
-/** Returns the instant from which the next PIN is checked. */
-export async function getPinRetryTime(metadataDatabase: Database, clock: Clock): Promise<number> {
-  return computeRetryTime(await loadFailures(metadataDatabase, clock.getTime()));
+/** Returns false if the disk is full. */
+async function storeFailureCount(metadataDatabase: Database, count: number): Promise<boolean> {
+  try {
+    await writeMetadata(metadataDatabase, FAILURES_KEY, JSON.stringify({ count }));
+    return true;
+  } catch (error) {
+    if (error instanceof DiskFullError) return false;
+    throw error;
+  }
+}
+
+function computeDelayMs({ failureCount, isDiskFull }: ThrottleState): number {
+  // A restart forgets an attempt that was not stored, so no such attempt is free.
+  if (failureCount < UNTHROTTLED_ATTEMPT_COUNT) return isDiskFull ? INITIAL_DELAY_MS : 0;
+  return Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - UNTHROTTLED_ATTEMPT_COUNT), MAX_DELAY_MS);
+}
+
+function getDelayEndTime(state: ThrottleState, clock: Clock): number | null {
+  const endTime = state.delayStartTime + computeDelayMs(state);
+  return clock.getMonotonicTime() < endTime ? endTime : null;
+}
+
+export async function getPinDelay(metadataDatabase: Database, clock: Clock): Promise<PinDelay> {
+  const state = await enqueue(() => loadState(metadataDatabase, clock));
+  return { endTime: getDelayEndTime(state, clock), isDiskFull: state.isDiskFull };
 }
 
 /**
@@ -42,15 +70,22 @@ export async function getPinRetryTime(metadataDatabase: Database, clock: Clock):
  * nothing. Returns false, and counts nothing, while the delay is running.
  */
 export function registerPinAttempt(metadataDatabase: Database, clock: Clock): Promise<boolean> {
-  return metadataDatabase.runTransaction(async transaction => {
-    const currentTime = clock.getTime();
-    const failures = await loadFailures(transaction, currentTime);
-    if (currentTime < computeRetryTime(failures)) return false;
-    await writeFailures(transaction, { count: failures.count + 1, latestTime: currentTime });
+  return enqueue(async () => {
+    const state = await loadState(metadataDatabase, clock);
+    if (getDelayEndTime(state, clock) !== null) return false;
+    state.isDiskFull = !(await storeFailureCount(metadataDatabase, state.failureCount + 1));
+    if (state.isDiskFull && getDelayEndTime(state, clock) !== null) return false;
+    state.failureCount++;
+    state.delayStartTime = clock.getMonotonicTime();
     return true;
   });
 }
 
-export function resetPinFailures(metadataDatabase: Database): Promise<void> {
-  return writeFailures(metadataDatabase, NO_FAILURES);
+export function resetPinFailures(metadataDatabase: Database, clock: Clock): Promise<void> {
+  return enqueue(async () => {
+    const state = await loadState(metadataDatabase, clock);
+    await storeFailureCount(metadataDatabase, 0);
+    state.failureCount = 0;
+    state.isDiskFull = false;
+  });
 }

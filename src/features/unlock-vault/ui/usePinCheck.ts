@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { getPinRetryTime, verifyPin } from '../../../entities/vault';
-import { getErrorMessage, useTranslate } from '../../../shared/i18n';
+import { getPinDelay, verifyPin } from '../../../entities/vault';
+import { commonLocales, getErrorMessage, useTranslate } from '../../../shared/i18n';
 import { formatDuration } from '../../../shared/lib';
 import { useCurrentTime, useServices } from '../../../shared/services';
 import { useAppStorage } from '../../../shared/storage';
@@ -29,26 +28,22 @@ interface PinCheck {
 /** Checks entered PINs, and counts down the delay that follows repeated failures. */
 export function usePinCheck(consumeKey: ConsumeKey): PinCheck {
   const t = useTranslate(unlockVaultLocales);
+  const tCommon = useTranslate(commonLocales);
   const services = useServices();
   const storage = useAppStorage();
   const { errorMessage, showError, clearError } = useErrorMessage();
-  const { data: retryTime = 0, refetch: reloadRetryTime } = useQuery({
-    queryKey: ['pinRetryTime'],
-    queryFn: () => getPinRetryTime(storage.metadataDatabase, services.clock),
+  const { data: delay, refetch: reloadDelay } = useQuery({
+    queryKey: ['pinDelay'],
+    queryFn: () => getPinDelay(storage.metadataDatabase, services.clock),
   });
-  const remainingSeconds = useRemainingSeconds(retryTime);
-  // The user may have changed the clock while the app was in the background.
-  useEffect(
-    () => services.appLifecycle.subscribe(() => reloadRetryTime()),
-    [reloadRetryTime, services],
-  );
+  const remainingSeconds = useRemainingSeconds(delay?.endTime ?? null);
 
   async function getKey(pin: string): Promise<Uint8Array | null> {
     clearError();
     const result = await verifyPin(services, storage, pin);
     if (typeof result !== 'string') return result;
-    const { data: nextRetryTime } = await reloadRetryTime();
-    if (!nextRetryTime) showError(t('pinIncorrect'));
+    const { data: nextDelay } = await reloadDelay();
+    if (!nextDelay?.endTime) showError(t('pinIncorrect'));
     return null;
   }
 
@@ -58,10 +53,11 @@ export function usePinCheck(consumeKey: ConsumeKey): PinCheck {
   });
 
   const isThrottled = remainingSeconds > 0;
+  const delayReason = delay?.isDiskFull ? tCommon('diskFull') : t('throttled');
   const countdown = t('retryIn', { duration: formatDuration(remainingSeconds) });
   return {
     entryProps: {
-      prompt: t(isThrottled ? 'throttled' : 'enterPin'),
+      prompt: isThrottled ? delayReason : t('enterPin'),
       errorMessage: isThrottled ? countdown : errorMessage,
       isBusy: check.isPending,
       isDisabled: isThrottled,
@@ -71,8 +67,10 @@ export function usePinCheck(consumeKey: ConsumeKey): PinCheck {
   };
 }
 
-function useRemainingSeconds(endTime: number): number {
+/** `endTime` is monotonic. */
+function useRemainingSeconds(endTime: number | null): number {
   const { clock } = useServices();
-  const intervalMs = endTime > clock.getTime() ? COUNTDOWN_INTERVAL_MS : IDLE_INTERVAL_MS;
-  return Math.ceil((endTime - useCurrentTime(intervalMs)) / 1_000);
+  const remainingMs = endTime === null ? 0 : endTime - clock.getMonotonicTime();
+  useCurrentTime(remainingMs > 0 ? COUNTDOWN_INTERVAL_MS : IDLE_INTERVAL_MS);
+  return Math.ceil(remainingMs / 1_000);
 }
