@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFormatter } from '../../../shared/i18n';
+import { useTranslate } from '../../../shared/i18n';
 import { createStyleHook, radii, spacing } from '../../../shared/theme';
 import { Icon, Text } from '../../../shared/ui';
+import { backupLocales } from '../locales';
 import type { BackupFile } from '../model/backupFormat';
 
+/** Shows no size, because a size that the visible data cannot explain hints at layers. */
 export function BackupFileSummary({ file }: { file: BackupFile }): ReactNode {
+  const t = useTranslate(backupLocales);
   const styles = useStyles();
-  const { formatFileSize } = useFormatter();
   return (
     <View accessible style={styles.root}>
       <View style={styles.badge}>
@@ -18,7 +20,7 @@ export function BackupFileSummary({ file }: { file: BackupFile }): ReactNode {
           {file.name}
         </Text>
         <Text variant="metadata" color="secondaryText">
-          {formatFileSize(file.sizeBytes)}
+          {t('introTitle')}
         </Text>
       </View>
     </View>

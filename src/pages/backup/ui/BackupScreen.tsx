@@ -1,31 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
-import { spacing } from '../../../shared/theme';
-import { Button, Icon, Notice, Panel, Screen, Text } from '../../../shared/ui';
+import { Button, Notice, Screen, SummaryPanel } from '../../../shared/ui';
 import { backupLocales } from '../locales';
 import { passphraseFormSchema } from '../model/passphraseForm';
 import { BackupPinScreen } from './BackupPinScreen';
 import { BackupReadyScreen } from './BackupReadyScreen';
 import { PassphraseFields } from './PassphraseFields';
 import { useBackupCreation } from './useBackupCreation';
-
-function IntroPanel(): ReactNode {
-  const t = useTranslate(backupLocales);
-  return (
-    <Panel style={styles.intro}>
-      <Icon name="interface-essential-floppy-disk" size={48} />
-      <View style={styles.introText}>
-        <Text variant="button">{t('introTitle')}</Text>
-        <Text variant="small" color="secondaryText">
-          {t('intro')}
-        </Text>
-      </View>
-    </Panel>
-  );
-}
 
 export default function BackupScreen(): ReactNode {
   const t = useTranslate(backupLocales);
@@ -51,7 +34,11 @@ export default function BackupScreen(): ReactNode {
       {creation.failureMessage ? (
         <Notice isError message={creation.failureMessage} />
       ) : (
-        <IntroPanel />
+        <SummaryPanel
+          icon="interface-essential-floppy-disk"
+          title={t('introTitle')}
+          message={t('intro')}
+        />
       )}
       <PassphraseFields control={control} onSubmit={submitForm} />
       <Notice message={t('keyWarning')} />
@@ -59,8 +46,3 @@ export default function BackupScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  intro: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.xs },
-  introText: { flex: 1 },
-});
