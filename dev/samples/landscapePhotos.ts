@@ -1,8 +1,3 @@
-import { importDocument } from '../../src/entities/document';
-import type { Services } from '../../src/shared/services';
-import type { DataStore } from '../../src/shared/storage';
-import { createPickedFile } from '../standins/pickedFile';
-
 const WIDTH = 600;
 const HEIGHT = 800;
 const RIDGE_STEP = 20;
@@ -24,7 +19,8 @@ function buildRidgePath(baseY: number, phase: number): Path2D {
   return path;
 }
 
-async function drawLandscape(seed: number): Promise<Uint8Array> {
+/** Returns a JPEG of drawn hills. It needs a browser's canvas. */
+export async function drawLandscape(seed: number): Promise<Uint8Array> {
   const canvas = new OffscreenCanvas(WIDTH, HEIGHT);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('OffscreenCanvas has no 2d context');
@@ -42,16 +38,4 @@ async function drawLandscape(seed: number): Promise<Uint8Array> {
     context.fill(buildRidgePath(400 + 100 * index, seed + 2 * index));
   }
   return new Uint8Array(await (await canvas.convertToBlob({ type: 'image/jpeg' })).arrayBuffer());
-}
-
-/** Imports one drawn landscape for each of `photoNumbers`. It needs a browser's canvas. */
-export async function importLandscapes(
-  services: Services,
-  store: DataStore,
-  photoNumbers: number[],
-): Promise<void> {
-  for (const photoNumber of photoNumbers) {
-    const photo = { name: `IMG_${photoNumber}.jpg`, bytes: await drawLandscape(photoNumber) };
-    await importDocument(services, store, createPickedFile(services.fileSystem, photo), 'image');
-  }
 }

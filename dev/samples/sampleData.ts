@@ -1,9 +1,19 @@
 import { isSetUpSetting } from '../../src/entities/settings';
 import type { Services } from '../../src/shared/services';
 import { getStorage, writeSetting, type DataStore } from '../../src/shared/storage';
+import { buildWavFile } from './audio/audioFiles';
+import { synthesizeTune } from './audio/synthesizeTune';
+import { drawCoastPhoto } from './coastPhotos';
+import { drawLandscape } from './landscapePhotos';
+import type { AddSampleSet, SampleMedia } from './sampleMedia';
+import { loadSamplePhoto } from './samplePhotoUrls';
 
-/** The default export of each file in `sets/`. It writes through the app's own model functions. */
-type AddSampleSet = (services: Services, store: DataStore) => Promise<void>;
+const PREVIEW_MEDIA: SampleMedia = {
+  loadPhoto: loadSamplePhoto,
+  drawCoast: drawCoastPhoto,
+  drawLandscape,
+  buildTrack: (tags, seed, durationSec) => buildWavFile(tags, synthesizeTune(seed, durationSec)),
+};
 
 const LOADERS_BY_PATH = import.meta.glob<AddSampleSet>('./sets/*.ts', { import: 'default' });
 
@@ -16,6 +26,6 @@ export async function addSampleData(services: Services, setNames: string[]): Pro
     : setNames.map(name => `./sets/${name}.ts`);
   for (const path of paths) {
     const addSampleSet = await LOADERS_BY_PATH[path]();
-    await addSampleSet(services, mainStore);
+    await addSampleSet(services, mainStore, PREVIEW_MEDIA);
   }
 }

@@ -1,7 +1,6 @@
 import type { SecureStorage } from '../../src/shared/services';
 
-export function createMemorySecureStorage(): SecureStorage {
-  const items = new Map<string, string>();
+export function createMemorySecureStorage(items: Map<string, string> = new Map()): SecureStorage {
   return {
     getItem: async key => items.get(key) ?? null,
     async setItem(key, value) {

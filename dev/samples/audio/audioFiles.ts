@@ -2,7 +2,7 @@ import { encodeUtf8 } from '../../../src/shared/lib';
 
 export const SAMPLE_RATE_HZ = 8_000;
 
-const PCM_FORMAT_TAG = 1;
+export const PCM_FORMAT_TAG = 1;
 const ID3_UTF8_ENCODING = 3;
 const ID3_FRONT_COVER = 3;
 const ID3_TEXT_FRAMES = {
@@ -86,8 +86,8 @@ function buildRiffChunk(chunkId: string, ...parts: BytePart[]): Uint8Array {
 export function buildWavFile(
   tags: SampleTags,
   samples: Int16Array = new Int16Array(SAMPLE_RATE_HZ),
-  sampleRateHz: number = SAMPLE_RATE_HZ,
   formatTag: number = PCM_FORMAT_TAG,
+  sampleRateHz: number = SAMPLE_RATE_HZ,
 ): Uint8Array {
   const rates = [sampleRateHz, sampleRateHz * 2].flatMap(rate => encodeUint32(rate).reverse());
   return buildRiffChunk(

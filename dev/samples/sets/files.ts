@@ -6,7 +6,7 @@ import type { Services } from '../../../src/shared/services';
 import type { DataStore } from '../../../src/shared/storage';
 import { createPickedFile } from '../../standins/pickedFile';
 import { createTaskContext } from '../../standins/taskContext';
-import { loadSamplePhoto } from '../samplePhotoUrls';
+import type { SampleMedia } from '../sampleMedia';
 
 const SCANS = [
   { name: 'Tenancy agreement', photoNames: ['agreement', 'letter'], ageHours: 0 },
@@ -15,7 +15,11 @@ const SCANS = [
 ];
 const PDF_OPTIONS = { layout: 'document', pageSize: 'a4', quality: 'small' } as const;
 
-export default async function addFileSamples(services: Services, store: DataStore): Promise<void> {
+export default async function addFileSamples(
+  services: Services,
+  store: DataStore,
+  media: SampleMedia,
+): Promise<void> {
   function backdateServices(ageHours: number): Services {
     const time = subHours(services.clock.getTime(), ageHours).getTime();
     return { ...services, clock: { ...services.clock, getTime: () => time } };
@@ -23,7 +27,7 @@ export default async function addFileSamples(services: Services, store: DataStor
 
   for (const { name, photoNames, ageHours } of SCANS) {
     for (const photoName of photoNames) {
-      await addPhoto(services.imageProcessor, store, await loadSamplePhoto(photoName));
+      await addPhoto(services.imageProcessor, store, await media.loadPhoto(photoName));
     }
     await saveScan(
       backdateServices(ageHours),

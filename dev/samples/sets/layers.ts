@@ -4,10 +4,10 @@ import { saveNoteText } from '../../../src/entities/note';
 import { openLayer } from '../../../src/pages/layers/model/layerStore';
 import { generateId } from '../../../src/shared/lib';
 import type { Services } from '../../../src/shared/services';
-import { getStorage } from '../../../src/shared/storage';
+import { getStorage, type DataStore } from '../../../src/shared/storage';
 import { createPickedFile } from '../../standins/pickedFile';
 import { TEST_LAYER_KEY } from '../../testSecrets';
-import { loadSamplePhoto } from '../samplePhotoUrls';
+import type { SampleMedia } from '../sampleMedia';
 
 const NOTES = [
   {
@@ -22,7 +22,11 @@ const NOTES = [
   },
 ];
 
-export default async function addLayerSamples(services: Services): Promise<void> {
+export default async function addLayerSamples(
+  services: Services,
+  _mainStore: DataStore,
+  media: SampleMedia,
+): Promise<void> {
   const layer = await openLayer(services, await getStorage(services), TEST_LAYER_KEY);
   for (const { title, text, ageDays } of NOTES) {
     const time = subDays(services.clock.getTime(), ageDays).getTime();
@@ -33,7 +37,7 @@ export default async function addLayerSamples(services: Services): Promise<void>
       time,
     );
   }
-  const receipt = { name: 'Gift receipt.jpg', bytes: await loadSamplePhoto('receipt') };
+  const receipt = { name: 'Gift receipt.jpg', bytes: await media.loadPhoto('receipt') };
   await importDocument(services, layer, createPickedFile(services.fileSystem, receipt), 'file');
   await layer.release();
 }

@@ -4,7 +4,7 @@ import { generateId } from '../../../src/shared/lib';
 import type { Services } from '../../../src/shared/services';
 import type { DataStore } from '../../../src/shared/storage';
 import { createPickedFile } from '../../standins/pickedFile';
-import { drawCoastPhoto } from '../coastPhotos';
+import type { SampleMedia } from '../sampleMedia';
 
 function buildChecklist(checkedItems: string[], uncheckedItems: string[]): string {
   const items = [
@@ -47,13 +47,17 @@ const NOTES = [
   },
 ];
 
-export default async function addNoteSamples(services: Services, store: DataStore): Promise<void> {
+export default async function addNoteSamples(
+  services: Services,
+  store: DataStore,
+  media: SampleMedia,
+): Promise<void> {
   for (const { ageHours, photoNames = [], isPinned = false, ...text } of NOTES) {
     const noteId = generateId();
     for (const name of photoNames) {
       const file = createPickedFile(services.fileSystem, {
         name,
-        bytes: await drawCoastPhoto(name),
+        bytes: await media.drawCoast(name),
       });
       await addNotePhoto(services, store, noteId, file);
     }

@@ -1,11 +1,10 @@
 import { savedLocationSetting } from '../../../src/entities/saved-location';
 import { remindedPrayersSetting } from '../../../src/pages/sun/model/sunSettings';
-import type { Services } from '../../../src/shared/services';
 import { writeSetting, type DataStore } from '../../../src/shared/storage';
 
 /** Compass uses the same location. */
 export default async function addSunSamples(
-  _services: Services,
+  _services: unknown,
   { database }: DataStore,
 ): Promise<void> {
   await writeSetting(database, savedLocationSetting, {

@@ -12,7 +12,7 @@ const ALARMS: Omit<AlarmDraft, 'snoozeMinutes'>[] = [
 ];
 
 export default async function addTimeSamples(
-  { clock }: Services,
+  { clock }: Pick<Services, 'clock'>,
   { database }: DataStore,
 ): Promise<void> {
   const now = clock.getTime();

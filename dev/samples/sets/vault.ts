@@ -6,8 +6,8 @@ import type { Services } from '../../../src/shared/services';
 import { getStorage, type DataStore } from '../../../src/shared/storage';
 import { createTaskContext } from '../../standins/taskContext';
 import { TEST_PIN } from '../../testSecrets';
-import { importLandscapes } from '../landscapePhotos';
-import { loadSamplePhoto } from '../samplePhotoUrls';
+import { importLandscapes } from '../importLandscapes';
+import type { SampleMedia } from '../sampleMedia';
 
 const SCANS = [
   { name: 'Signed lease', photoName: 'agreement' },
@@ -18,15 +18,16 @@ const PDF_OPTIONS = { layout: 'document', pageSize: 'fit', quality: 'small' } as
 export default async function addVaultSamples(
   services: Services,
   mainStore: DataStore,
+  media: SampleMedia,
 ): Promise<void> {
   if (await hasVaultPin(mainStore.database)) return;
   const storage = await getStorage(services);
   const vault = await openVault(services, storage, await createVault(services, storage, TEST_PIN));
   for (const { name, photoName } of SCANS) {
-    await addPhoto(services.imageProcessor, mainStore, await loadSamplePhoto(photoName));
+    await addPhoto(services.imageProcessor, mainStore, await media.loadPhoto(photoName));
     const request = { name, options: PDF_OPTIONS };
     await saveScanToVault(services, { mainStore, vault }, request, createTaskContext());
   }
-  await importLandscapes(services, vault, range(1873, 1878));
+  await importLandscapes(services, vault, media, range(1873, 1878));
   await vault.release();
 }
