@@ -1,9 +1,10 @@
 // Runs every step of a phone build that needs neither Xcode nor the Android SDK.
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { dependencies } from '../package.json';
+import { printBundleContent, readBundleSources, type BundleSource } from './bundleContent';
 
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
@@ -18,7 +19,6 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const autolinkingSchema = z.object({
   dependencies: z.record(z.string(), z.object({ platforms: z.record(z.string(), z.unknown()) })),
 });
@@ -61,11 +61,10 @@ function checkCodegen(platform: Platform): void {
   console.log(`${platform}: codegen passed`);
 }
 
-function checkBundleSources(sourceMapPath: string): void {
-  const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(sourceMapPath, 'utf8')));
-  const sourcePaths = sources.map(source => path.relative('.', source));
+function checkBundleSources(sources: BundleSource[]): void {
+  const sourcePaths = sources.map(source => source.path);
   // Guards against a path format in which the search below would match nothing.
-  if (!sourcePaths.includes('index.js')) throw new Error(`${sourceMapPath} lacks index.js`);
+  if (!sourcePaths.includes('index.js')) throw new Error('sources lacks index.js');
   const devPaths = sourcePaths.filter(source =>
     DEV_DIRECTORIES.includes(source.split(path.sep)[0]),
   );
@@ -82,6 +81,10 @@ function compileBytecode(bundlePath: string): void {
   runCommand(path.resolve('node_modules/hermes-compiler/hermesc', hermescPath), args);
 }
 
+function formatFileSize(filePath: string): string {
+  return `${(statSync(filePath).size / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+}
+
 function checkReleaseBundle(platform: Platform): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -96,10 +99,13 @@ function checkReleaseBundle(platform: Platform): void {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, `assets-${platform}`)}`,
   );
-  checkBundleSources(sourceMapPath);
+  const sources = readBundleSources(bundlePath, sourceMapPath);
+  checkBundleSources(sources);
   compileBytecode(bundlePath);
-  const sizeMegabytes = (statSync(bundlePath).size / BYTES_PER_MEGABYTE).toFixed(1);
-  console.log(`${platform}: ${sizeMegabytes} MB release bundle compiles and has no dev tooling`);
+  console.log(`${platform}: the release bundle compiles and has no dev tooling`);
+  console.log(`${platform}: ${formatFileSize(`${bundlePath}.hbc`)} of unoptimised bytecode`);
+  console.log(`${platform}: ${formatFileSize(bundlePath)} of JavaScript, made up of`);
+  printBundleContent(sources);
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
