@@ -1,6 +1,6 @@
+import { lazy } from 'react';
 import type { ScreenMap } from '../../shared/navigation';
-import { LifetimeScreen } from './ui/LifetimeScreen';
 
 export { LifetimeGate } from './ui/LifetimeGate';
 
-export const lifetimeScreens: ScreenMap = { Lifetime: LifetimeScreen };
+export const lifetimeScreens: ScreenMap = { Lifetime: lazy(() => import('./ui/LifetimeScreen')) };

@@ -8,7 +8,7 @@ import { lifetimeLocales } from '../locales';
 import { LifetimeSummary } from './LifetimeSummary';
 import { OfferScreen } from './OfferScreen';
 
-export function LifetimeScreen(): ReactNode {
+export default function LifetimeScreen(): ReactNode {
   const t = useTranslate(lifetimeLocales);
   const { formatDate } = useFormatter();
   const entitlement = useEntitlement();
