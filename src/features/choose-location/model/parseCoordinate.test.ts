@@ -1,4 +1,4 @@
-import { parseCoordinate } from './parseCoordinate';
+import { normalizeHemisphere, parseCoordinate } from './parseCoordinate';
 
 it.each([
   ['51.5', 'latitude', 51.5],
@@ -28,4 +28,12 @@ it.each([
   ['1e2', 'longitude'],
 ] as const)('rejects %j as a %s', (text, axis) => {
   expect(parseCoordinate(text, axis)).toBeNull();
+});
+
+it.each([
+  ['13,4 o', { E: 'O', W: 'W' }, 13.4],
+  ['13,4 O', { E: 'E', W: 'O' }, -13.4],
+  ['13,4 W', { E: 'E', W: 'O' }, -13.4],
+])('reads %j with the translated labels %j as %d', (text, labels, expected) => {
+  expect(parseCoordinate(normalizeHemisphere(text, labels), 'longitude')).toBe(expected);
 });

@@ -25,3 +25,12 @@ export function parseCoordinate(text: string, axis: Axis): number | null {
   if (letter === negativeLetter) return -Math.abs(degrees);
   return letter === positiveLetter && degrees >= 0 ? degrees : null;
 }
+
+/** Replaces a translated hemisphere label at the end of `text` with its key: N, S, E or W. */
+export function normalizeHemisphere(text: string, labelsByLetter: Record<string, string>): string {
+  const upperText = text.trim().toUpperCase();
+  for (const [letter, label] of Object.entries(labelsByLetter)) {
+    if (upperText.endsWith(label.toUpperCase())) return upperText.slice(0, -label.length) + letter;
+  }
+  return text;
+}

@@ -1,3 +1,4 @@
+import mapValues from 'lodash-es/mapValues';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { savedLocationSetting } from '../../../entities/saved-location';
@@ -6,10 +7,11 @@ import { useSetting } from '../../../shared/storage';
 import { spacing } from '../../../shared/theme';
 import { Button, Section, TextField } from '../../../shared/ui';
 import { locationLocales } from '../locales';
-import { parseCoordinate, type Axis } from '../model/parseCoordinate';
+import { normalizeHemisphere, parseCoordinate, type Axis } from '../model/parseCoordinate';
 import { useSaveLocation } from './useSaveLocation';
 
 const AXES: Axis[] = ['latitude', 'longitude'];
+const HEMISPHERE_KEYS = { N: 'north', S: 'south', E: 'east', W: 'west' } as const;
 const PLACEHOLDERS = { latitude: '51.5 N', longitude: '0.12 W' };
 const FRACTION_DIGIT_COUNT = 5;
 const MAX_TEXT_LENGTH = 30;
@@ -25,9 +27,11 @@ export function CoordinatesForm({ onSaved }: { onSaved: () => void }): ReactNode
   const [editedTexts, setEditedTexts] = useState<Partial<Record<Axis, string>>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
 
+  const hemisphereLabels = mapValues(HEMISPHERE_KEYS, key => t(key, { degrees: '' }).trim());
   const getText = (axis: Axis): string =>
     editedTexts[axis] ?? (location ? formatNumber(location[axis], FRACTION_DIGIT_COUNT) : '');
-  const getDegrees = (axis: Axis): number | null => parseCoordinate(getText(axis), axis);
+  const getDegrees = (axis: Axis): number | null =>
+    parseCoordinate(normalizeHemisphere(getText(axis), hemisphereLabels), axis);
 
   function submitCoordinates(): void {
     setIsSubmitted(true);
