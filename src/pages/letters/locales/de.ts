@@ -41,7 +41,7 @@ export default {
   cameraDenied: 'Zum Lesen einer Karte wird die Kamera gebraucht. Es wird kein Bild gespeichert.',
   cameraFailed: 'Die Kamera konnte nicht starten.',
   allowCamera: 'Kamera erlauben',
-  cardSaved: 'Karte gespeichert',
+  cardSaved: 'Gespeichert',
   cardSavedHint:
     'Vergleiche diesen Prüfcode mit dem auf der anderen Karte. Auch deine muss gescannt werden, sonst öffnen sich deine Briefe nicht.',
   showMyCard: 'Meine Karte zeigen',

@@ -41,7 +41,7 @@ export default {
   cameraDenied: 'Cartas necesita la cámara para leer una tarjeta. No se guarda ninguna imagen.',
   cameraFailed: 'No se pudo iniciar la cámara.',
   allowCamera: 'Permitir cámara',
-  cardSaved: 'Tarjeta guardada',
+  cardSaved: 'Guardada',
   cardSavedHint:
     'Comprueba que esta huella es la de su tarjeta. También debe escanear la tuya, o tus cartas no se abrirán.',
   showMyCard: 'Mostrar mi tarjeta',

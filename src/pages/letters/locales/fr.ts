@@ -42,7 +42,7 @@ export default {
     'Lettres a besoin de l’appareil photo pour lire une carte. Aucune image n’est gardée.',
   cameraFailed: 'L’appareil photo n’a pas pu démarrer.',
   allowCamera: 'Autoriser l’accès',
-  cardSaved: 'Carte enregistrée',
+  cardSaved: 'Enregistrée',
   cardSavedHint:
     'Vérifiez que cette empreinte est celle de sa carte. La vôtre doit aussi être scannée, sinon vos lettres ne s’ouvriront pas.',
   showMyCard: 'Afficher ma carte',

@@ -46,7 +46,7 @@ export default {
   deleteFolderMessage: 'Su contenido seguirá en Canciones.',
   newFolder: 'Nueva carpeta',
   folderNameTaken: 'Ya hay una carpeta con este nombre',
-  chooseSongs: 'Elegir canciones',
+  chooseSongs: 'Elegir música',
   playing: 'Sonando',
   position: 'Posición',
   positionValue: '{{position}} de {{duration}}',

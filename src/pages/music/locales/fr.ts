@@ -47,7 +47,7 @@ export default {
   deleteFolderMessage: 'Son contenu reste dans Morceaux.',
   newFolder: 'Nouveau dossier',
   folderNameTaken: 'Un dossier porte déjà ce nom',
-  chooseSongs: 'Choisir des morceaux',
+  chooseSongs: 'Choisir',
   playing: 'Lecture',
   position: 'Position',
   positionValue: '{{position}} sur {{duration}}',

@@ -11,7 +11,7 @@ export default {
   summaryTitle: 'Открыт',
   summary: '«Сейф», «Файлы» и «Фото» блокируются через минуту после выхода из Holdall.',
   unlocking: 'Разблокировка',
-  changePin: 'Сменить PIN-код',
+  changePin: 'Сменить PIN',
   pinChanged: 'PIN-код изменён',
   lockNow: 'Заблокировать',
   recoveryWarning:
