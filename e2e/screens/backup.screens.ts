@@ -7,6 +7,7 @@ import {
   pickFiles,
   pressButton,
   pressControl,
+  suspendFileWrites,
   test,
 } from '../support/app';
 import { getScreenshotPath, takeScreenshot } from '../support/screenshots';
@@ -28,13 +29,6 @@ async function submitRestoreForm(page: Page, passphrase: string, expectedText: s
 function pickBackup(page: Page, buttonName: string, buffer: Buffer) {
   const name = 'Holdall 2026-12-27.holdall';
   return pickFiles(page, buttonName, { name, mimeType: 'application/octet-stream', buffer });
-}
-
-/** Keeps a task in progress, by never reporting the end of a write to the preview's files. */
-function suspendFileWrites(page: Page) {
-  return page.evaluate(() => {
-    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set: () => undefined });
-  });
 }
 
 test('backup and restore', async ({ page }) => {
@@ -103,4 +97,14 @@ test('backup without the PIN', async ({ page }) => {
   await pressButton(page, 'Restore');
   await expect(getHeading(page, 'Restoring')).toBeVisible();
   await takeScreenshot(page, 'restore-progress');
+});
+
+test('backup in progress', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'tab', 'Settings');
+  await pressButton(page, /^Back up/);
+  await suspendFileWrites(page);
+  await submitBackupForm(page, PASSPHRASE);
+  await expect(getHeading(page, 'Sealing the backup')).toBeVisible();
+  await takeScreenshot(page, 'backup-progress');
 });

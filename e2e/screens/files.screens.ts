@@ -1,6 +1,15 @@
-import { expect } from '@playwright/test';
-import { openApp, pressButton, pressControl, test } from '../support/app';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { expect, type Page } from '@playwright/test';
+import { openApp, pickFiles, pressButton, pressControl, test } from '../support/app';
 import { takeScreenshot } from '../support/screenshots';
+
+async function openPdf(page: Page, bytes: Uint8Array) {
+  await openApp(page);
+  await pressButton(page, 'Files');
+  const buffer = Buffer.from(bytes);
+  await pickFiles(page, 'Add', { name: 'Bank statement.pdf', mimeType: 'application/pdf', buffer });
+  await pressButton(page, /^Saved to Files/);
+}
 
 test('no files', async ({ page }) => {
   await openApp(page);
@@ -34,4 +43,21 @@ test('files', async ({ page }) => {
   await pressButton(page, 'Back');
   await page.getByRole('searchbox').fill('passport');
   await takeScreenshot(page, 'files-no-results');
+});
+
+test('damaged PDF', async ({ page }) => {
+  await openPdf(page, Buffer.from('%PDF-1.7'));
+  await expect(page.getByText(/damaged/)).toBeVisible();
+  await takeScreenshot(page, 'files-pdf-damaged');
+});
+
+test('password-protected PDF', async ({ page }) => {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  pdf.encrypt({ userPassword: 'correct horse' });
+  await openPdf(page, await pdf.save());
+  await page.getByLabel('Password', { exact: true }).fill('incorrect horse');
+  await pressButton(page, 'Open');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await takeScreenshot(page, 'files-pdf-password');
 });

@@ -86,3 +86,10 @@ export async function startDrag(locator: Locator, target: { x: number; y: number
   await page.waitForTimeout(holdMs);
   await page.mouse.move(target.x, target.y, { steps: 15 });
 }
+
+/** Keeps a task in progress, by never reporting the end of a write to the preview's files. */
+export function suspendFileWrites(page: Page) {
+  return page.evaluate(() => {
+    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set: () => undefined });
+  });
+}

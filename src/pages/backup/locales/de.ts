@@ -27,7 +27,7 @@ export default {
   readyMessage: 'Bewahre es jetzt außerhalb dieses Handys auf.',
   deliveredTitle: 'Backup abgeschlossen',
   deliveredMessage: 'Prüfe, ob die Datei angekommen ist, und verwahre den Schlüssel sicher.',
-  saveTo: 'Speichern unter…',
+  saveTo: 'Speichern…',
   leaveTitle: 'Backup verwerfen?',
   leaveMessage: 'Du hast es noch nicht gespeichert oder geteilt.',
   restoreTitle: 'Backup laden',

@@ -27,7 +27,7 @@ export default {
   readyMessage: 'Conservez-la ailleurs que sur ce téléphone.',
   deliveredTitle: 'Sauvegarde terminée',
   deliveredMessage: 'Vérifiez que le fichier est bien arrivé et gardez sa clé en lieu sûr.',
-  saveTo: 'Enregistrer dans…',
+  saveTo: 'Enregistrer…',
   leaveTitle: 'Abandonner cette sauvegarde ?',
   leaveMessage: 'Vous ne l’avez encore ni enregistrée ni partagée.',
   restoreTitle: 'Restaurer',

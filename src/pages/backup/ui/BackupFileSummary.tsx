@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
+import { splitExtension } from '../../../shared/lib';
 import { createStyleHook, radii, spacing } from '../../../shared/theme';
 import { Icon, Text } from '../../../shared/ui';
 import { backupLocales } from '../locales';
@@ -17,7 +18,7 @@ export function BackupFileSummary({ file }: { file: BackupFile }): ReactNode {
       </View>
       <View style={styles.labels}>
         <Text variant="rowTitle" numberOfLines={3}>
-          {file.name}
+          {splitExtension(file.name).stem}
         </Text>
         <Text variant="metadata" color="secondaryText">
           {t('introTitle')}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { spacing } from '../../../shared/theme';
@@ -18,14 +18,16 @@ import { BackupFileSummary } from './BackupFileSummary';
 import type { CreatedBackup } from './useBackupCreation';
 import { useBackupDelivery } from './useBackupDelivery';
 
+// Below this window height, in text-scaled points, the message needs the icon's space.
+const MIN_HEIGHT_FOR_ICON = 660;
+
 function DeliveryStatus({ isDelivered }: { isDelivered: boolean }): ReactNode {
   const t = useTranslate(backupLocales);
+  const { height, fontScale } = useWindowDimensions();
+  const icon = isDelivered ? 'interface-essential-lock-shield' : 'interface-essential-floppy-disk';
   return (
     <View aria-live="polite" style={styles.status}>
-      <Icon
-        name={isDelivered ? 'interface-essential-lock-shield' : 'interface-essential-floppy-disk'}
-        size={96}
-      />
+      {height / fontScale >= MIN_HEIGHT_FOR_ICON && <Icon name={icon} size={96} />}
       <Text variant="subheading" align="center" role="heading">
         {t(isDelivered ? 'deliveredTitle' : 'readyTitle')}
       </Text>

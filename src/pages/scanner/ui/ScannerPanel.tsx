@@ -50,10 +50,13 @@ const useStyles = createStyleHook(colors => ({
     gap: spacing.md,
     padding: 14,
   },
-  labels: { flex: 1, minWidth: 80, gap: spacing.xs },
+  // The labels take nearly all spare width, so the action grows only when it wraps.
+  labels: { flex: 1000, minWidth: 80, gap: spacing.xs },
   action: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     minHeight: 36,
     paddingHorizontal: spacing.md,

@@ -17,8 +17,13 @@ import { useMoveAction } from './useMoveAction';
 /** A tool's own entries in a document's menu. */
 export type GetExtraActions = (document: StoredDocument) => SheetAction[];
 
+export interface DocumentAction extends SheetAction {
+  /** A narrow toolbar moves it into a menu. */
+  isSecondary?: boolean;
+}
+
 interface DocumentActions {
-  getActions: (documents: StoredDocument[], extraActions?: SheetAction[]) => SheetAction[];
+  getActions: (documents: StoredDocument[], extraActions?: SheetAction[]) => DocumentAction[];
   shareDocuments: (documents: StoredDocument[]) => void;
   /** Render it anywhere in the screen. */
   actionDialog: ReactNode;
@@ -73,15 +78,21 @@ export function useDocumentActions({
   function getActions(
     documents: StoredDocument[],
     extraActions: SheetAction[] = [],
-  ): SheetAction[] {
-    const renameAction: SheetAction = {
+  ): DocumentAction[] {
+    const renameAction: DocumentAction = {
       icon: 'pencil',
       label: tCommon('rename'),
+      isSecondary: true,
       onPress: () => setRenamedDocument(documents[0]),
     };
     return [
       { icon: 'upload', label: tCommon('share'), onPress: () => shareDocuments(documents) },
-      { icon: 'download', label: t('export'), onPress: () => exportDocuments(documents) },
+      {
+        icon: 'download',
+        label: t('export'),
+        isSecondary: true,
+        onPress: () => exportDocuments(documents),
+      },
       ...(documents.length === 1 ? [renameAction] : []),
       ...extraActions,
       ...getMoveActions(documents),

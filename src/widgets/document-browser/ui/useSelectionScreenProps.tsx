@@ -7,16 +7,17 @@ import {
 import { ALL_ROWS } from '../../../shared/database';
 import { useTranslate } from '../../../shared/i18n';
 import { useStoreMutation } from '../../../shared/storage';
-import { IconButton, type Screen, type SheetAction } from '../../../shared/ui';
+import { IconButton, type Screen } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import type { DocumentSelection } from '../model/useDocumentSelection';
 import { ActionToolbar } from './ActionToolbar';
+import type { DocumentAction } from './useDocumentActions';
 
 /** Returns the header and footer that replace a list's own while documents are selected. */
 export function useSelectionScreenProps(
   { isSelecting, selectedDocuments, selectDocuments, clearSelection }: DocumentSelection,
   filter: DocumentFilter,
-  getActions: (documents: StoredDocument[]) => SheetAction[],
+  getActions: (documents: StoredDocument[]) => DocumentAction[],
 ): Partial<ComponentProps<typeof Screen>> {
   const t = useTranslate(documentBrowserLocales);
   const selectAll = useStoreMutation([], async ({ database }) =>

@@ -1,7 +1,7 @@
 import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTranslate } from '../../../../shared/i18n';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import type { ScreenProps } from '../../../../shared/navigation';
 import { spacing } from '../../../../shared/theme';
 import {
@@ -26,6 +26,8 @@ import { SaveSheet } from './SaveSheet';
 import { useScanOutput, type ScanOutput } from './useScanOutput';
 
 const NEIGHBOR_PAGE_WIDTH = 38;
+// In a narrower window, a translation of "Save PDF" would push its button onto a second row.
+const MIN_WIDTH_FOR_FULL_LABEL = 375;
 
 interface PageReviewProps extends ScreenProps<'ScannerReview'> {
   draft: Scan;
@@ -35,6 +37,8 @@ interface PageReviewProps extends ScreenProps<'ScannerReview'> {
 
 function PageReview({ draft, output, onAddPage, navigation, route }: PageReviewProps): ReactNode {
   const t = useTranslate(scannerLocales);
+  const tCommon = useTranslate(commonLocales);
+  const { width } = useWindowDimensions();
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   const { pages } = draft;
   const pageIndex = Math.max(
@@ -42,6 +46,7 @@ function PageReview({ draft, output, onAddPage, navigation, route }: PageReviewP
     pages.findIndex(({ id }) => id === route.params?.pageId),
   );
   const position = { number: pageIndex + 1, total: pages.length };
+  const saveLabel = width < MIN_WIDTH_FOR_FULL_LABEL ? tCommon('save') : t('savePdf');
   const showPage = (index: number): void => navigation.setParams({ pageId: pages.at(index)?.id });
 
   return (
@@ -67,7 +72,7 @@ function PageReview({ draft, output, onAddPage, navigation, route }: PageReviewP
               accessibilityLabel={t('addPage')}
               onPress={onAddPage}
             />
-            <Button label={t('savePdf')} onPress={() => setIsSaveSheetOpen(true)} />
+            <Button label={saveLabel} onPress={() => setIsSaveSheetOpen(true)} />
           </ButtonRow>
         </>
       }
