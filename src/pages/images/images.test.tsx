@@ -39,14 +39,14 @@ it('refuses a damaged photo', async () => {
 it('shows the next photo after a deletion in the viewer', async () => {
   await importPhotos();
   await pressButton('Saved to Images, Open');
-  const pager = await screen.findByRole('slider', { name: 'receipt.jpg, 1 of 3' });
+  const pager = await screen.findByRole('adjustable', { name: 'receipt.jpg, 1 of 3' });
   await act(async () =>
     fireEvent(pager, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
   );
   await pressButton('Delete');
   await screen.findByText('Delete “invoice.jpg”?');
   await pressButton('Delete');
-  expect(await screen.findByRole('slider', { name: 'letter.jpg, 2 of 2' })).toBeVisible();
+  expect(await screen.findByRole('adjustable', { name: 'letter.jpg, 2 of 2' })).toBeVisible();
 });
 
 it('shares the selected photos', async () => {

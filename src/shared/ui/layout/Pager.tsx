@@ -60,7 +60,8 @@ export function Pager({
     <GestureDetector gesture={swipe}>
       <View
         accessible
-        role="slider"
+        // iOS derives no trait from role="slider", so VoiceOver would send no actions.
+        accessibilityRole="adjustable"
         aria-label={label}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
