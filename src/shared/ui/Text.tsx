@@ -20,12 +20,15 @@ export function Text({
   color = 'text',
   align,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: TextProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike `View`, the native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...textProps}
       style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
     />
