@@ -19,7 +19,8 @@ function OverlayPortal({ children, onClose }: OverlayProps): ReactNode {
   useOverlayRegistration();
   useBackHandler(true, onClose);
   useLayoutEffect(() => {
-    KeyboardController.dismiss();
+    // `dismiss` is queued and blurs whichever input has the focus by then, even an `autoFocus` child.
+    if (KeyboardController.isVisible()) KeyboardController.dismiss();
   }, []);
 
   // The portal renders at the app's root, so contexts that a screen can override are passed on.
