@@ -85,7 +85,13 @@ it('brings back identical content', async () => {
   await move('intoVault');
   await move('outOfVault');
   expect(await readContent(mainStore)).toEqual(expectedContent);
-  expect(countMediaFiles()).toBe(expectedContent.length);
+});
+
+it('leaves no copy behind after a round trip', async () => {
+  const expectedFileCount = countMediaFiles();
+  await move('intoVault');
+  await move('outOfVault');
+  expect(countMediaFiles()).toBe(expectedFileCount);
 });
 
 it('moves nothing when it is cancelled', async () => {
@@ -134,6 +140,17 @@ describe('saving a scan to the Vault', () => {
 });
 
 describe.each(['intoVault', 'outOfVault'])('an interrupted move %s', direction => {
+  // Each iteration opens the Vault, so its database starts as a copy that is already migrated.
+  beforeEach(async () => {
+    const template = createTestDevice();
+    const { dataDirectory } = await getStorage(template);
+    const bytes = await template.fileSystem.readFile(`${dataDirectory}/main.db`);
+    device.sqlite.openInMemory = async () => {
+      await template.fileSystem.writeFile('/cache/copy.db', bytes);
+      return template.sqlite.openFile('/cache/copy.db');
+    };
+  });
+
   async function runMove(services) {
     const storage = await getStorage(services);
     const openedVault = await openVault(services, storage, vaultKey);
