@@ -52,6 +52,7 @@ const useStyles = createStyleHook(colors => ({
   },
   rootWithAction: { paddingBottom: 0 },
   actions: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
-  content: { flex: 1, alignItems: 'flex-start' },
+  // With `flex: 1`, Yoga would give the text no width of its own in a content-sized parent.
+  content: { flexShrink: 1, alignItems: 'flex-start' },
   message: { alignSelf: 'stretch', paddingTop: 2 },
 }));
