@@ -36,7 +36,7 @@ test('notes', async ({ page }) => {
   await takeScreenshot(page, 'notes-photo-limit');
   await pressButton(page, 'Delete');
   await takeScreenshot(page, 'notes-deleted');
-  await pressButton(page, 'Note deleted, Undo');
+
   await getButton(page, /^Groceries/).click({ delay: 800 });
   await takeScreenshot(page, 'notes-menu');
   await pressButton(page, 'Unpin');

@@ -67,6 +67,16 @@ it('undoes a deletion, including the last keystrokes', async () => {
   expect(await screen.findByText('Keep me')).toBeOnTheScreen();
 });
 
+it('keeps the pin of a note whose whole text is replaced', async () => {
+  await writeNote('Oats');
+  await pressButton('Pin');
+  await screen.findByRole('button', { name: 'Pin', selected: true });
+  await typeText('Note text', '');
+  await screen.findByText('Saved as you type');
+  await typeText('Note text', '<html><p>Rye</p></html>');
+  expect(await screen.findByRole('button', { name: 'Pin', selected: true })).toBeOnTheScreen();
+});
+
 it('shares a note as text', async () => {
   const device = await writeNote('Train at <b>08:12</b>');
   await typeText('Title', 'Coast');

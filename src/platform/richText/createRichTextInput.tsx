@@ -102,6 +102,8 @@ export function createRichTextInput(
     const isLoadedRef = useRef(false);
     // The library replaces its content whenever `defaultValue` changes.
     const [mountHtml] = useState(initialHtml);
+    // Its web build destroys the editor whenever `placeholder` changes.
+    const [mountPlaceholder] = useState(placeholder);
 
     useImperativeHandle(ref, () => ({
       focus: () => editorRef.current?.focus(),
@@ -124,7 +126,7 @@ export function createRichTextInput(
         ref={editorRef}
         accessibilityLabel={label}
         defaultValue={mountHtml}
-        placeholder={placeholder}
+        placeholder={mountPlaceholder}
         autoFocus={autoFocus}
         scrollEnabled={false}
         linkRegex={null}

@@ -1,7 +1,7 @@
 import { runWithMediaRollback, type DataStore, type MediaStore } from '../../../shared/storage';
 import type { Note, PhotoPaths } from './note';
 import { writePhotoFiles, type PhotoBytes } from './notePhotos';
-import { findNote, insertPhoto, setNotePinned, upsertNoteText } from './noteRepository';
+import { findNote, insertPhoto, upsertNoteText } from './noteRepository';
 
 /** Held in memory for Undo, so that nothing of a deleted note stays on disk. */
 export interface DeletedNote {
@@ -38,7 +38,6 @@ export function restoreNote(store: DataStore, { note, photos }: DeletedNote): Pr
     for (const photo of photos) writtenPhotos.push(await writePhotoFiles(media, photo));
     await store.database.runTransaction(async transaction => {
       await upsertNoteText(transaction, note);
-      await setNotePinned(transaction, note.id, note.isPinned);
       for (const paths of writtenPhotos) await insertPhoto(transaction, note.id, paths);
     });
   });

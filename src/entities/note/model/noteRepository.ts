@@ -79,10 +79,13 @@ export function deleteNoteIfEmpty(database: SqlExecutor, id: string): Promise<vo
   );
 }
 
-/** Leaves the row untouched if the text is the same, so that reading a note does not reorder it. */
+/**
+ * Leaves the row untouched if the text is the same, so that reading a note does not reorder it.
+ * `isPinned` and `createdAt` apply only to a new row.
+ */
 export function upsertNoteText(
   database: SqlExecutor,
-  note: Omit<Note, 'isPinned' | 'photos'>,
+  { isPinned = false, ...note }: Omit<Note, 'isPinned' | 'photos'> & { isPinned?: boolean },
 ): Promise<void> {
   const title = note.title.trim();
   const sanitizedHtml = sanitizeNoteHtml(note.bodyHtml);
@@ -90,13 +93,23 @@ export function upsertNoteText(
   const bodyHtml = plainText === '' ? '' : sanitizedHtml;
   const searchText = buildSearchText([title, plainText]);
   return database.execute(
-    `INSERT INTO notes (id, created_at, updated_at, title, plain_text, search_text, body_html)
-    VALUES (?, ?, ?, ?, ?, ?, ?)
+    `INSERT INTO notes
+       (id, is_pinned, created_at, updated_at, title, plain_text, search_text, body_html)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
     ON CONFLICT (id) DO UPDATE SET updated_at = excluded.updated_at, title = excluded.title,
       plain_text = excluded.plain_text, search_text = excluded.search_text,
       body_html = excluded.body_html
     WHERE title <> excluded.title OR body_html <> excluded.body_html`,
-    [note.id, note.createdAt, note.updatedAt, title, plainText, searchText, bodyHtml],
+    [
+      note.id,
+      Number(isPinned),
+      note.createdAt,
+      note.updatedAt,
+      title,
+      plainText,
+      searchText,
+      bodyHtml,
+    ],
   );
 }
 
@@ -104,7 +117,7 @@ export function upsertNoteText(
 export function saveNoteText(
   database: Database,
   id: string,
-  text: NoteText,
+  text: NoteText & { isPinned?: boolean },
   time: number,
 ): Promise<void> {
   return database.runTransaction(async transaction => {

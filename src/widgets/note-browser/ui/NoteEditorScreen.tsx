@@ -35,8 +35,12 @@ function NoteEditor({ noteId, note }: NoteEditorProps): ReactNode {
     title: initialNote?.title ?? '',
     bodyHtml: initialNote?.bodyHtml ?? '',
   };
+  // Clearing the text deletes the row. The next keystroke creates it again, with its pin.
+  const [isPinned, setIsPinned] = useState(false);
+  if (note && note.isPinned !== isPinned) setIsPinned(note.isPinned);
+
   const draft = useAutosavedDraft(NOTES_RESOURCE, initialText, ({ database }, text) =>
-    saveNoteText(database, noteId, text, clock.getTime()),
+    saveNoteText(database, noteId, { ...text, isPinned }, clock.getTime()),
   );
   const photos = note?.photos ?? [];
   const { requestPhoto, importPastedImages, photoDialogs } = usePhotoImport(noteId, photos.length);

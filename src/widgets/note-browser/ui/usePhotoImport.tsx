@@ -7,10 +7,11 @@ import {
   PhotoLimitError,
 } from '../../../entities/note';
 import { useFileImport } from '../../../features/import-files';
-import { commonLocales, useTranslate } from '../../../shared/i18n';
+import { useTranslate } from '../../../shared/i18n';
 import { useServices, type PickedFile } from '../../../shared/services';
-import { ActionSheet, useConfirm, usePlayHaptic, useToast } from '../../../shared/ui';
+import { ActionSheet, usePlayHaptic, useToast } from '../../../shared/ui';
 import { noteBrowserLocales } from '../locales';
+import { useTakePhoto } from './useTakePhoto';
 
 interface PhotoImport {
   /** Offers the camera and the library, or says that the note is full. */
@@ -18,35 +19,6 @@ interface PhotoImport {
   importPastedImages: (images: PickedFile[]) => void;
   /** Render it anywhere in the screen. */
   photoDialogs: ReactNode;
-}
-
-/** Returns a function that resolves with one photo, or with none after explaining a refusal. */
-function useTakePhoto(): () => Promise<PickedFile[]> {
-  const t = useTranslate(noteBrowserLocales);
-  const tCommon = useTranslate(commonLocales);
-  const { permissions, photoPicker } = useServices();
-  const { showToast } = useToast();
-  const confirm = useConfirm();
-
-  async function offerSettings(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('cameraDeniedTitle'),
-      message: t('cameraDeniedMessage'),
-      confirmLabel: tCommon('openSettings'),
-    });
-    if (isConfirmed) await permissions.openSettings();
-  }
-
-  return async function takePhoto() {
-    const status = await permissions.requestPermission('camera');
-    if (status === 'granted') {
-      const photo = await photoPicker.takePhoto({ maxDimension: PHOTO_MAX_DIMENSION });
-      return photo ? [photo] : [];
-    }
-    if (status === 'unavailable') showToast({ message: t('cameraUnavailable'), tone: 'info' });
-    else await offerSettings();
-    return [];
-  };
 }
 
 export function usePhotoImport(noteId: string, photoCount: number): PhotoImport {
