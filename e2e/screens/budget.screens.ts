@@ -20,7 +20,7 @@ test('budget', async ({ page }) => {
   await openApp(page, { samples: ['budget'] });
   await pressButton(page, 'Budget');
   await takeScreenshot(page, 'budget-month');
-  await page.getByLabel('Amount for Coffee').click({ delay: 100 });
+  await page.getByLabel('Amount for Rent').click({ delay: 100 });
   await page.keyboard.press('ControlOrMeta+A');
   await page.keyboard.type('12.345');
   await page.getByRole('alert').scrollIntoViewIfNeeded();

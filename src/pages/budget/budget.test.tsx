@@ -69,7 +69,14 @@ it('starts the next month from an amount that was still being typed', async () =
   expect(await screen.findByText('-£14.00')).toBeVisible();
 });
 
-it('restores a deleted category with Undo', async () => {
+it('says that an invalid amount was not saved when the month is left', async () => {
+  await typeText(FIELD_LABEL, '12.345');
+  await pressButton('Next month');
+  expect(await screen.findByText('The amount for Coffee was not saved')).toBeOnTheScreen();
+});
+
+it('restores the stored amount of a deleted category with Undo', async () => {
+  await typeText(FIELD_LABEL, 'abc');
   await pressButton('Actions for Coffee');
   await pressButton('Delete');
   await screen.findByText(/^Keep track/);

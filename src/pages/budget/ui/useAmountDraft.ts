@@ -7,6 +7,7 @@ import { parseAmount } from '../model/amounts';
 import type { BudgetEntry } from '../model/budgetEntry';
 import { useSaveAmount } from '../model/budgetQueries';
 import { useMoneyFormatter } from './useMoneyFormatter';
+import { useUnsavedAmountToast } from './useUnsavedAmountToast';
 
 const EXAMPLE_AMOUNT = 1250;
 
@@ -24,11 +25,13 @@ export interface AmountDraft {
  * Holds what is typed into a row. A valid amount is saved when editing ends, the row unmounts or
  * the app goes to the background. It is never saved on a key, since "12.34" may become "12.345".
  */
-export function useAmountDraft({ id, amount }: BudgetEntry): AmountDraft {
+export function useAmountDraft(entry: BudgetEntry): AmountDraft {
+  const { id, amount } = entry;
   const t = useTranslate(budgetLocales);
   const { appLifecycle } = useServices();
   const { formatAmount, formatEditableAmount } = useMoneyFormatter();
   const { mutate: saveAmount, error: saveError } = useSaveAmount(id);
+  const showUnsavedToast = useUnsavedAmountToast(entry);
   const [draftText, setDraftText] = useState<string | null>(null);
 
   function saveDraft(): void {
@@ -51,13 +54,17 @@ export function useAmountDraft({ id, amount }: BudgetEntry): AmountDraft {
   }
 
   const saveLatestDraft = useEffectEvent(saveDraft);
+  const closeDraft = useEffectEvent(() => {
+    if (draftText !== null && parseAmount(draftText).failure) showUnsavedToast();
+    else saveDraft();
+  });
   useEffect(() => {
     const unsubscribe = appLifecycle.subscribe(state => {
       if (state === 'background') saveLatestDraft();
     });
     return () => {
       unsubscribe();
-      saveLatestDraft();
+      closeDraft();
     };
   }, [appLifecycle]);
 
