@@ -53,12 +53,22 @@ describe('from a known sender', () => {
     expect(await listInbox(bo)).toHaveLength(1);
   });
 
-  it('stores a letter with a changed byte as failed', async () => {
+  it.each([
+    ['JSON syntax', 0],
+    ['version', 5],
+    ['box', 200],
+  ])('stores a letter with a changed byte in its %s as failed', async (_part, offset) => {
     const file = await sendDraft();
-    const offset = file.bytes.length - 20;
-    file.bytes[offset] = file.bytes[offset] === 0x41 ? 0x42 : 0x41;
+    file.bytes[offset] ^= 0x03;
     await expect(importFile(bo, file)).rejects.toThrow('notForThisPhone');
     expect(await listInbox(bo)).toMatchObject([{ state: 'failed', body: '' }]);
+  });
+
+  it('leaves a damaged letter failed after a scan', async () => {
+    const file = await sendDraft();
+    await Promise.allSettled([importFile(bo, { ...file, bytes: file.bytes.slice(0, -10) })]);
+    await scanCard(bo, ada);
+    expect(await listInbox(bo)).toMatchObject([{ state: 'failed' }]);
   });
 
   it('stores our own letter as failed', async () => {

@@ -34,11 +34,28 @@ const plaintextSchema = z.object({
 
 export type LetterFile = z.infer<typeof letterFileSchema>;
 
-/** Identifies a letter by its content. Throws `LetterRefusedError` for any other file. */
+/** One changed byte can break the JSON, but at most one of the field names. */
+function hasLetterFieldNames(text: string): boolean {
+  return (
+    Object.keys(letterFileSchema.shape).filter(name => !text.includes(`"${name}"`)).length <= 1
+  );
+}
+
+/**
+ * Identifies a letter by its content. Throws `LetterRefusedError` for any other file. For a letter
+ * with damaged JSON, the result holds the whole text in `box` and never opens.
+ */
 export function parseLetterFile(bytes: Uint8Array): LetterFile {
-  const { data: file } = letterFileSchema.safeParse(parseJson(legacyHookDecode(bytes)));
-  if (!file) throw new LetterRefusedError('notLetter');
-  if (file.v > FORMAT_VERSION) throw new LetterRefusedError('newerVersion');
+  const text = legacyHookDecode(bytes);
+  const { data: file } = letterFileSchema.safeParse(parseJson(text));
+  if (!file) {
+    if (!hasLetterFieldNames(text)) throw new LetterRefusedError('notLetter');
+    return { v: FORMAT_VERSION, from: '', nonce: '', box: text };
+  }
+  // A file that differs from this version only in `v` cannot be told from one with a changed byte.
+  if (file.v > FORMAT_VERSION && !decodeEnvelope({ ...file, v: FORMAT_VERSION })) {
+    throw new LetterRefusedError('newerVersion');
+  }
   return file;
 }
 

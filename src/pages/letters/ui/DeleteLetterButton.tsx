@@ -8,19 +8,19 @@ import { deleteLetter } from '../model/letterRepository';
 
 interface DeleteLetterButtonProps {
   letterId: string;
-  onBeforeDelete?: () => void;
+  onDeleted?: () => void;
 }
 
 /** Deletes the letter after a confirmation, then closes the screen. */
-export function DeleteLetterButton({
-  letterId,
-  onBeforeDelete,
-}: DeleteLetterButtonProps): ReactNode {
+export function DeleteLetterButton({ letterId, onDeleted }: DeleteLetterButtonProps): ReactNode {
   const t = useTranslate(lettersLocales);
   const tCommon = useTranslate(commonLocales);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const { mutate: changeLetters } = useChangeLetters(() => navigation.goBack());
+  const { mutate: changeLetters } = useChangeLetters(() => {
+    onDeleted?.();
+    navigation.goBack();
+  });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -29,9 +29,7 @@ export function DeleteLetterButton({
       confirmLabel: tCommon('delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    onBeforeDelete?.();
-    changeLetters(transaction => deleteLetter(transaction, letterId));
+    if (isConfirmed) changeLetters(transaction => deleteLetter(transaction, letterId));
   }
 
   return <IconButton icon="trash" label={t('deleteLetter')} onPress={confirmDeletion} />;

@@ -1,17 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
+import { SaveErrorNotice, useAutosavedDraft } from '../../../../features/autosave-draft';
 import { useFormatter, useTranslate } from '../../../../shared/i18n';
-import { useAppNavigation, type ScreenProps } from '../../../../shared/navigation';
+import type { ScreenProps } from '../../../../shared/navigation';
+import { useServices } from '../../../../shared/services';
 import { useStoreQuery } from '../../../../shared/storage';
 import { createStyleHook, spacing, typography } from '../../../../shared/theme';
-import {
-  Button,
-  Notice,
-  QueryScreen,
-  Screen,
-  useInputAppearance,
-  useToast,
-} from '../../../../shared/ui';
+import { Notice, QueryScreen, Screen, useInputAppearance } from '../../../../shared/ui';
 import { lettersLocales } from '../../locales';
 import { listCorrespondents } from '../../model/correspondentRepository';
 import {
@@ -20,46 +15,10 @@ import {
   type Correspondent,
   type LetterDraft,
 } from '../../model/letter';
-import { findLetter } from '../../model/letterRepository';
-import { shareDraft } from '../../model/shareLetter';
+import { findLetter, saveDraft } from '../../model/letterRepository';
 import { DeleteLetterButton } from '../DeleteLetterButton';
-import { useLettersMutation } from '../useLettersMutation';
 import { RecipientField } from './RecipientField';
-import { useDraftEditor } from './useDraftEditor';
-
-interface SealButtonProps {
-  draft: LetterDraft;
-  recipient: Correspondent | undefined;
-}
-
-function SealButton({ draft, recipient }: SealButtonProps): ReactNode {
-  const t = useTranslate(lettersLocales);
-  const navigation = useAppNavigation();
-  const { showToast } = useToast();
-  const sealing = useLettersMutation(
-    (context, person: Correspondent) => shareDraft(context, person, draft),
-    isShared => {
-      if (!isShared) return;
-      showToast({ message: t('sealed') });
-      navigation.goBack();
-    },
-  );
-
-  function sealDraft(): void {
-    if (recipient) sealing.mutate(recipient);
-    else showToast({ message: t('recipientRequired'), tone: 'info' });
-  }
-
-  const isBodyValid = draft.body.trim() !== '' && draft.body.length <= MAX_BODY_LENGTH;
-  return (
-    <Button
-      icon="lock"
-      label={t('sealAndShare')}
-      isDisabled={!isBodyValid || sealing.isPending}
-      onPress={sealDraft}
-    />
-  );
-}
+import { SealButton } from './SealButton';
 
 interface DraftScreenProps {
   initialDraft: LetterDraft;
@@ -71,8 +30,17 @@ function DraftScreen({ initialDraft, correspondents }: DraftScreenProps): ReactN
   const { formatNumber } = useFormatter();
   const styles = useStyles();
   const inputAppearance = useInputAppearance();
-  const { draft, updateDraft, cancelPendingSave } = useDraftEditor(initialDraft);
+  const { clock } = useServices();
+  const [draft, setDraft] = useState(initialDraft);
+  const autosave = useAutosavedDraft(LETTERS_RESOURCE, draft, ({ database }, changedDraft) =>
+    saveDraft(database, changedDraft, clock.getTime()),
+  );
   const recipient = correspondents.find(({ id }) => id === draft.correspondentId);
+
+  function updateDraft(changes: Partial<LetterDraft>): void {
+    autosave.updateDraft(changes);
+    setDraft(autosave.getDraft());
+  }
 
   return (
     <Screen
@@ -80,7 +48,7 @@ function DraftScreen({ initialDraft, correspondents }: DraftScreenProps): ReactN
       layout="fixed"
       actions={
         draft.body !== '' && (
-          <DeleteLetterButton letterId={draft.id} onBeforeDelete={cancelPendingSave} />
+          <DeleteLetterButton letterId={draft.id} onDeleted={autosave.closeDraft} />
         )
       }
       subheader={
@@ -90,8 +58,11 @@ function DraftScreen({ initialDraft, correspondents }: DraftScreenProps): ReactN
           onChange={correspondentId => updateDraft({ correspondentId })}
         />
       }
-      footer={<SealButton draft={draft} recipient={recipient} />}
+      footer={<SealButton draft={draft} recipient={recipient} onSealed={autosave.closeDraft} />}
     >
+      {autosave.saveError && (
+        <SaveErrorNotice error={autosave.saveError} onRetry={autosave.flushDraft} />
+      )}
       {draft.body.length > MAX_BODY_LENGTH && (
         <Notice isError message={t('bodyTooLong', { limit: formatNumber(MAX_BODY_LENGTH) })} />
       )}
