@@ -2,8 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { articlesTool } from '.';
 import { buildSamplePage, SAMPLE_PAGES } from '../../../dev/samples/reading/sampleTexts';
 import { findHeading, openTool, pressButton, typeText } from '../../../dev/testing/renderApp';
+import { createTestDevice } from '../../../dev/testing/testDevice';
 import { openTestStore } from '../../../dev/testing/testStore';
 import { encodeUtf8 } from '../../shared/lib';
+import { storeArticle } from './model/storeArticle';
 
 const [SOURDOUGH_FILE, ...OTHER_FILES] = SAMPLE_PAGES.map(page => ({
   name: 'page.html',
@@ -37,8 +39,12 @@ it('searches the list by site name', async () => {
 });
 
 it('offers articles to the search of the whole app', async () => {
-  const { database } = await openTestStore(await importFiles(SOURDOUGH_FILE, ...OTHER_FILES));
-  expect(await articlesTool.searchRecords(database, 'warehouses', 5)).toMatchObject([
+  const device = createTestDevice();
+  const store = await openTestStore(device);
+  const file = { name: 'page.html', absolutePath: '/cache/content', fingerprint: 'a' };
+  await device.fileSystem.writeFile(file.absolutePath, OTHER_FILES[1].bytes);
+  await storeArticle(device, store, file, new AbortController().signal);
+  expect(await articlesTool.searchRecords(store.database, 'warehouses', 5)).toMatchObject([
     { title: 'The night train is back', target: { name: 'ArticleReader' } },
   ]);
 });

@@ -69,7 +69,7 @@ it('keeps only embedded images', async () => {
   expect(html.match(/<img[^>]*>/g)).toEqual(['<img src="data:image/png;base64,AQID">']);
 });
 
-it.each(['\n', '\r\n'])('reads MHTML without an extension and with %j line ends', async lineEnd => {
+it.each(['\n', '\r\n', '\r'])('reads extensionless MHTML with %j line ends', async lineEnd => {
   expect(await extract(MHTML.replaceAll('\n', lineEnd), 'utf8', 'Tides')).toMatchObject({
     title: 'Море',
     siteName: 'news.example',

@@ -3,6 +3,7 @@ import quotedPrintable from 'quoted-printable';
 import { decodeBase64 } from '../../../entities/reading-markup';
 
 const MAX_HEADER_BYTES = 16_384;
+const FIRST_LINE_WITH_BARE_CR = /^[^\r\n]*\r(?!\n)/;
 
 export interface MimePart {
   mediaType: string;
@@ -12,6 +13,12 @@ export interface MimePart {
   /** The `cid:` address of the part. */
   contentIdUrl: string;
   decodeBody: () => Uint8Array;
+}
+
+/** Returns one character for each byte, with LF in place of CR if CR ends the archive's lines. */
+function decodeArchive(bytes: Uint8Array): string {
+  const text = latin1toString(bytes);
+  return FIRST_LINE_WITH_BARE_CR.test(text) ? text.replaceAll('\r', '\n') : text;
 }
 
 /** `text` holds one character for each byte. */
@@ -55,10 +62,10 @@ function parsePart(text: string): MimePart {
 
 /** Returns the parts of an MHTML archive, or null if `bytes` has no multipart header. */
 export function parseMhtml(bytes: Uint8Array): MimePart[] | null {
-  const { headers } = splitEntity(latin1toString(bytes.subarray(0, MAX_HEADER_BYTES)).trimStart());
+  const { headers } = splitEntity(decodeArchive(bytes.subarray(0, MAX_HEADER_BYTES)).trimStart());
   const boundary = getContentTypeParameter(headers, 'boundary');
   if (boundary === undefined || headers.startsWith('<')) return null;
-  return latin1toString(bytes)
+  return decodeArchive(bytes)
     .split(`\n--${boundary}`)
     .slice(1)
     .filter(text => !text.startsWith('--'))
