@@ -35,7 +35,11 @@ test('calculator', async ({ page }) => {
   await takeScreenshot(page, 'calculator-ambiguous');
   await pressButtons(page, ['1250', 'More']);
   await takeScreenshot(page, 'calculator-menu');
-  await pressButtons(page, ['Copy result', 'History']);
+  await pressButton(page, 'Copy result');
+  await pasteText(page, '12 apples');
+  await takeScreenshot(page, 'calculator-paste-refused');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await pressButton(page, 'History');
   await takeScreenshot(page, 'calculator-history');
   await pressButtons(page, ['Clear history', 'Delete']);
   await takeScreenshot(page, 'calculator-history-empty');

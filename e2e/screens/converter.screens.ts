@@ -1,5 +1,8 @@
+import { expect } from '@playwright/test';
 import { openApp, pressButton, pressControl, test } from '../support/app';
 import { takeScreenshot } from '../support/screenshots';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test('converter', async ({ page }) => {
   await openApp(page);
@@ -16,4 +19,11 @@ test('converter', async ({ page }) => {
   await pressControl(page, 'radio', 'Temperature');
   for (const name of ['Change sign', ...'300']) await pressButton(page, name);
   await takeScreenshot(page, 'converter-error');
+
+  await pressButton(page, 'To Fahrenheit');
+  await page.getByRole('searchbox').fill('mmHg');
+  await pressControl(page, 'radio', /^millimetres of mercury/);
+  await expect(page.getByRole('radio', { name: 'Pressure' })).toBeInViewport({ ratio: 1 });
+  await pressButton(page, 'Copy result');
+  await takeScreenshot(page, 'converter-copied');
 });

@@ -14,9 +14,11 @@ it('stores a calculation with all the digits of its result', async () => {
 
 it('drops the oldest entry beyond the limit', async () => {
   const { database } = await openTestStore();
-  for (let time = 0; time <= MAX_HISTORY_LENGTH; time++) {
-    await addHistoryEntry(database, calculation, time);
-  }
+  await database.execute(
+    'INSERT INTO calculations (calculation_json, created_at) SELECT ?, value FROM json_each(?)',
+    [JSON.stringify(calculation), JSON.stringify([...Array(MAX_HISTORY_LENGTH).keys()])],
+  );
+  await addHistoryEntry(database, calculation, MAX_HISTORY_LENGTH);
   const oldestEntries = await listHistory(database, { offset: MAX_HISTORY_LENGTH - 1, limit: 5 });
   expect(oldestEntries.map(entry => entry.createdAt)).toEqual([1]);
 });

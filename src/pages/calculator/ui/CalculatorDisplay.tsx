@@ -39,7 +39,7 @@ export function CalculatorDisplay({
       {evaluation?.failure ? (
         <View style={styles.result}>
           <Text
-            variant="rowTitle"
+            variant="smallStrong"
             color={isSubmitted ? 'danger' : 'secondaryText'}
             align="right"
             role="alert"

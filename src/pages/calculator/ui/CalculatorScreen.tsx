@@ -50,6 +50,7 @@ export default function CalculatorScreen(): ReactNode {
     <Screen
       title={t('title')}
       layout="fixed"
+      toastPosition="top"
       actions={
         <>
           <IconButton icon="clock" label={t('history')} onPress={() => setIsHistoryOpen(true)} />

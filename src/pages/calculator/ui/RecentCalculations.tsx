@@ -21,17 +21,21 @@ export function RecentCalculations(): ReactNode {
     <View style={styles.root} onLayout={handleLayout}>
       <View style={styles.lines}>
         {entries.slice(0, Math.min(fittingCount, MAX_LINE_COUNT)).map(({ id, tokens, result }) => (
-          <Text
-            key={id}
-            variant="metadata"
-            color="secondaryText"
-            align="right"
-            numberOfLines={1}
-            ellipsizeMode="head"
-            style={styles.line}
-          >
-            {`${formatExpression(tokens, separators)} = ${formatResult(result, separators)}`}
-          </Text>
+          <View key={id} accessible style={styles.line}>
+            <Text
+              variant="metadata"
+              color="secondaryText"
+              numberOfLines={1}
+              style={styles.expression}
+            >
+              {formatExpression(tokens, separators)}
+            </Text>
+            <Text
+              variant="metadata"
+              color="secondaryText"
+              style={styles.result}
+            >{` = ${formatResult(result, separators)}`}</Text>
+          </View>
         ))}
       </View>
     </View>
@@ -48,5 +52,7 @@ const styles = StyleSheet.create({
     bottom: spacing.md,
     flexDirection: 'column-reverse',
   },
-  line: { lineHeight: LINE_HEIGHT },
+  line: { flexDirection: 'row', justifyContent: 'flex-end' },
+  expression: { flexShrink: 1, lineHeight: LINE_HEIGHT },
+  result: { lineHeight: LINE_HEIGHT },
 });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { spacing } from '../../../shared/theme';
 import { Chip } from '../../../shared/ui';
@@ -20,13 +20,21 @@ export function CategoryChips({ selectedId, onChange }: CategoryChipsProps): Rea
   const scrollView = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<CategoryId, number>>>({});
   const selectedOffset = offsets[selectedId] ?? 0;
+  const [pressedId, setPressedId] = useState<CategoryId | null>(null);
+  const isAnimated = pressedId === selectedId;
   const isFocused = useIsFocused();
 
   // The unit search can change the category while it covers this screen.
   useEffect(() => {
     if (!isFocused) return;
-    scrollView.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
-  }, [isFocused, selectedOffset]);
+    const x = Math.max(selectedOffset - SELECTED_CHIP_INSET, 0);
+    scrollView.current?.scrollTo({ x, animated: isAnimated });
+  }, [isAnimated, isFocused, selectedOffset]);
+
+  function storeOffset(categoryId: CategoryId, { x, width }: LayoutRectangle): void {
+    // A covered screen can report an empty layout.
+    if (width > 0) setOffsets(previous => ({ ...previous, [categoryId]: x }));
+  }
 
   return (
     <ScrollView
@@ -41,15 +49,16 @@ export function CategoryChips({ selectedId, onChange }: CategoryChipsProps): Rea
       {CATEGORY_IDS.map(categoryId => (
         <View
           key={categoryId}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsets(previous => ({ [categoryId]: layout.x, ...previous }))
-          }
+          onLayout={event => storeOffset(categoryId, event.nativeEvent.layout)}
         >
           <Chip
             role="radio"
             label={t(`category.${categoryId}`)}
             isSelected={categoryId === selectedId}
-            onPress={() => onChange(categoryId)}
+            onPress={() => {
+              setPressedId(categoryId);
+              onChange(categoryId);
+            }}
           />
         </View>
       ))}

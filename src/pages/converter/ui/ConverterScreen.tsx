@@ -40,6 +40,7 @@ export default function ConverterScreen(): ReactNode {
     <Screen
       title={t('title')}
       layout="fixed"
+      toastPosition="top"
       actions={<IconButton icon="clipboard" label={t('paste')} onPress={pasteText} />}
       subheader={
         <CategoryChips
@@ -52,7 +53,12 @@ export default function ConverterScreen(): ReactNode {
         <ConversionPanel pair={pair} input={input} conversion={conversion} onSwap={handleSwap} />
         <OtherUnits pair={pair} inputText={input.inputText} />
       </View>
-      <ConverterKeypad input={input} onSwap={handleSwap} onCopy={copyResult} />
+      <ConverterKeypad
+        input={input}
+        hasResult={!conversion.failure}
+        onSwap={handleSwap}
+        onCopy={copyResult}
+      />
       {ambiguitySheet}
     </Screen>
   );

@@ -29,6 +29,7 @@ export function InputLine({
   const [{ width }, handleLayout] = useLayoutSize();
   const fittingSize = Math.floor(width / ((text.length + 1) * GLYPH_WIDTH_EM));
   const fontSize = width > 0 ? clamp(fittingSize, MIN_FONT_SIZE, MAX_FONT_SIZE) : MAX_FONT_SIZE;
+  const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
 
   return (
     <View style={style} onLayout={handleLayout}>
@@ -37,7 +38,8 @@ export function InputLine({
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
-        onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+        onLayout={scrollToEnd}
+        onContentSizeChange={scrollToEnd}
       >
         <Text
           aria-label={accessibilityLabel}
