@@ -18,7 +18,8 @@ import { journalLocales } from '../locales';
 import { JOURNAL_RESOURCE, useJournalDay, type JournalDay } from '../model/journalQueries';
 import { saveEntry, type EntryContent } from '../model/journalRepository';
 import { DateButton } from './DateButton';
-import { useChangeDate, useDeleteEntry } from './entryActions';
+import { useChangeDate } from './useChangeDate';
+import { useDeleteEntry } from './useDeleteEntry';
 
 function EntryEditor({ date, entry }: JournalDay): ReactNode {
   const t = useTranslate(journalLocales);

@@ -47,11 +47,14 @@ export default function JournalScreen({ navigation }: ScreenProps<'Journal'>): R
       layout="fullBleed"
       actions={
         <>
-          <IconButton
-            icon={isSearching ? 'close' : 'search'}
-            label={isSearching ? t('closeSearch') : tCommon('search')}
-            onPress={toggleSearch}
-          />
+          {(isSearching || !hasNoEntries) && (
+            <IconButton
+              icon="search"
+              label={isSearching ? t('closeSearch') : tCommon('search')}
+              isSelected={isSearching}
+              onPress={toggleSearch}
+            />
+          )}
           <IconButton
             icon="calendar"
             label={t('calendar')}

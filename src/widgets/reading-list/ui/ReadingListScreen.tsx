@@ -16,6 +16,7 @@ import {
   PagedList,
   Screen,
   SearchField,
+  useBackHandler,
   type IconName,
 } from '../../../shared/ui';
 import { readingListLocales } from '../locales';
@@ -66,6 +67,7 @@ export function ReadingListScreen({
   const { data: count } = useReadingItemCount(filter);
   const { openMenu, menuSheets } = useItemMenu();
   const { importFiles, importDialog } = useReadingImport(importOptions);
+  useBackHandler(searchText !== null, () => setSearchText(null));
 
   const isFiltered = filter.searchText !== '' || itemIds !== undefined;
   const hasNoItems = !isFiltered && items.data?.length === 0 && !items.isPlaceholderData;
