@@ -1,10 +1,10 @@
 import { readFile, stat } from 'node:fs/promises';
 import { contactsLocales } from '../../src/pages/contacts/locales';
 import { parseVcardFile } from '../../src/pages/contacts/model/vcard/parseVcardFile';
+import { VcardFileError } from '../../src/pages/contacts/model/vcard/vcardErrors';
 import {
   MAX_CARD_COUNT,
   MAX_VCARD_FILE_BYTES,
-  VcardFileError,
 } from '../../src/pages/contacts/model/vcard/vcardLimits';
 import { getTranslate } from '../../src/shared/i18n';
 

@@ -5,7 +5,8 @@ import { readPickedFile } from '../../../shared/storage';
 import { listContacts, saveContact } from './contactRepository';
 import { DuplicateIndex } from './duplicateIndex';
 import { parseVcardFile } from './vcard/parseVcardFile';
-import { MAX_VCARD_FILE_BYTES, type CardFailure } from './vcard/vcardLimits';
+import type { CardFailure } from './vcard/vcardErrors';
+import { MAX_VCARD_FILE_BYTES } from './vcard/vcardLimits';
 
 export interface ContactImportReport {
   fileName: string;

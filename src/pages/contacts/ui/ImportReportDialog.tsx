@@ -16,7 +16,7 @@ function FailureList({ reports }: { reports: ContactImportReport[] }): ReactNode
   if (failures.length === 0) return null;
   return (
     <>
-      <Text variant="small" color="danger">
+      <Text variant="smallStrong" color="danger">
         {t('skippedCount', { count: failures.length })}
       </Text>
       {failures

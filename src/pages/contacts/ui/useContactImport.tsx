@@ -5,7 +5,8 @@ import { useServices } from '../../../shared/services';
 import { contactsLocales } from '../locales';
 import { CONTACTS_RESOURCE } from '../model/contact';
 import type { ContactImportReport } from '../model/importContacts';
-import { MAX_CARD_COUNT, VcardFileError } from '../model/vcard/vcardLimits';
+import { VcardFileError } from '../model/vcard/vcardErrors';
+import { MAX_CARD_COUNT } from '../model/vcard/vcardLimits';
 import { ImportReportDialog } from './ImportReportDialog';
 
 interface ContactImport {

@@ -8,7 +8,7 @@ import {
 } from '../contact';
 import { formatNoteLine } from './formatNoteLine';
 import type { VcardProperty } from './parseProperties';
-import { CardError } from './vcardLimits';
+import { CardError } from './vcardErrors';
 
 const FIELD_PROPERTY_NAMES = ['FN', 'N', 'TEL', 'EMAIL', 'ADR', 'LABEL', 'NOTE'];
 

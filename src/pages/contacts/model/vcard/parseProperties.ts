@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { MAX_FIELD_LENGTH } from '../contact';
 import { readContentLines, type ContentLine } from './readContentLines';
 import { LABEL_TYPES } from './labelTypes';
-import { CardError } from './vcardLimits';
+import { CardError } from './vcardErrors';
 
 const BINARY_PROPERTY_NAMES = ['PHOTO', 'LOGO', 'SOUND', 'KEY'];
 const CHARSET_PARAMETER = /;CHARSET="?([^;"]+)/i;

@@ -3,7 +3,8 @@ import { encodeUtf8 } from '../../../../shared/lib';
 import type { ContactFields } from '../contact';
 import { mapContactFields } from './mapContactFields';
 import { parseProperties } from './parseProperties';
-import { CardError, MAX_CARD_COUNT, VcardFileError, type CardFailure } from './vcardLimits';
+import { CardError, VcardFileError, type CardFailure } from './vcardErrors';
+import { MAX_CARD_COUNT } from './vcardLimits';
 
 // In concatenated files, a card can follow a byte-order mark, or the previous card's last line.
 const CARD_START = /BEGIN:VCARD(?<=(?:^|END:VCARD|\xEF\xBB\xBF)BEGIN:VCARD)[ \t]*$/im;

@@ -1,4 +1,5 @@
-import { CardError, MAX_PROPERTY_COUNT } from './vcardLimits';
+import { CardError } from './vcardErrors';
+import { MAX_PROPERTY_COUNT } from './vcardLimits';
 
 const MAX_HEADER_LENGTH = 2_000;
 // The optional group, the name, and the parameters, in which a quoted colon is not the separator.

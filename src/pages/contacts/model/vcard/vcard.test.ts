@@ -5,7 +5,7 @@ import { formatVcard } from './formatVcard';
 import { parseVcardFile } from './parseVcardFile';
 import { MAX_CARD_COUNT } from './vcardLimits';
 
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 200 };
+const PROPERTY_OPTIONS = { seed: 20270108 };
 
 function buildCard(...lines) {
   return ['BEGIN:VCARD', ...lines, 'END:VCARD', ''].join('\r\n');

@@ -72,12 +72,14 @@ function PhoneRow({ phone }: { phone: LabeledValue }): ReactNode {
         accessibilityLabel={t('callNumber', { value })}
         url={buildCallUrl(value)}
       />
-      <IconButton
-        icon="message"
-        color="secondaryText"
-        label={t('messageNumber', { value })}
-        onPress={() => openUrl(buildMessageUrl(value))}
-      />
+      {phone.label !== 'fax' && (
+        <IconButton
+          icon="message"
+          color="secondaryText"
+          label={t('messageNumber', { value })}
+          onPress={() => openUrl(buildMessageUrl(value))}
+        />
+      )}
     </CopyableRow>
   );
 }
