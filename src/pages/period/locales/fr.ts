@@ -8,7 +8,7 @@ export default {
   'tab.calendar': 'Calendrier',
   'tab.pattern': 'Tendance',
   cycleDay: 'Jour du cycle',
-  ofAbout: 'sur environ {{count}}',
+  ofAbout: 'sur ~{{count}}',
   nextPeriod_one: 'Règles dans {{count}} jour',
   nextPeriod_other: 'Règles dans {{count}} jours',
   dueToday: 'Règles prévues aujourd’hui',

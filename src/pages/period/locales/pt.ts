@@ -8,7 +8,7 @@ export default {
   'tab.calendar': 'Calendário',
   'tab.pattern': 'Padrão',
   cycleDay: 'Dia do ciclo',
-  ofAbout: 'de cerca de {{count}}',
+  ofAbout: 'de ~{{count}}',
   nextPeriod_one: 'Menstruação em {{count}} dia',
   nextPeriod_other: 'Menstruação em {{count}} dias',
   dueToday: 'Menstruação prevista para hoje',

@@ -8,7 +8,7 @@ export default {
   'tab.calendar': 'Календарь',
   'tab.pattern': 'Анализ',
   cycleDay: 'День цикла',
-  ofAbout: 'примерно из {{count}}',
+  ofAbout: 'из ~{{count}}',
   nextPeriod_one: 'Месячные через {{count}} день',
   nextPeriod_few: 'Месячные через {{count}} дня',
   nextPeriod_many: 'Месячные через {{count}} дней',

@@ -18,7 +18,7 @@ export default {
   importPhotos: 'Importer des photos',
   takePhoto: 'Prendre une photo',
   torch: 'Lampe',
-  idCard: 'Carte ID',
+  idCard: 'Carte',
   idCardDetail: 'Recto et verso sur une feuille, en taille réelle',
   cardFront: 'Recto de la carte',
   cardBack: 'Verso de la carte',

@@ -47,7 +47,7 @@ export default {
   noEdgesFound: 'Края не найдены. Перетащите углы на страницу.',
   pageTitle: 'Стр. {{number}}/{{total}}',
   pagePosition: 'Страница {{number}} из {{total}}',
-  page: 'Страница',
+  page: 'Стр.',
   addPage: 'Добавить страницу',
   retake: 'Заново',
   applyAll: 'Ко всем',
