@@ -59,7 +59,7 @@ export default {
   reorderHint: 'Halte eine Seite gedrückt und ziehe sie an ihren Platz.',
   moveEarlier: 'Nach vorn',
   moveLater: 'Nach hinten',
-  savePdf: 'PDF speichern',
+  savePdf: 'PDF sichern',
   defaultName: 'Scan {{date}}',
   pageSize: 'Seitenformat',
   'pageSize.fit': 'Auto',
