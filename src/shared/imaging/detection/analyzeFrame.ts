@@ -9,7 +9,12 @@ import { isRegionSharp } from './sharpness';
 import { computeMean } from './statistics';
 import { LUMA_WEIGHTS } from './weights';
 
-export const FRAME_MODEL: DetectionModel = { lineCount: 22, weights: LUMA_WEIGHTS };
+/** A false outline can trigger auto capture, so `minPrintedScore` is higher than for a photo. */
+export const FRAME_MODEL: DetectionModel = {
+  lineCount: 22,
+  weights: LUMA_WEIGHTS,
+  minPrintedScore: -2.5,
+};
 
 /** 576 samples estimate the mean luma to within a few levels. */
 const BRIGHTNESS_GRID_SIZE = 24;

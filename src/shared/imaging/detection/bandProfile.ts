@@ -35,7 +35,7 @@ export function buildBandProfile(
   line: SampledLine,
   planes: Planes,
   stride: number,
-  clearances: number[],
+  clearances: Int32Array,
 ): BandProfile {
   const { luma, background, chroma } = planes;
   const count = Math.ceil(line.pixelIndices.length / BAND_SAMPLE_STEP);

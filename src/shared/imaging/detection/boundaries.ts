@@ -37,11 +37,11 @@ function createBoundary(
   };
 }
 
-/** Returns a boundary for each of `lines`, then for the four image borders, clockwise. */
+/** Returns a boundary for each of the four image borders, clockwise, then for each of `lines`. */
 export function createBoundaries(lines: Line[], planes: Planes, edges: EdgeMaps): Boundary[] {
   const corners = getRectangleCorners({ width: planes.width - 1, height: planes.height - 1 });
   const borders = corners.map((corner, index) => createLine(corner, corners[(index + 1) % 4]));
-  return lines
-    .concat(borders)
-    .map((line, index) => createBoundary(line, planes, edges, index >= lines.length));
+  return borders
+    .concat(lines)
+    .map((line, index) => createBoundary(line, planes, edges, index < borders.length));
 }

@@ -29,7 +29,7 @@ export function measureImageScale(planes: Planes): ImageScale {
   };
 }
 
-/** Returns every quadrilateral that the image borders and the `lineCount` most salient lines form. */
+/** Returns the quadrilaterals that the image borders and the `lineCount` most salient lines form. */
 export function findCandidates(planes: Planes, lineCount: number): Quadrilateral[] {
   const edges = findEdges(planes);
   const lines = findLines(edges, lineCount);

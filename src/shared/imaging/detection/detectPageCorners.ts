@@ -2,7 +2,7 @@
 
 import type { Corners } from '../types';
 import { findCandidates, measureImageScale } from './candidates';
-import { containsPrint } from './containsPrint';
+import { isConfident, measureInterior } from './confidence';
 import { convertToFractions } from './geometry';
 import type { Planes } from './planes';
 import { countBorderSides, getCorners } from './quadrilaterals';
@@ -12,6 +12,8 @@ export interface DetectionModel {
   /** The number of lines to combine. The number of candidates grows with its fourth power. */
   lineCount: number;
   weights: Weights;
+  /** The score above which a candidate with print on light paper counts as a page. */
+  minPrintedScore: number;
 }
 
 /**
@@ -19,11 +21,12 @@ export interface DetectionModel {
  * corner, and may be slightly outside 0..1; `normalizeCorners` settles both.
  */
 export function detectPageCorners(planes: Planes, model: DetectionModel): Corners | null {
-  const candidates = findCandidates(planes, model.lineCount);
-  const page = selectBestCandidate(candidates, measureImageScale(planes), model.weights);
-  if (!page) return null;
-  const corners = getCorners(page);
-  // With only two edges in view, print is all that tells a page from a plank.
-  if (countBorderSides(page) > 1 && !containsPrint(planes, corners)) return null;
-  return convertToFractions(corners, planes);
+  const scale = measureImageScale(planes);
+  const best = selectBestCandidate(findCandidates(planes, model.lineCount), scale, model.weights);
+  if (!best) return null;
+  const corners = getCorners(best.sides);
+  const { hasPrint, isLight } = measureInterior(planes, corners, scale.whiteLuma);
+  const borderSideCount = countBorderSides(best.sides);
+  const evidence = { score: best.score, borderSideCount, hasPrint, isLight };
+  return isConfident(evidence, model.minPrintedScore) ? convertToFractions(corners, planes) : null;
 }

@@ -11,7 +11,12 @@ import { COLOR_WEIGHTS } from './weights';
 /** Long side of `refinementImage` in pixels. */
 export const REFINEMENT_DIMENSION = 1024;
 
-export const PHOTO_MODEL: DetectionModel = { lineCount: 34, weights: COLOR_WEIGHTS };
+/** Nearly every photo has a page, and a rough crop beats none, so `minPrintedScore` is low. */
+export const PHOTO_MODEL: DetectionModel = {
+  lineCount: 34,
+  weights: COLOR_WEIGHTS,
+  minPrintedScore: -7,
+};
 
 /** `detectPhotoCorners` with `model` as a parameter, which cross-validation varies. */
 export function detectCornersWithModel(

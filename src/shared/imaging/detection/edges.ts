@@ -5,7 +5,7 @@ import type { Planes } from './planes';
 
 /** The pixels of one plane where the gradient is a local maximum. */
 export interface EdgeMap extends Size {
-  pixelIndices: number[];
+  pixelIndices: Int32Array;
   /** Height of the step in levels; 0 where there is no edge. */
   contrast: Float32Array;
   /** Unit gradient, which points to the higher values. */
@@ -24,7 +24,7 @@ interface Gradients {
   gradientY: Int16Array;
   squaredMagnitudes: Int32Array;
   /** The pixels that reach the contrast threshold. The arrays are 0 elsewhere. */
-  pixelIndices: number[];
+  pixelIndices: Int32Array;
 }
 
 /** The Sobel response to a step of one level. */
@@ -43,7 +43,9 @@ function computeGradients(
   const gradientX = new Int16Array(plane.length);
   const gradientY = new Int16Array(plane.length);
   const squaredMagnitudes = new Int32Array(plane.length);
-  const pixelIndices: number[] = [];
+  // On Hermes, `Array.push` costs several times as much as a typed array write.
+  const pixelIndices = new Int32Array(plane.length);
+  let pixelCount = 0;
   const minSquaredMagnitude = (minContrast * SOBEL_GAIN) ** 2;
   for (let y = 1; y < height - 1; y++) {
     let leftSum = 0;
@@ -62,7 +64,7 @@ function computeGradients(
         gradientX[index] = horizontal;
         gradientY[index] = vertical;
         squaredMagnitudes[index] = squaredMagnitude;
-        pixelIndices.push(index);
+        pixelIndices[pixelCount++] = index;
       }
       leftSum = centerSum;
       centerSum = rightSum;
@@ -70,16 +72,24 @@ function computeGradients(
       centerDifference = rightDifference;
     }
   }
-  return { gradientX, gradientY, squaredMagnitudes, pixelIndices };
+  return {
+    gradientX,
+    gradientY,
+    squaredMagnitudes,
+    pixelIndices: pixelIndices.subarray(0, pixelCount),
+  };
 }
 
 function suppressNonMaxima(gradients: Gradients, { width, height }: Size): EdgeMap {
-  const { gradientX, gradientY, squaredMagnitudes } = gradients;
+  const { gradientX, gradientY, squaredMagnitudes, pixelIndices } = gradients;
   const contrast = new Float32Array(width * height);
   const normalX = new Float32Array(width * height);
   const normalY = new Float32Array(width * height);
-  const pixelIndices: number[] = [];
-  for (const index of gradients.pixelIndices) {
+  const pixelCount = pixelIndices.length;
+  const edgeIndices = new Int32Array(pixelCount);
+  let edgeCount = 0;
+  for (let listIndex = 0; listIndex < pixelCount; listIndex++) {
+    const index = pixelIndices[listIndex];
     const squaredMagnitude = squaredMagnitudes[index];
     const horizontal = gradientX[index];
     const stride = 2 * horizontal * horizontal > squaredMagnitude ? 1 : width;
@@ -89,9 +99,16 @@ function suppressNonMaxima(gradients: Gradients, { width, height }: Size): EdgeM
     contrast[index] = magnitude / SOBEL_GAIN;
     normalX[index] = horizontal / magnitude;
     normalY[index] = gradientY[index] / magnitude;
-    pixelIndices.push(index);
+    edgeIndices[edgeCount++] = index;
   }
-  return { width, height, pixelIndices, contrast, normalX, normalY };
+  return {
+    width,
+    height,
+    pixelIndices: edgeIndices.subarray(0, edgeCount),
+    contrast,
+    normalX,
+    normalY,
+  };
 }
 
 export function findEdges(planes: Planes): EdgeMaps {

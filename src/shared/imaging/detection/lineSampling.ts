@@ -6,12 +6,12 @@ import { computePoint, type Line } from './geometry';
 /** A line clipped to the image, with its origin at the first sample. */
 export interface SampledLine extends Line {
   /** The pixel of each sample. */
-  pixelIndices: number[];
+  pixelIndices: Int32Array;
   /** The index difference to the next pixel on the right, along the axis nearest the normal. */
   rightStride: number;
   /** For each sample, the number of strides from it to the image border. */
-  rightClearances: number[];
-  leftClearances: number[];
+  rightClearances: Int32Array;
+  leftClearances: Int32Array;
 }
 
 /** Adjacent pixels of an edge carry nearly the same information. */
@@ -39,15 +39,18 @@ export function sampleLine(line: Line, { width, height }: Size): SampledLine {
   const isHorizontal = Math.abs(direction.x) > Math.abs(direction.y);
   const rightStride = isHorizontal ? Math.sign(direction.x) * width : -Math.sign(direction.y);
 
-  const pixelIndices: number[] = [];
-  const lowerClearances: number[] = [];
-  const upperClearances: number[] = [];
-  for (let position = 0; position <= length; position += SAMPLE_SPACING_PX) {
+  // `length` is NaN for the border of an image that is one pixel wide.
+  const sampleCount = length >= 0 ? Math.floor(length / SAMPLE_SPACING_PX) + 1 : 0;
+  const pixelIndices = new Int32Array(sampleCount);
+  const lowerClearances = new Int32Array(sampleCount);
+  const upperClearances = new Int32Array(sampleCount);
+  for (let index = 0; index < sampleCount; index++) {
+    const position = index * SAMPLE_SPACING_PX;
     const x = (origin.x + direction.x * position + 0.5) | 0;
     const y = (origin.y + direction.y * position + 0.5) | 0;
-    pixelIndices.push(y * width + x);
-    lowerClearances.push(isHorizontal ? y : x);
-    upperClearances.push(isHorizontal ? height - 1 - y : width - 1 - x);
+    pixelIndices[index] = y * width + x;
+    lowerClearances[index] = isHorizontal ? y : x;
+    upperClearances[index] = isHorizontal ? height - 1 - y : width - 1 - x;
   }
   return {
     origin,

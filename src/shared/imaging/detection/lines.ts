@@ -73,7 +73,7 @@ function mergeCollinearSegments(segments: Segment[]): SegmentGroup[] {
   return groups;
 }
 
-/** Returns at most `lineCount` lines that may carry a side of the page. */
+/** Returns at most `lineCount` lines that may carry a side of the page, most salient first. */
 export function findLines(edges: EdgeMaps, lineCount: number): Line[] {
   const segments = [edges.luma].concat(edges.chroma).flatMap(findSegments);
   const groups = mergeCollinearSegments(selectSalient(segments, lineCount * SEGMENTS_PER_LINE));

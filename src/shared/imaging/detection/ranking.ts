@@ -9,6 +9,7 @@ import {
   type SideMeasurement,
 } from './sideFeatures';
 import type { Side } from './sides';
+import { computeShapeScore, computeSideScore } from './weightedSums';
 
 export interface Weights {
   side: SideFeatures;
@@ -20,54 +21,42 @@ interface ScoredSide {
   score: number;
 }
 
-/** Below 0, because near-duplicates share a page's probability, and a rough crop beats none. */
-const MIN_SCORE = -2.5;
-
-function computeWeightedSum<Name extends string>(
-  features: Record<Name, number>,
-  weights: Record<Name, number>,
-): number {
-  let sum = 0;
-  for (const name in weights) sum += features[name] * weights[name];
-  return sum;
+export interface ScoredCandidate {
+  sides: Quadrilateral;
+  /** The log-odds of this candidate against "no page". */
+  score: number;
 }
 
-/**
- * Returns the candidate with the highest linear score, or null if none exceeds `MIN_SCORE`. A score is
- * the log-odds of that candidate against "no page".
- */
+/** Returns the candidate with the highest linear score, or null if `candidates` is empty. */
 export function selectBestCandidate(
   candidates: Quadrilateral[],
   scale: ImageScale,
   weights: Weights,
-): Quadrilateral | null {
+): ScoredCandidate | null {
   // Many candidates share each side.
   const scoredSides = new Map<number, ScoredSide>();
   const scoreSide = (side: Side): ScoredSide => {
     const measurement = measureSide(side, scale);
     const scoredSide = {
       measurement,
-      score: computeWeightedSum(measurement.features, weights.side),
+      score: computeSideScore(measurement.features, weights.side),
     };
     scoredSides.set(side.index, scoredSide);
     return scoredSide;
   };
 
-  let bestCandidate: Quadrilateral | null = null;
-  let bestScore = MIN_SCORE;
+  const measurements: SideMeasurement[] = [];
+  let best: ScoredCandidate | null = null;
   for (const candidate of candidates) {
-    const measurements: SideMeasurement[] = [];
     let score = 0;
-    for (const side of candidate) {
+    for (let index = 0; index < 4; index++) {
+      const side = candidate[index];
       const scoredSide = scoredSides.get(side.index) ?? scoreSide(side);
-      measurements.push(scoredSide.measurement);
+      measurements[index] = scoredSide.measurement;
       score += scoredSide.score;
     }
-    score += computeWeightedSum(measureShape(candidate, measurements, scale), weights.shape);
-    if (score > bestScore) {
-      bestCandidate = candidate;
-      bestScore = score;
-    }
+    score += computeShapeScore(measureShape(candidate, measurements, scale), weights.shape);
+    if (!best || score > best.score) best = { sides: candidate, score };
   }
-  return bestCandidate;
+  return best;
 }

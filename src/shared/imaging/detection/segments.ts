@@ -21,33 +21,38 @@ const MIN_SEGMENT_PIXEL_COUNT = 7;
 const MIN_LINK_ALIGNMENT = 0.94;
 /** Keeps a faint page edge competitive with the shorter, darker edges of its print. */
 const CONTRAST_EXPONENT = 0.3;
+const NEIGHBOR_COUNT = 8;
 
-/** Collects the connected edge pixels that share a gradient direction, and clears them in `isUnlinked`. */
+/**
+ * Writes the connected edge pixels that share a gradient direction to `queue`, clears them in
+ * `isUnlinked`, and returns their count.
+ */
 function linkPixels(
-  edges: EdgeMap,
+  { normalX, normalY }: EdgeMap,
   seedIndex: number,
   isUnlinked: Uint8Array,
   neighborStrides: number[],
-): number[] {
-  const { normalX, normalY } = edges;
-  const pixelIndices = [seedIndex];
+  queue: number[],
+): number {
+  let pixelCount = 1;
   let sumX = normalX[seedIndex];
   let sumY = normalY[seedIndex];
+  queue[0] = seedIndex;
   isUnlinked[seedIndex] = 0;
-  for (let queueIndex = 0; queueIndex < pixelIndices.length; queueIndex++) {
-    const pixelIndex = pixelIndices[queueIndex];
-    for (const stride of neighborStrides) {
-      const index = pixelIndex + stride;
+  for (let queueIndex = 0; queueIndex < pixelCount; queueIndex++) {
+    const pixelIndex = queue[queueIndex];
+    for (let neighbor = 0; neighbor < NEIGHBOR_COUNT; neighbor++) {
+      const index = pixelIndex + neighborStrides[neighbor];
       if (isUnlinked[index] === 0) continue;
-      const alignment = (normalX[index] * sumX + normalY[index] * sumY) / pixelIndices.length;
+      const alignment = (normalX[index] * sumX + normalY[index] * sumY) / pixelCount;
       if (alignment < MIN_LINK_ALIGNMENT) continue;
       isUnlinked[index] = 0;
       sumX += normalX[index];
       sumY += normalY[index];
-      pixelIndices.push(index);
+      queue[pixelCount++] = index;
     }
   }
-  return pixelIndices;
+  return pixelCount;
 }
 
 function createSegment({ width, contrast }: EdgeMap, pixelIndices: number[]): Segment {
@@ -68,17 +73,22 @@ function createSegment({ width, contrast }: EdgeMap, pixelIndices: number[]): Se
 }
 
 export function findSegments(edges: EdgeMap): Segment[] {
-  const { width, height } = edges;
+  const { width, height, pixelIndices } = edges;
   const neighborStrides = [-1, 1, -width, width, -width - 1, -width + 1, width - 1, width + 1];
+  const edgeCount = pixelIndices.length;
   const isUnlinked = new Uint8Array(width * height);
-  for (const index of edges.pixelIndices) isUnlinked[index] = 1;
+  for (let edgeIndex = 0; edgeIndex < edgeCount; edgeIndex++)
+    isUnlinked[pixelIndices[edgeIndex]] = 1;
 
+  // Most runs are too short to keep, so they share one array.
+  const queue: number[] = [];
   const segments: Segment[] = [];
-  for (const seedIndex of edges.pixelIndices) {
+  for (let edgeIndex = 0; edgeIndex < edgeCount; edgeIndex++) {
+    const seedIndex = pixelIndices[edgeIndex];
     if (isUnlinked[seedIndex] === 0) continue;
-    const pixelIndices = linkPixels(edges, seedIndex, isUnlinked, neighborStrides);
-    if (pixelIndices.length >= MIN_SEGMENT_PIXEL_COUNT)
-      segments.push(createSegment(edges, pixelIndices));
+    const pixelCount = linkPixels(edges, seedIndex, isUnlinked, neighborStrides, queue);
+    if (pixelCount >= MIN_SEGMENT_PIXEL_COUNT)
+      segments.push(createSegment(edges, queue.slice(0, pixelCount)));
   }
   return segments;
 }

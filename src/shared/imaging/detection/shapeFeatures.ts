@@ -31,6 +31,10 @@ export type ShapeFeatures = {
   minSupport: number;
   /** Luma step plus chroma step of the visible side that has the least. */
   minStep: number;
+  /** The same for the strength of the edge itself. */
+  minStrength: number;
+  /** Square root of the ink beside the sides, so that sparse print counts almost like dense print. */
+  rootInk: number;
   /** Number of sides that both neighbours run past, as they do at a fold or a printed rule. */
   cutSides: number;
   /** Squared distance from the image's centre, where a border is at 1. */
@@ -67,6 +71,8 @@ export function measureShape(
   let skew = 0;
   let minSupport = 1;
   let minStep = 2;
+  let minStrength = 2;
+  let ink = 0;
   let borderCorners = 0;
   let print = 0;
   let cutSides = 0;
@@ -87,9 +93,12 @@ export function measureShape(
       borderCorners += previous.endSupport + next.startSupport;
     } else {
       const step = current.features.lumaStep + current.features.chromaStep;
+      const strength = current.features.lumaStrength + current.features.chromaStrength;
       if (step < minStep) minStep = step;
+      if (strength < minStrength) minStrength = strength;
       if (side.support < minSupport) minSupport = side.support;
     }
+    ink += current.inside.bodyInk;
     print += current.inside.bodyInk - current.inside.marginInk;
     cutSides += previous.endOverrun * next.startOverrun;
     closedCorners += previous.endSupport * current.startSupport;
@@ -120,6 +129,8 @@ export function measureShape(
     borderStep: borderCount * minStep,
     minSupport,
     minStep,
+    minStrength,
+    rootInk: Math.sqrt(ink),
     cutSides,
     centerDistance: computeCenterDistance(sides, scale),
     closedCorners,

@@ -32,6 +32,8 @@ export type SideFeatures = {
   /** Differences between the surfaces on either side. Both are 0 across a cable or a printed rule. */
   lumaStep: number;
   chromaStep: number;
+  /** 1 without either step. It falls within a few levels, so it tells a fold from a faint edge. */
+  sameSurface: number;
   /** Positive if the inside is more colourful than the outside. */
   saturationStep: number;
   insideBrightness: number;
@@ -65,6 +67,8 @@ export interface ImageScale {
 
 /** The difference in levels that maps to 0.5. */
 const HALF_RESPONSE_LEVELS = 16;
+/** The step from white paper to a white table. */
+const FAINT_STEP_LEVELS = 4;
 /** About a quarter of a page's side. */
 const LONG_OVERRUN_SAMPLE_COUNT = 20;
 
@@ -88,6 +92,8 @@ export function measureSide(side: Side, scale: ImageScale): SideMeasurement {
   const inside = averageBand(isForward ? boundary.rightBand : boundary.leftBand, low, high);
   const outside = averageBand(isForward ? boundary.leftBand : boundary.rightBand, low, high);
   const polarity = (edge.polarity[high] - edge.polarity[low]) / (high - low);
+  const lumaDifference = Math.abs(inside.luma - outside.luma);
+  const chromaDifference = Math.hypot(inside.blue - outside.blue, inside.red - outside.red);
   const imageBorder = boundary.isImageBorder ? 1 : 0;
   const visibility = 1 - imageBorder;
 
@@ -105,10 +111,9 @@ export function measureSide(side: Side, scale: ImageScale): SideMeasurement {
     cornerSupport: (lowSupport + highSupport) / 2,
     overrun: (overrun.low + overrun.high) / 2,
     longOverrun: (longOverrun.low + longOverrun.high) / 2,
-    lumaStep: visibility * compressDifference(Math.abs(inside.luma - outside.luma)),
-    chromaStep:
-      visibility *
-      compressDifference(Math.hypot(inside.blue - outside.blue, inside.red - outside.red)),
+    lumaStep: visibility * compressDifference(lumaDifference),
+    chromaStep: visibility * compressDifference(chromaDifference),
+    sameSurface: visibility / (1 + (lumaDifference + chromaDifference) / FAINT_STEP_LEVELS),
     saturationStep:
       visibility *
       compressDifference(
