@@ -6,7 +6,7 @@ import { useIsPinLocked } from '../../../features/unlock-vault';
 import { useFormatter } from '../../../shared/i18n';
 import { useTools, type ToolDefinition } from '../../../shared/navigation';
 import { useStoreQuery } from '../../../shared/storage';
-import { findToolRecords, findToolsByName, type SearchRow } from '../model/searchTools';
+import { findRecords, findToolsByName, type SearchRow } from '../model/searchTools';
 
 const INITIAL_LIMIT = 4;
 const LIMIT_INCREMENT = 25;
@@ -31,14 +31,10 @@ export function useSearch(searchText: string): Search {
 
   const rows = useStoreQuery(
     ['search', searchText, limitsByTool],
-    async ({ database }) => {
-      const recordGroups = await Promise.all(
-        tools.map(tool =>
-          findToolRecords(database, tool, { searchText, limit: getLimit(tool), formatter }),
-        ),
-      );
-      return [...findToolsByName(tools, searchText), ...recordGroups.flat()];
-    },
+    async ({ database }, { signal }) => [
+      ...findToolsByName(tools, searchText),
+      ...(await findRecords(database, tools, { searchText, getLimit, formatter, signal })),
+    ],
     {
       // A result can be edited on the screen that it opens, so returning here searches again.
       enabled: isFocused,
