@@ -1,4 +1,5 @@
 export { formatTimeUntil } from './model/formatTimeUntil';
+export { RINGING_TIMEOUT_MS } from './model/listSkippedAlarms';
 export {
   getToolId,
   listUpcomingReminders,

@@ -5,4 +5,5 @@ export default {
   inMinutes: 'in {{minutes}} min',
   inHours: 'in {{hours}} h {{minutes}} min',
   inDays: 'in {{days}} T. {{hours}} h',
+  missedAlarm: 'Wecker verpasst, weil sich die Zeitzone geändert hat',
 } satisfies Translation<typeof en>;

@@ -5,4 +5,5 @@ export default {
   inMinutes: 'en {{minutes}} min',
   inHours: 'en {{hours}} h {{minutes}} min',
   inDays: 'en {{days}} d {{hours}} h',
+  missedAlarm: 'La alarma no sonó por un cambio de zona horaria',
 } satisfies Translation<typeof en>;

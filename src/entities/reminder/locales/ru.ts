@@ -5,4 +5,5 @@ export default {
   inMinutes: 'через {{minutes}} мин',
   inHours: 'через {{hours}} ч {{minutes}} мин',
   inDays: 'через {{days}} д {{hours}} ч',
+  missedAlarm: 'Будильник пропущен из-за смены часового пояса',
 } satisfies RussianTranslation<typeof en>;

@@ -2,6 +2,7 @@ import difference from 'lodash-es/difference';
 import sortBy from 'lodash-es/sortBy';
 import type { Reminder, ToolContext, ToolDefinition } from '../../../shared/navigation';
 import type { LocalNotification } from '../../../shared/services';
+import { listSkippedAlarms } from './listSkippedAlarms';
 import { listDueAlarmIds } from './scheduledAlarmRepository';
 
 /** The scheduler reloads the queries of this resource after each reconciliation. */
@@ -42,5 +43,6 @@ export async function listUpcomingReminders(
   const pendingIds = pendingNotifications.map(({ id }) => id);
   const deliveredIds = difference(await listDueAlarmIds(context.store.database, now), pendingIds);
   const upcoming = reminders.filter(({ id, time }) => time > now && !deliveredIds.includes(id));
-  return { reminders: sortBy(upcoming, 'time'), failures };
+  const skipped = listSkippedAlarms(reminders, pendingNotifications, now);
+  return { reminders: sortBy([...skipped, ...upcoming], 'time'), failures };
 }

@@ -1,10 +1,13 @@
-import { addDays } from 'date-fns/addDays';
-import { millisecondsInHour } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
 import range from 'lodash-es/range';
 import xor from 'lodash-es/xor';
+import { RINGING_TIMEOUT_MS } from '../../../entities/reminder';
 import { getTranslate } from '../../../shared/i18n';
-import { formatLocalDate } from '../../../shared/lib';
+import {
+  addCalendarDays,
+  formatLocalDate,
+  getLocalInstant,
+  parseLocalDate,
+} from '../../../shared/lib';
 import type { TimeOfDay } from '../../../shared/services';
 import { timeLocales } from '../locales';
 
@@ -13,7 +16,6 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
 export const MONDAY_TO_FRIDAY = WEEKDAYS.slice(0, 5);
 
 const SCHEDULED_DAY_COUNT = 30;
-const RINGING_TIMEOUT_MS = millisecondsInHour;
 
 export type Weekday = (typeof WEEKDAYS)[number];
 
@@ -42,20 +44,9 @@ interface Occurrence {
   isSnooze: boolean;
 }
 
-/** `Date` moves a time that daylight saving skips forward, and takes the first of a repeated one. */
-function getTimeOnDay({ hour, minute }: TimeOfDay, day: Date): number {
-  return new Date(day.getFullYear(), day.getMonth(), day.getDate(), hour, minute).getTime();
-}
-
-/** Returns local noons, which no daylight-saving transition moves to another date. */
-function listDays(now: number, dayOffsets: number[]): Date[] {
-  const noon = getTimeOnDay({ hour: 12, minute: 0 }, new Date(now));
-  return dayOffsets.map(dayOffset => addDays(noon, dayOffset));
-}
-
 export function buildEnabledAlarm(draft: AlarmDraft, now: number): Alarm {
-  const [today, tomorrow] = listDays(now, [0, 1]);
-  const firstDate = formatLocalDate(getTimeOnDay(draft, today) > now ? today : tomorrow);
+  const today = formatLocalDate(now);
+  const firstDate = getLocalInstant(today, draft) > now ? today : addCalendarDays(today, 1);
   return {
     ...draft,
     label: draft.label.trim(),
@@ -68,17 +59,20 @@ export function buildEnabledAlarm(draft: AlarmDraft, now: number): Alarm {
 }
 
 /** Starts yesterday, since an alarm from before midnight can still be ringing. */
-function listOccurrences(alarm: Alarm, now: number): Occurrence[] {
+function listRingDates({ weekdays, firstDate }: Alarm, now: number): string[] {
+  if (weekdays.length === 0) return [firstDate];
+  const ringWeekdays = new Set<number>(weekdays);
+  const today = formatLocalDate(now);
+  return range(-1, SCHEDULED_DAY_COUNT + 1)
+    .map(dayOffset => addCalendarDays(today, dayOffset))
+    .filter(date => ringWeekdays.has(parseLocalDate(date).getDay()));
+}
+
+export function listOccurrences(alarm: Alarm, now: number): Occurrence[] {
   if (!alarm.isEnabled) return [];
-  const days =
-    alarm.weekdays.length === 0
-      ? [parseISO(alarm.firstDate)]
-      : listDays(now, range(-1, SCHEDULED_DAY_COUNT + 1)).filter(day =>
-          alarm.weekdays.some(weekday => weekday === day.getDay()),
-        );
-  const occurrences = days.map(day => ({
-    id: `${alarm.id}/${alarm.enabledAt}/${formatLocalDate(day)}`,
-    time: getTimeOnDay(alarm, day),
+  const occurrences = listRingDates(alarm, now).map(date => ({
+    id: `${alarm.id}/${alarm.enabledAt}/${date}`,
+    time: getLocalInstant(date, alarm),
     isSnooze: false,
   }));
   const time = alarm.snoozedUntil;

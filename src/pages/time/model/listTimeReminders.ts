@@ -2,7 +2,7 @@ import { listPhaseEnds, readTimers, type Timer } from '../../../entities/timer';
 import { getTranslate } from '../../../shared/i18n';
 import type { Reminder, ToolContext } from '../../../shared/navigation';
 import { timeLocales } from '../locales';
-import { describeWeekdays, getAlarmTitle, listUpcomingOccurrences, type Alarm } from './alarm';
+import { describeWeekdays, getAlarmTitle, listOccurrences, type Alarm } from './alarm';
 import { listAlarms } from './alarmRepository';
 import { getCountdownLabel } from './countdown';
 import { getIntervalLabel } from './interval';
@@ -11,7 +11,7 @@ function listAlarmReminders(alarm: Alarm, now: number): Reminder[] {
   const t = getTranslate(timeLocales);
   const title = getAlarmTitle(alarm);
   const body = t('alarmDetail', { days: describeWeekdays(alarm.weekdays) });
-  return listUpcomingOccurrences(alarm, now).map(({ id, time, isSnooze }) => ({
+  return listOccurrences(alarm, now).map(({ id, time, isSnooze }) => ({
     id,
     time,
     kind: 'alarm',
@@ -47,6 +47,7 @@ function listIntervalReminders(timer: Timer): Reminder[] {
   }));
 }
 
+/** Includes recent alarms, so that the scheduler can find one that a zone change has skipped. */
 export async function listTimeReminders({ services, store }: ToolContext): Promise<Reminder[]> {
   const alarms = await listAlarms(store.database);
   const { countdown, interval } = await readTimers(store.database);
@@ -55,5 +56,5 @@ export async function listTimeReminders({ services, store }: ToolContext): Promi
     ...alarms.flatMap(alarm => listAlarmReminders(alarm, now)),
     ...(countdown ? listCountdownReminders(countdown) : []),
     ...(interval ? listIntervalReminders(interval) : []),
-  ].filter(({ time }) => time > now);
+  ];
 }
