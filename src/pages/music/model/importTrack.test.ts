@@ -1,4 +1,4 @@
-import { buildWavFile } from '../../../../dev/samples/audio/audioFiles';
+import { buildWavFile, encodeUint32, joinBytes } from '../../../../dev/samples/audio/audioFiles';
 import { createPickedFile } from '../../../../dev/standins/pickedFile';
 import { drawQuadrants } from '../../../../dev/testing/images';
 import { createTestDevice } from '../../../../dev/testing/testDevice';
@@ -59,6 +59,34 @@ it('stores chapters', async () => {
     { title: '1', startSec: 0 },
     { title: 'End', startSec: 0.5 },
   ]);
+});
+
+it('stores a FLAC cue-sheet track that is flagged as non-audio as a chapter', async () => {
+  const buildZeros = length => new Uint8Array(length);
+  const buildCueTrack = (sampleOffset, flags, indexCount) =>
+    joinBytes(
+      joinBytes(buildZeros(4), encodeUint32(sampleOffset), buildZeros(13), [flags]),
+      joinBytes(buildZeros(13), [indexCount], buildZeros(12 * indexCount)),
+    );
+  // 8 kHz, mono, 16 bits, 16,000 samples.
+  const streamInfo = joinBytes(
+    buildZeros(10),
+    [1, 0xf4, 0, 0xf0],
+    encodeUint32(16_000),
+    buildZeros(16),
+  );
+  const tracks = [
+    buildCueTrack(0, 0, 1),
+    buildCueTrack(8000, 0x80, 1),
+    buildCueTrack(16_000, 0, 0),
+  ];
+  const cueSheet = joinBytes(buildZeros(395), [tracks.length], ...tracks);
+  const bytes = joinBytes(
+    joinBytes('fLaC', encodeUint32(streamInfo.length), streamInfo),
+    joinBytes([0x85], encodeUint32(cueSheet.length).slice(1), cueSheet),
+  );
+  const { id } = await importBytes(bytes, { name: 'album.flac' });
+  expect(await listChapters(store.database, id)).toMatchObject([{ startSec: 0 }, { startSec: 1 }]);
 });
 
 it('keeps a shared cover while a track uses it', async () => {
