@@ -10,7 +10,7 @@ import {
 import type { Database } from '../../../shared/database';
 import { createCustomExercise, saveCustomExercise } from './exercises';
 import { listPersonalBests } from './personalBests';
-import { appendSets, completeSet, finishSession, startSession } from './session';
+import { addExercise, appendSet, completeSet, finishSession, startSession } from './session';
 import { deleteSets, insertSets, listSessionExercises, listSets, updateSet } from './setRepository';
 
 const MINUTE_MS = 60_000;
@@ -58,11 +58,18 @@ describe('a session', () => {
     ]);
     await logSession(3, 'dip', [[0, 12]]);
     const workoutId = await startSession(database, getTime(4));
-    await appendSets(database, workoutId, 'squat');
+    await addExercise(database, workoutId, 'squat');
     expect(await listSets(database, workoutId)).toMatchObject([
       { weightKg: 60, repCount: 8, isDone: false },
       { weightKg: 62.5, repCount: 6, isDone: false },
     ]);
+  });
+
+  it('adds an exercise once on a double tap', async () => {
+    const workoutId = await startSession(database, getTime(1));
+    await addExercise(database, workoutId, 'squat');
+    await addExercise(database, workoutId, 'squat');
+    expect(await listSets(database, workoutId)).toHaveLength(1);
   });
 
   it('takes no previous sets from a later session', async () => {
@@ -76,7 +83,7 @@ describe('a session', () => {
       [50, 10],
       [55, 8],
     ]);
-    await appendSets(database, workoutId, 'squat');
+    await appendSet(database, workoutId, 'squat');
     expect((await listSets(database, workoutId))[2]).toMatchObject({
       weightKg: 55,
       repCount: 8,
@@ -109,7 +116,7 @@ describe('a session', () => {
 
   it('drops the sets that are not done when it finishes', async () => {
     const workoutId = await logSets(1, 'squat', [[50, 10]]);
-    await appendSets(database, workoutId, 'dip');
+    await addExercise(database, workoutId, 'dip');
     await finishSession(database, getTime(1));
     expect(await listSets(database, workoutId)).toHaveLength(1);
   });

@@ -50,27 +50,38 @@ export async function startSession(
   return workout.id;
 }
 
-/**
- * Appends a copy of the exercise's last set. If the workout lacks the exercise, it is added with
- * last time's sets. In a finished workout the new sets are done.
- */
-export async function appendSets(
+/** A set that is added to a finished workout is done from the start. */
+async function isFinished(transaction: SqlExecutor, workoutId: string): Promise<boolean> {
+  return (await findWorkout(transaction, workoutId))?.status === 'finished';
+}
+
+/** Appends a copy of the exercise's last set. */
+export async function appendSet(
   transaction: SqlExecutor,
   workoutId: string,
   exerciseId: string,
 ): Promise<void> {
-  const isDone = (await findWorkout(transaction, workoutId))?.status === 'finished';
-  const sets = await listSets(transaction, workoutId);
-  const lastSet = findLast(sets, set => set.exerciseId === exerciseId);
-  if (lastSet) {
-    const setIndex = lastSet.setIndex + 1;
-    return insertSets(transaction, [{ ...lastSet, id: generateId(), setIndex, isDone }]);
-  }
+  const lastSet = findLast(await listSets(transaction, workoutId), { exerciseId });
+  if (!lastSet) return;
+  const setIndex = lastSet.setIndex + 1;
+  const isDone = await isFinished(transaction, workoutId);
+  await insertSets(transaction, [{ ...lastSet, id: generateId(), setIndex, isDone }]);
+}
 
+/** Adds the exercise with last time's sets. Does nothing if the workout already has it. */
+export async function addExercise(
+  transaction: SqlExecutor,
+  workoutId: string,
+  exerciseId: string,
+): Promise<void> {
+  const sets = await listSets(transaction, workoutId);
+  if (sets.some(set => set.exerciseId === exerciseId)) return;
+
+  const isDone = await isFinished(transaction, workoutId);
   const exerciseIndex = (sets.at(-1)?.exerciseIndex ?? -1) + 1;
   const fields = { workoutId, exerciseId, exerciseIndex, isDone };
   const initialValues = await listInitialValues(transaction, workoutId, exerciseId);
-  return insertSets(
+  await insertSets(
     transaction,
     initialValues.map((values, setIndex) => ({ ...values, ...fields, id: generateId(), setIndex })),
   );

@@ -1,8 +1,7 @@
-import { set } from 'date-fns/set';
 import { z } from 'zod';
 import type { DistanceUnit, Workout } from '../../../entities/workout';
 import type { TranslateFor } from '../../../shared/i18n';
-import { METERS_PER_UNIT, parseLocalDate } from '../../../shared/lib';
+import { getLocalInstant, METERS_PER_UNIT } from '../../../shared/lib';
 import type { TimeOfDay } from '../../../shared/services';
 import type { workoutLocales } from '../locales';
 import { formatQuantity, parseQuantity, parseWholeNumber } from './numberInput';
@@ -69,10 +68,6 @@ export function buildForm(
   };
 }
 
-export function getStartTime(date: string, { hour, minute }: TimeOfDay): number {
-  return set(parseLocalDate(date), { hours: hour, minutes: minute }).getTime();
-}
-
 type Measurements = Pick<Workout, 'startedAt' | 'durationMs' | 'distanceMeters'>;
 
 function readMeasurements(form: WorkoutForm, unit: DistanceUnit): Measurements {
@@ -83,7 +78,7 @@ function readMeasurements(form: WorkoutForm, unit: DistanceUnit): Measurements {
     form.distance,
   ].map(text => parseQuantity(text, Infinity) ?? 0);
   return {
-    startedAt: getStartTime(form.date, form.time),
+    startedAt: getLocalInstant(form.date, form.time),
     durationMs: (hours * 3600 + minutes * 60 + seconds) * 1000,
     distanceMeters: distance * METERS_PER_UNIT[unit],
   };

@@ -63,7 +63,7 @@ function measureAxis(values: number[]): { center: number; span: number } {
 }
 
 /** On laps and return legs, a marker that would cover an earlier one is left out. */
-function placeMarkers(
+function layoutMarkers(
   marks: PlanePoint[],
   transformPoint: (point: PlanePoint) => PlanePoint,
 ): Marker[] {
@@ -112,7 +112,7 @@ export function layoutRoute(
       .join(''),
     start: transformPoint(vertices[0]),
     end: transformPoint(vertices[vertices.length - 1]),
-    markers: placeMarkers(route.marks[unit], transformPoint),
+    markers: layoutMarkers(route.marks[unit], transformPoint),
     scaleBar: { ...length, width: length.meters * pixelsPerMeter },
   };
 }

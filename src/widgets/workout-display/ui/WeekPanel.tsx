@@ -9,6 +9,7 @@ import {
   DAYS_PER_WEEK,
   formatLocalDate,
   getFirstWeekday,
+  getWeekdayIndex,
   parseLocalDate,
 } from '../../../shared/lib';
 import { useCurrentTime, useServices } from '../../../shared/services';
@@ -20,7 +21,7 @@ import { TotalsRow } from './TotalsRow';
 import { useWorkoutFormatter } from './useWorkoutFormatter';
 
 function listWeekDates(now: number, firstWeekday: number): string[] {
-  const todayIndex = (new Date(now).getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const todayIndex = getWeekdayIndex(new Date(now), firstWeekday);
   return range(DAYS_PER_WEEK).map(index => formatLocalDate(addDays(now, index - todayIndex)));
 }
 

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { useFormatter, useTranslate } from '../../../../shared/i18n';
-import { formatLocalDate, parseLocalDate } from '../../../../shared/lib';
+import { formatLocalDate, getLocalInstant, parseLocalDate } from '../../../../shared/lib';
 import { useServices } from '../../../../shared/services';
 import { DateNavigator, ListRow } from '../../../../shared/ui';
 import { workoutLocales } from '../../locales';
-import { getStartTime, type WorkoutForm } from '../../model/workoutForm';
+import type { WorkoutForm } from '../../model/workoutForm';
 
 export function StartFields({ control }: { control: Control<WorkoutForm> }): ReactNode {
   const t = useTranslate(workoutLocales);
@@ -29,7 +29,7 @@ export function StartFields({ control }: { control: Control<WorkoutForm> }): Rea
       <ListRow
         icon="clock"
         title={t('startTime')}
-        value={formatTime(getStartTime(date.value, time.value))}
+        value={formatTime(getLocalInstant(date.value, time.value))}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

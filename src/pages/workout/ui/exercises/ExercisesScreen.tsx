@@ -16,7 +16,7 @@ import {
 import { workoutLocales } from '../../locales';
 import { createCustomExercise, type Exercise } from '../../model/exercises';
 import { useExercises, useSession, useWorkoutWrite } from '../../model/queries';
-import { appendSets } from '../../model/session';
+import { addExercise } from '../../model/session';
 import { ExerciseMenu } from './ExerciseMenu';
 import { ExerciseNameSheet } from './ExerciseNameSheet';
 
@@ -41,7 +41,7 @@ export default function ExercisesScreen({
 
   function createExercise(name: string): void {
     runWrite(async transaction =>
-      appendSets(transaction, workoutId, await createCustomExercise(transaction, name)),
+      addExercise(transaction, workoutId, await createCustomExercise(transaction, name)),
     );
   }
 
@@ -53,7 +53,7 @@ export default function ExercisesScreen({
           title={exercise.name}
           value={addedIds?.includes(exercise.id) ? t('alreadyAdded') : undefined}
           accessory={null}
-          onPress={() => runWrite(transaction => appendSets(transaction, workoutId, exercise.id))}
+          onPress={() => runWrite(transaction => addExercise(transaction, workoutId, exercise.id))}
         />
       </View>
       {exercise.group === 'custom' && (

@@ -15,14 +15,15 @@ export function useEndSession({
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const { hideToast } = useToast();
+  // Both hide the toast, because its Undo would restore sets into a session that has ended.
   const runDiscard = useWorkoutWrite(() => {
-    // A pending Undo would restore sets into a workout that no longer exists.
     hideToast();
     navigation.goBack();
   });
-  const runFinish = useWorkoutWrite(() =>
-    navigation.replace('WorkoutDetail', { workoutId: workout.id }),
-  );
+  const runFinish = useWorkoutWrite(() => {
+    hideToast();
+    navigation.replace('WorkoutDetail', { workoutId: workout.id });
+  });
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({

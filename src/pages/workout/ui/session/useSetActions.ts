@@ -4,7 +4,7 @@ import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { useSetting } from '../../../../shared/storage';
 import { useToast } from '../../../../shared/ui';
 import { useWorkoutWrite } from '../../model/queries';
-import { appendSets, completeSet, restSecondsSetting } from '../../model/session';
+import { appendSet, completeSet, restSecondsSetting } from '../../model/session';
 import {
   deleteSets,
   insertSets,
@@ -35,7 +35,7 @@ export function useSetActions(workout: Workout): SetActions {
   );
 
   return {
-    addSet: exerciseId => runWrite(transaction => appendSets(transaction, workout.id, exerciseId)),
+    addSet: exerciseId => runWrite(transaction => appendSet(transaction, workout.id, exerciseId)),
     changeSet: ({ id }, values) => runWrite(transaction => updateSet(transaction, id, values)),
     toggleSet({ id, isDone }) {
       if (isDone || workout.status === 'finished') {
