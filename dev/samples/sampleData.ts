@@ -1,6 +1,6 @@
 import { isSetUpSetting } from '../../src/entities/settings';
 import type { Services } from '../../src/shared/services';
-import { getStorage, writeSetting, type DataStore } from '../../src/shared/storage';
+import { getStorage, writeSetting } from '../../src/shared/storage';
 import { buildWavFile } from './audio/audioFiles';
 import { synthesizeTune } from './audio/synthesizeTune';
 import { drawCoastPhoto } from './coastPhotos';
