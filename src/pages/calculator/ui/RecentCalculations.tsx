@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', justifyContent: 'flex-end' },
   expression: { flexShrink: 1, lineHeight: LINE_HEIGHT },
-  result: { lineHeight: LINE_HEIGHT },
+  result: { flexShrink: 0, lineHeight: LINE_HEIGHT },
 });

@@ -18,6 +18,8 @@ const MIN_RESULT_FONT_SIZE = 16;
 const MIN_HEIGHT_WITH_SWAP_BUTTON = 700;
 // The panel shares a screen that does not scroll with the keypad.
 const MAX_PANEL_FONT_SCALE = 1.3;
+// Fits a word of 18 characters, and leaves the rest of its row to the typed value.
+const MAX_SOURCE_BUTTON_WIDTH = 176;
 
 function UnitButton({ pair, side }: { pair: UnitPair; side: PairSide }): ReactNode {
   const t = useTranslate(converterLocales);
@@ -28,7 +30,7 @@ function UnitButton({ pair, side }: { pair: UnitPair; side: PairSide }): ReactNo
     <Touchable
       label={t(`unitButton.${side}`, { unit })}
       onPress={() => navigate('ConverterUnits', { side })}
-      style={styles.unitButton}
+      style={[styles.unitButton, side === 'source' && styles.sourceButton]}
     >
       <Text variant="chip" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE} style={styles.unitName}>
         {unit}
@@ -50,7 +52,7 @@ function ConversionResult({ conversion }: { conversion: Conversion }): ReactNode
         align="right"
         role="alert"
         maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
-        style={styles.value}
+        style={styles.failure}
       >
         {t(`failure.${conversion.failure}`)}
       </Text>
@@ -63,7 +65,7 @@ function ConversionResult({ conversion }: { conversion: Conversion }): ReactNode
       align="right"
       aria-label={t('result', { result })}
       aria-live="polite"
-      style={[styles.value, { minWidth: result.length * MIN_RESULT_FONT_SIZE }]}
+      style={[styles.value, { flexBasis: result.length * MIN_RESULT_FONT_SIZE }]}
     >
       {result}
     </PixelText>
@@ -120,13 +122,15 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    maxWidth: '55%',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.fill,
   },
+  sourceButton: { maxWidth: MAX_SOURCE_BUTTON_WIDTH },
   unitName: { flexShrink: 1 },
   value: { flex: 1 },
+  failure: { flex: 1, minWidth: '40%' },
 }));
