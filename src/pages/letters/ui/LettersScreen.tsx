@@ -5,7 +5,7 @@ import { Button, IconButton, Screen, SegmentedControl } from '../../../shared/ui
 import { lettersLocales } from '../locales';
 import { buildNewLetterRoute } from '../model/letterRoutes';
 import { LetterList } from './LetterList';
-import { MyCardTab } from './MyCardTab';
+import { MyCardFooter, MyCardTab } from './MyCardTab';
 import { OpenLetterButton } from './OpenLetterButton';
 import { PeopleTab } from './PeopleTab';
 import { ScanCardButton } from './ScanCardButton';
@@ -24,7 +24,7 @@ const TABS = {
   inbox: { content: <LetterList key="in" direction="in" />, footer: <OpenLetterButton /> },
   sent: { content: <LetterList key="out" direction="out" />, footer: <WriteLetterButton /> },
   people: { content: <PeopleTab />, footer: <ScanCardButton /> },
-  card: { content: <MyCardTab />, footer: <ScanCardButton /> },
+  card: { content: <MyCardTab />, footer: <MyCardFooter /> },
 };
 
 export default function LettersScreen({ navigation, route }: ScreenProps<'Letters'>): ReactNode {

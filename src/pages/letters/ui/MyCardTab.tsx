@@ -13,6 +13,7 @@ import { SecretKeyUnavailableError } from '../model/letterErrors';
 import { useMyCard } from '../model/letterQueries';
 import { renameMyCard, replaceMyCard } from '../model/myCard';
 import { CardIdentity } from './CardIdentity';
+import { ScanCardButton } from './ScanCardButton';
 import { useLettersMutation } from './useLettersMutation';
 
 const CARD_WIDTH = 314;
@@ -78,6 +79,11 @@ function KeyUnavailableState({ onRetry }: { onRetry: () => void }): ReactNode {
       <Button variant="danger" label={t('replaceCard')} onPress={confirmReplacement} />
     </MessageState>
   );
+}
+
+/** A scan needs the secret key, so it is not offered while the card fails to load. */
+export function MyCardFooter(): ReactNode {
+  return !useMyCard().isError && <ScanCardButton />;
 }
 
 export function MyCardTab(): ReactNode {
