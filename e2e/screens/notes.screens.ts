@@ -34,8 +34,8 @@ test('notes', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Add photo');
   await takeScreenshot(page, 'notes-photo-limit');
-  await pressButton(page, 'Delete');
-  await takeScreenshot(page, 'notes-deleted');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await pressButton(page, 'Back');
 
   await getButton(page, /^Groceries/).click({ delay: 800 });
   await takeScreenshot(page, 'notes-menu');
@@ -44,4 +44,9 @@ test('notes', async ({ page }) => {
   await takeScreenshot(page, 'notes-search');
   await page.getByRole('searchbox').fill('passport');
   await takeScreenshot(page, 'notes-no-results');
+
+  await pressButton(page, 'Clear search');
+  await pressButton(page, /^Coast weekend/);
+  await pressButton(page, 'Delete');
+  await takeScreenshot(page, 'notes-deleted');
 });

@@ -8,7 +8,7 @@ export default {
   pinned: 'Angeheftet',
   photoNote: 'Fotonotiz',
   pin: 'Anheften',
-  unpin: 'Lösen',
+  unpin: 'Nicht mehr anheften',
   shareAsText: 'Als Text teilen',
   nothingToShare: 'Diese Notiz hat keinen Text zum Teilen',
   deleted: 'Notiz gelöscht',
