@@ -10,6 +10,8 @@ import {
 } from './header';
 
 const ENCRYPTED_CHUNK_BYTES = CHUNK_BYTES + AUTH_TAG_BYTES;
+// Holds a thumbnail, so that a small file does not allocate a whole chunk.
+const INITIAL_BUFFER_BYTES = 32 * 1024;
 const CHUNK_NONCE_BYTES = 12;
 const FINAL_FLAG_OFFSET = CHUNK_NONCE_BYTES - 1;
 const CHUNK_INDEX_OFFSET = FINAL_FLAG_OFFSET - Uint32Array.BYTES_PER_ELEMENT;
@@ -22,6 +24,12 @@ function buildChunkNonce(chunkIndex: number, isFinal: boolean): Uint8Array {
   return nonce;
 }
 
+function growToChunkSize(buffer: Uint8Array): Uint8Array {
+  const chunkBuffer = new Uint8Array(CHUNK_BYTES);
+  chunkBuffer.set(buffer);
+  return chunkBuffer;
+}
+
 /** Encrypts everything that `producePlaintext` writes, holding one chunk in memory. */
 export async function writeEncryptedStream(
   crypto: Crypto,
@@ -30,7 +38,7 @@ export async function writeEncryptedStream(
   producePlaintext: (writePlaintext: ChunkWriter) => Promise<void>,
 ): Promise<void> {
   const { header, payloadKey } = await createHeader(crypto, context);
-  const buffer = new Uint8Array(CHUNK_BYTES);
+  let buffer: Uint8Array = new Uint8Array(INITIAL_BUFFER_BYTES);
   let bufferedByteCount = 0;
   let chunkIndex = 0;
 
@@ -48,6 +56,7 @@ export async function writeEncryptedStream(
       // A full buffer waits for more input, because until then it may be the final chunk.
       if (bufferedByteCount === CHUNK_BYTES) await flushBuffer(false);
       const segment = bytes.subarray(offset, offset + CHUNK_BYTES - bufferedByteCount);
+      if (bufferedByteCount + segment.length > buffer.length) buffer = growToChunkSize(buffer);
       buffer.set(segment, bufferedByteCount);
       bufferedByteCount += segment.length;
       offset += segment.length;
