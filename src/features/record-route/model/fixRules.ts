@@ -1,4 +1,5 @@
 import { getDistance } from 'geolib';
+import clamp from 'lodash-es/clamp';
 import type { RouteKind } from '../../../entities/workout';
 import type { Coordinates, LocationFix } from '../../../shared/services';
 
@@ -10,8 +11,9 @@ const MAX_SPEEDS_METERS_PER_SECOND: Record<RouteKind, number> = { run: 12.5, cyc
 const MIN_MOVING_SPEED_METERS_PER_SECOND = 0.8;
 // Shorter steps would add the position noise to the distance.
 const MIN_STEP_METERS = 5;
-// The position of a receiver at rest wanders within about this radius.
+// The position of a receiver at rest drifts by the first within seconds, and the second in minutes.
 const MIN_DRIFT_RADIUS_METERS = 15;
+const MAX_DRIFT_RADIUS_METERS = 45;
 const MAX_DELIVERY_DELAY_MS = 5000;
 const MAX_FIRST_FIX_GAP_MS = 60_000;
 // By default geolib rounds each step to a whole metre.
@@ -57,6 +59,12 @@ export function isFullStep(anchor: Coordinates, fix: LocationFix): boolean {
   return measureMeters(anchor, fix) >= Math.max(MIN_STEP_METERS, fix.accuracyMeters);
 }
 
-export function isBeyondDrift(anchor: Coordinates, fix: LocationFix): boolean {
-  return measureMeters(anchor, fix) >= Math.max(MIN_DRIFT_RADIUS_METERS, 2 * fix.accuracyMeters);
+/** The radius grows with the time since `anchor`, but more slowly than a moving user's distance. */
+export function isBeyondDrift(anchor: TimedFix, fix: TimedFix): boolean {
+  const radiusMeters = clamp(
+    (MIN_MOVING_SPEED_METERS_PER_SECOND * (fix.elapsedMs - anchor.elapsedMs)) / 1000,
+    MIN_DRIFT_RADIUS_METERS,
+    MAX_DRIFT_RADIUS_METERS,
+  );
+  return measureMeters(anchor, fix) >= Math.max(radiusMeters, 2 * fix.accuracyMeters);
 }

@@ -86,6 +86,22 @@ describe.each([
     );
   });
 
+  it('adds no point when a resting position drifts far beyond its reported accuracy', () => {
+    const fixes = range(600).map(second => ({
+      ...buildFix(second, 25 * Math.sin(second / 50), 15 * Math.sin(second / 35)),
+      speedMetersPerSecond: restingSpeed,
+    }));
+    expect(filterFixes(fixes)).toEqual([]);
+  });
+
+  it('measures a walk that is too slow to count as moving', () => {
+    const fixes = range(2001).map(second => ({
+      ...buildFix(second, 0.5 * second),
+      speedMetersPerSecond: restingSpeed,
+    }));
+    expect(measureDistance(fixes)).toBeGreaterThan(950);
+  });
+
   it('adds no distance for a ten-minute stop in mid-run', () => {
     const stop = range(51, 651).map(second => ({
       ...buildFix(second, 150 + 3 * Math.sin(second), 3 * Math.cos(1.7 * second)),
