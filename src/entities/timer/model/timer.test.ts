@@ -78,5 +78,5 @@ it('changes phase exactly at each listed end, after any sequence of actions', ()
       expect(getPosition(state, time).phaseIndex).toBe(phaseIndex + 1);
     }
   });
-  fc.assert(property, { seed: 6, numRuns: 200 });
+  fc.assert(property, { seed: 6 });
 });

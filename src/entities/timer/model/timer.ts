@@ -92,6 +92,12 @@ export function listPhaseEnds({ phases, elapsedMs, resumedAt }: Timer): PhaseEnd
   });
 }
 
+/** Returns the past or future time at which the last phase ends, or null while paused. */
+export function getEndTime(timer: Timer): number | null {
+  // A skip of the last phase ends the timer at `resumedAt`.
+  return listPhaseEnds(timer).at(-1)?.time ?? timer.resumedAt;
+}
+
 export function pauseTimer(timer: Timer, now: number): Timer {
   return { ...timer, elapsedMs: getElapsedMs(timer, now), resumedAt: null };
 }

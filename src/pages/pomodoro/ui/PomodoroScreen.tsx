@@ -1,6 +1,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactNode } from 'react';
-import { createTimer, listPhaseEnds, useTimers, type Timer } from '../../../entities/timer';
+import {
+  createTimer,
+  getEndTime,
+  listPhaseEnds,
+  useTimers,
+  type Timer,
+} from '../../../entities/timer';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { useSetting } from '../../../shared/storage';
 import { ButtonRow, IconButton, QueryScreen, Screen } from '../../../shared/ui';
@@ -10,6 +17,7 @@ import {
   SkipButton,
   StartButton,
   TimerDisplay,
+  useClockSelector,
   usePhaseIndex,
   useTimerActions,
 } from '../../../widgets/timer-display';
@@ -17,6 +25,10 @@ import { pomodoroLocales } from '../locales';
 import { buildSessionPhases, getPhaseLabel, sessionSetting } from '../model/session';
 import { SessionSheet } from './SessionSheet';
 import { TodayRounds } from './TodayRounds';
+
+function hasEndedBefore(timer: Timer | undefined, time: number): boolean {
+  return timer !== undefined && (getEndTime(timer) ?? Infinity) < time;
+}
 
 function useCaption(timer: Timer, phaseIndex: number): string {
   const t = useTranslate(pomodoroLocales);
@@ -41,15 +53,17 @@ function SessionScreen({ storedTimer }: { storedTimer: Timer | undefined }): Rea
   const { startTimer } = useTimerActions('pomodoro');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  const dayStartTime = useClockSelector(now => startOfDay(now).getTime());
+  const startedTimer = hasEndedBefore(storedTimer, dayStartTime) ? undefined : storedTimer;
   const plannedPhases = buildSessionPhases(session);
-  const timer = storedTimer ?? createTimer(plannedPhases, null);
+  const timer = startedTimer ?? createTimer(plannedPhases, null);
   const phaseIndex = usePhaseIndex(timer);
   const caption = useCaption(timer, phaseIndex);
-  const isActive = storedTimer !== undefined && phaseIndex < timer.phases.length;
+  const isActive = startedTimer !== undefined && phaseIndex < timer.phases.length;
 
   const actions = (
     <>
-      {storedTimer && <ResetButton kind="pomodoro" timer={timer} />}
+      {startedTimer && <ResetButton kind="pomodoro" timer={timer} />}
       <IconButton icon="settings-2" label={t('settings')} onPress={() => setIsSheetOpen(true)} />
     </>
   );
@@ -65,7 +79,7 @@ function SessionScreen({ storedTimer }: { storedTimer: Timer | undefined }): Rea
   return (
     <Screen title={t('title')} actions={actions} footer={footer}>
       <TimerDisplay timer={timer} label={getPhaseLabel(timer, phaseIndex)} caption={caption} />
-      <TodayRounds phaseIndex={phaseIndex} />
+      <TodayRounds dayStartTime={dayStartTime} phaseIndex={phaseIndex} />
       {isSheetOpen && (
         <SessionSheet isSessionActive={isActive} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { startOfDay } from 'date-fns/startOfDay';
 import sumBy from 'lodash-es/sumBy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,13 +6,16 @@ import { usePomodoroRounds } from '../../../entities/timer';
 import { useTranslate } from '../../../shared/i18n';
 import { createStyleHook, spacing } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
-import { useClockSelector } from '../../../widgets/timer-display';
 import { pomodoroLocales } from '../locales';
 
-export function TodayRounds({ phaseIndex }: { phaseIndex: number }): ReactNode {
+interface TodayRoundsProps {
+  dayStartTime: number;
+  phaseIndex: number;
+}
+
+export function TodayRounds({ dayStartTime, phaseIndex }: TodayRoundsProps): ReactNode {
   const t = useTranslate(pomodoroLocales);
   const styles = useStyles();
-  const dayStartTime = useClockSelector(now => startOfDay(now).getTime());
   const { data: rounds } = usePomodoroRounds(dayStartTime, phaseIndex);
   if (!rounds) return <View style={styles.root} />;
 

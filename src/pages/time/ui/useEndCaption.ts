@@ -1,4 +1,4 @@
-import { listPhaseEnds, type Timer } from '../../../entities/timer';
+import { getEndTime, type Timer } from '../../../entities/timer';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { timeLocales } from '../locales';
 
@@ -6,8 +6,7 @@ import { timeLocales } from '../locales';
 export function useEndCaption(timer: Timer, isFinished: boolean): string {
   const t = useTranslate(timeLocales);
   const { formatTime } = useFormatter();
-  // A skip of the last phase ends the timer at `resumedAt`.
-  const endTime = listPhaseEnds(timer).at(-1)?.time ?? timer.resumedAt;
+  const endTime = getEndTime(timer);
   if (endTime === null) return '';
   return t(isFinished ? 'endedAt' : 'endsAt', { time: formatTime(endTime) });
 }

@@ -35,7 +35,7 @@ export function IntervalSummary({ phases }: { phases: Phase[] }): ReactNode {
 
 const useStyles = createStyleHook(colors => ({
   root: { flexGrow: 1, maxHeight: 156, gap: spacing.xs },
-  chart: { flexGrow: 1, flexDirection: 'row', minHeight: spacing.xl },
+  chart: { flexGrow: 1, flexDirection: 'row', minHeight: spacing.xl, marginTop: spacing.xs },
   spacedChart: { gap: 2 },
   workBar: { backgroundColor: colors.text },
   restBar: { alignSelf: 'flex-end', height: 10, backgroundColor: colors.decoration },
