@@ -1,8 +1,20 @@
 const { timeoutManager } = require('@tanstack/react-query');
-const { configure } = require('@testing-library/react-native');
+const { auditAccessibility } = require('./auditAccessibility');
+
+// Audits the screen that each test ends on. Hooks run in the order of their definition, so this
+// one must precede the import of Testing Library, whose own hook unmounts the screen.
+afterEach(() => {
+  // Each render replaces this export.
+  const { screen } = testingLibrary;
+  if (screen.isDetached) return;
+  const violations = auditAccessibility(screen.toJSON());
+  if (violations.length > 0) throw new Error(`Accessibility violations:\n${violations.join('\n')}`);
+});
+
+const testingLibrary = require('@testing-library/react-native');
 
 // A lazy screen is transpiled when it is first opened, which can take seconds.
-configure({ asyncUtilTimeout: 20_000 });
+testingLibrary.configure({ asyncUtilTimeout: 20_000 });
 
 // React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 12;
