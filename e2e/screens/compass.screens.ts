@@ -1,4 +1,4 @@
-import { openApp, pressButton, test } from '../support/app';
+import { getHeading, openApp, pressButton, test } from '../support/app';
 import { takeScreenshot } from '../support/screenshots';
 
 const OPTIONS_BY_STATE: Record<string, Parameters<typeof openApp>[1]> = {
@@ -14,6 +14,7 @@ for (const [state, options] of Object.entries(OPTIONS_BY_STATE)) {
   test(`compass: ${state}`, async ({ page }) => {
     await openApp(page, options);
     await pressButton(page, 'Compass');
+    await getHeading(page, 'Compass').waitFor();
     await takeScreenshot(page, `compass-${state}`);
   });
 }

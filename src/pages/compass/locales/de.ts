@@ -28,7 +28,7 @@ export default {
   fromTrueNorth: 'im Uhrzeigersinn ab geografisch Nord',
   turnLeft: '{{degrees}}° nach links',
   turnRight: '{{degrees}}° nach rechts',
-  aligned: 'Du blickst zur Qibla',
+  aligned: 'Qibla voraus',
   'distance.km': '{{distance}} km bis Mekka',
   'distance.mi': '{{distance}} mi bis Mekka',
   calibrationHint:

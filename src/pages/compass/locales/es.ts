@@ -27,7 +27,7 @@ export default {
   fromTrueNorth: 'en sentido horario desde el norte geográfico',
   turnLeft: '{{degrees}}° a la izquierda',
   turnRight: '{{degrees}}° a la derecha',
-  aligned: 'Miras a la alquibla',
+  aligned: 'Alquibla delante',
   'distance.km': 'A {{distance}} km de La Meca',
   'distance.mi': 'A {{distance}} mi de La Meca',
   calibrationHint:

@@ -28,7 +28,7 @@ export default {
   fromTrueNorth: 'em sentido horário desde o norte verdadeiro',
   turnLeft: '{{degrees}}° à esquerda',
   turnRight: '{{degrees}}° à direita',
-  aligned: 'De frente para a qibla',
+  aligned: 'Qibla à frente',
   'distance.km': '{{distance}} km até Meca',
   'distance.mi': '{{distance}} mi até Meca',
   calibrationHint:

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseLocalDate } from '../../../shared/lib';
+import { getLocalInstant } from '../../../shared/lib';
 import type { TimeOfDay } from '../../../shared/services';
 import { defineSetting } from '../../../shared/storage';
 import { TRACKERS } from './cycleDay';
@@ -31,6 +31,5 @@ export function serializeReminderTime({ hour, minute }: TimeOfDay): string {
 
 /** Returns the instant of the local `reminderTime` on `date`. */
 export function getReminderInstant(date: string, reminderTime: string): number {
-  const { hour, minute } = parseReminderTime(reminderTime);
-  return parseLocalDate(date).setHours(hour, minute);
+  return getLocalInstant(date, parseReminderTime(reminderTime));
 }

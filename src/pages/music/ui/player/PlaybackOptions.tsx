@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   usePlaybackState,
   usePlayer,
@@ -15,6 +15,8 @@ import { musicLocales } from '../../locales';
 const RATES = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2];
 const SLEEP_TIMER_CHOICES: SleepTimerChoice[] = ['off', 5, 15, 30, 45, 60, 'trackEnd'];
 const COUNTDOWN_INTERVAL_MS = 5_000;
+// In a narrower window, the sleep timer's icon would push its chip onto a second row.
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 function SpeedChip(): ReactNode {
   const t = useTranslate(musicLocales);
@@ -49,6 +51,7 @@ function SleepTimerChip(): ReactNode {
   const t = useTranslate(musicLocales);
   const player = usePlayer();
   const { choice, endTime } = usePlaybackState(state => state.sleepTimer);
+  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
   const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -68,7 +71,7 @@ function SleepTimerChip(): ReactNode {
   return (
     <>
       <Chip
-        icon="moon"
+        icon={hasIcon ? 'moon' : undefined}
         label={countdown ?? t('sleep')}
         accessibilityLabel={t('sleepTimerValue', { value: countdown ?? t('sleepOff') })}
         isSelected={countdown !== null}

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
-import { DAYS_PER_WEEK, parseLocalDate } from '../../../../shared/lib';
+import { DAYS_PER_WEEK, getWeekdayIndex, parseLocalDate } from '../../../../shared/lib';
 
 /** The calendar reaches 30 years back. */
 export const CURRENT_MONTH_INDEX = 360;
@@ -24,7 +24,7 @@ export function listMonthLayouts(today: string, firstWeekday: number): MonthLayo
   let offset = 0;
   for (let index = 0; index <= CURRENT_MONTH_INDEX + FUTURE_MONTH_COUNT; index++) {
     const month = addMonths(currentMonth, index - CURRENT_MONTH_INDEX);
-    const leadingDayCount = (month.getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+    const leadingDayCount = getWeekdayIndex(month, firstWeekday);
     const weekCount = Math.ceil((leadingDayCount + getDaysInMonth(month)) / DAYS_PER_WEEK);
     const length = MONTH_TITLE_HEIGHT + weekCount * WEEK_HEIGHT;
     layouts.push({ month, index, offset, length });

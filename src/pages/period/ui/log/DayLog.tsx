@@ -2,28 +2,24 @@ import xor from 'lodash-es/xor';
 import type { ReactNode } from 'react';
 import { useTranslate } from '../../../../shared/i18n';
 import { useSetting } from '../../../../shared/storage';
-import { Chip, ChipGroup, QueryContent, Section } from '../../../../shared/ui';
+import { Chip, ChipGroup, QueryContent, Section, SegmentedControl } from '../../../../shared/ui';
 import { periodLocales } from '../../locales';
 import { FLOWS, SYMPTOMS, type CycleDay } from '../../model/cycleDay';
 import { useCycleDay, useUpdateCycleDay } from '../../model/periodQueries';
 import { periodSetting } from '../../model/periodSettings';
 import { TrackerChips } from './TrackerChips';
 
-function FlowChips({ day }: { day: CycleDay }): ReactNode {
+function FlowSelector({ day }: { day: CycleDay }): ReactNode {
   const t = useTranslate(periodLocales);
   const { mutate: updateDay } = useUpdateCycleDay(day.date);
   return (
-    <ChipGroup>
-      {FLOWS.map(flow => (
-        <Chip
-          key={flow}
-          role="radio"
-          label={t(`flow.${flow}`)}
-          isSelected={day.flow === flow}
-          onPress={() => updateDay({ flow })}
-        />
-      ))}
-    </ChipGroup>
+    <SegmentedControl
+      label={t('flow')}
+      values={FLOWS}
+      selectedValue={day.flow}
+      getLabel={flow => t(`flow.${flow}`)}
+      onChange={flow => updateDay({ flow })}
+    />
   );
 }
 
@@ -55,7 +51,7 @@ export function DayLog({ date, isToday }: { date: string; isToday: boolean }): R
       {day => (
         <>
           <Section title={t('flow')}>
-            <FlowChips day={day} />
+            <FlowSelector day={day} />
           </Section>
           {enabledTrackers.includes('symptoms') && (
             <Section title={t('tracker.symptoms')}>
