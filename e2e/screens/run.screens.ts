@@ -9,7 +9,7 @@ test('recording', async ({ page }) => {
   await pressButton(page, 'Run');
   await takeScreenshot(page, 'run-history');
   await pressButton(page, 'Start run');
-  await takeScreenshot(page, 'run-searching');
+  await page.getByText('GPS good').waitFor();
   await advanceRecording(page, 1700);
   await takeScreenshot(page, 'run-live');
   await pressButton(page, 'Back');
@@ -25,6 +25,14 @@ test('recording', async ({ page }) => {
   await takeScreenshot(page, 'run-finish');
   await pressButton(page, 'Save');
   await takeScreenshot(page, 'run-result');
+});
+
+test('no signal', async ({ page }) => {
+  await openApp(page, { gps: 'no signal' });
+  await pressButton(page, 'Run');
+  await pressButton(page, 'Start run');
+  await page.getByText('Finding GPS', { exact: true }).waitFor();
+  await takeScreenshot(page, 'run-searching');
 });
 
 test('location denied', async ({ page }) => {
