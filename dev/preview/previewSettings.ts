@@ -10,7 +10,7 @@ export interface PreviewSettings {
   purchasedAt: FakeStoreAccount['purchasedAt'];
   blockedPermissions: PermissionName[];
   compass: 'turning' | 'east' | 'south-east' | 'uncalibrated' | 'no sensor';
-  gps: 'running' | 'cycling' | 'standing' | 'switched off';
+  gps: 'running' | 'cycling' | 'standing' | 'no signal' | 'switched off';
   notificationPermission: NotificationPermission;
   fingerprint: 'matches' | 'dismissed' | 'newly enrolled' | 'no sensor';
   /** 'samples' shows the next sample page after each photo. Also 'webcam', or an image's URL. */

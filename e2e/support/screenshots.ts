@@ -19,8 +19,12 @@ export function getScreenshotPath(
 }
 
 async function applyVariant(page: Page, { width, height, colorScheme, language }: Variant) {
-  await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
+  // A render before the media query's change event makes react-native-web miss that event.
+  await page.evaluate(
+    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+  await page.setViewportSize({ width, height });
   await page.evaluate(code => window.setLanguage(code), language);
   await page.waitForFunction(() =>
     [...document.querySelectorAll('[aria-busy=true]')].every(element => !element.checkVisibility()),

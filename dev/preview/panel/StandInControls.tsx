@@ -60,7 +60,7 @@ export function StandInControls(): ReactNode {
       />
       <Select
         label="GPS"
-        values={['running', 'cycling', 'standing', 'switched off']}
+        values={['running', 'cycling', 'standing', 'no signal', 'switched off']}
         value={settings.gps}
         onChange={gps => setState({ gps })}
       />

@@ -12,6 +12,7 @@ function readLocation(): LocationResult {
   const { blockedPermissions, gps } = previewSettings.getState();
   if (blockedPermissions.includes('location')) return { status: 'denied' };
   if (gps === 'switched off') return { status: 'unavailable' };
+  if (gps === 'no signal') return { status: 'timeout' };
 
   const time = Date.now();
   const speedMetersPerSecond = SPEEDS_METERS_PER_SECOND[gps];

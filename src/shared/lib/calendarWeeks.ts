@@ -24,12 +24,17 @@ export function getFirstWeekday(countryCode: string): number {
   return exception?.weekday ?? MONDAY;
 }
 
+/** Returns the index of `day` in a week that starts on `firstWeekday`. */
+export function getWeekdayIndex(day: Date, firstWeekday: number): number {
+  return (day.getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
 /** Returns the days of `month` at local noon, in rows of seven that are padded with null. */
 export function listMonthWeeks(month: Date, firstWeekday: number): (Date | null)[][] {
   const createDay = (dayNumber: number): Date =>
     new Date(month.getFullYear(), month.getMonth(), dayNumber, 12);
   const dayCount = getDaysInMonth(month);
-  const leadingCount = (createDay(1).getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const leadingCount = getWeekdayIndex(createDay(1), firstWeekday);
   const cellCount = Math.ceil((leadingCount + dayCount) / DAYS_PER_WEEK) * DAYS_PER_WEEK;
   const cells = range(cellCount)
     .map(index => index - leadingCount + 1)

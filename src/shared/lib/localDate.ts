@@ -10,3 +10,8 @@ export function parseLocalDate(date: string): Date {
   const [year, month, day] = date.split('-').map(Number);
   return new Date(year, month - 1, day, 12);
 }
+
+/** Moves a time that daylight saving skips forward, and takes the first of a repeated one. */
+export function getLocalInstant(date: string, time: { hour: number; minute: number }): number {
+  return parseLocalDate(date).setHours(time.hour, time.minute);
+}

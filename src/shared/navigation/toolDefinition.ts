@@ -40,7 +40,7 @@ export interface ToolDefinition {
     limit: number,
     formatter: Formatter,
   ) => Promise<SearchResult[]>;
-  /** Returns the occurrences after the current time. It runs after each edit, so it must be cheap. */
+  /** Returns at least the future occurrences. It runs after each edit, so it must be cheap. */
   listReminders?: (context: ToolContext) => Promise<Reminder[]>;
   /** Handles a button of the alarm notification that opens `target`, possibly without a screen. */
   handleAlarmAction?: (
