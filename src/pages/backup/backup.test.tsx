@@ -101,6 +101,13 @@ describe('Back up', () => {
     expect(await fileSystem.listDirectory(fileSystem.cacheDirectory)).toEqual([]);
   });
 
+  it('shows no size, which would hint at layers', async () => {
+    await renderApp(createTestDevice(), []);
+    await submitBackupForm();
+    await findHeading('Your backup is ready');
+    expect(screen.queryByText(/\d\s[KMG]?B\b/)).toBeNull();
+  });
+
   it('offers to leave out a card key that the keychain cannot read', async () => {
     const { secureStorage } = await renderApp(createTestDevice(), []);
     jest.spyOn(secureStorage, 'getItem').mockRejectedValue(new Error('Keystore failure'));

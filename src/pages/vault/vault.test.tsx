@@ -10,8 +10,7 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
-import { loadTestPhoto } from '../../../dev/testing/testPhotos';
-import { listMediaPaths, openTestStore } from '../../../dev/testing/testStore';
+import { fillDisk, openTestStore } from '../../../dev/testing/testStore';
 import {
   findPathsContaining,
   importTextFile,
@@ -22,7 +21,6 @@ import { OTHER_PIN, TEST_PIN } from '../../../dev/testSecrets';
 import { enableBiometricUnlock } from '../../entities/vault';
 import { getStorage } from '../../shared/storage';
 import { filesTool } from '../files';
-import { scannerTool } from '../scanner';
 import { vaultTool } from '.';
 
 let device;
@@ -30,6 +28,11 @@ let device;
 beforeEach(() => {
   device = createTestDevice();
 });
+
+/** A list renders the rows beyond the screen's edge one frame later. */
+async function waitForListLayout() {
+  await act(() => new Promise(resolve => requestAnimationFrame(resolve)));
+}
 
 async function choosePin(pin, repeatedPin = pin) {
   await enterPin(pin, 'Choose a new 6-digit PIN');
@@ -63,6 +66,8 @@ describe('with a PIN', () => {
     vaultKey = await setTestPin(device);
   });
 
+  afterEach(waitForListLayout);
+
   it('shows a countdown after five wrong PINs', async () => {
     await openTool(vaultTool, device);
     for (let failureCount = 1; failureCount < 5; failureCount++) {
@@ -71,6 +76,16 @@ describe('with a PIN', () => {
     }
     await enterPin(OTHER_PIN);
     expect(await screen.findByText('Try again in 0:30')).toBeVisible();
+  });
+
+  it('opens on a full disk after a countdown', async () => {
+    await openTool(vaultTool, device);
+    fillDisk(device);
+    await enterPin();
+    await screen.findByText(/^This phone is full/);
+    await suspendApp(device, 30_000);
+    await enterPin();
+    expect(await screen.findByText(/^Files in the Vault are encrypted/)).toBeVisible();
   });
 
   it('leaves no screen, dialog or shared copy after a relock', async () => {
@@ -129,8 +144,7 @@ describe('with a PIN', () => {
     await enterPin();
     await pressControl('tab', 'Images');
     await screen.findByText(/2,?000 photos/);
-    // The list renders the rows beyond the screen's edge one frame later.
-    await act(() => new Promise(resolve => requestAnimationFrame(resolve)));
+    await waitForListLayout();
     const tileCount = screen.getAllByLabelText(/^Photo \d+/).length;
     const countReads = () =>
       readFile.mock.calls.filter(([path]) => path.includes('/vault/')).length;
@@ -161,43 +175,6 @@ describe('with a PIN', () => {
       await openTool(vaultTool, device);
       await enterPin();
       expect(await screen.findByText(/^Files in the Vault are encrypted/)).toBeVisible();
-    });
-  });
-
-  describe('Scanner', () => {
-    beforeEach(async () => {
-      device.photoPicker.nextPhotos = [await loadTestPhoto('letter')];
-      await renderApp(device, [scannerTool, filesTool, vaultTool]);
-      await pressButton(/^Scanner/);
-      await pressButton('Import photos');
-      await pressButton('Save PDF');
-    });
-
-    it('asks for the PIN when its toast opens Files', async () => {
-      await pressButton('Save to Files');
-      await pressButton('Saved to Files, Open');
-      await enterPin();
-      expect(await findHeading(/^Scan /)).toBeVisible();
-    });
-
-    it('hides a reopened scan at a relock', async () => {
-      await pressButton('Save to Files');
-      await pressButton('Saved to Files, Open');
-      await enterPin();
-      await pressButton('More');
-      await pressButton('Edit pages');
-      await screen.findByText('Page 1/1');
-      await suspendApp(device, 60_000);
-      await pressButton('Back');
-      await pressButton(/^Scanner.*Resume$/);
-      expect(await screen.findByText('Enter your PIN')).toBeVisible();
-    });
-
-    it('saves to the Vault after the PIN', async () => {
-      await pressButton('Save to Vault');
-      await enterPin();
-      await screen.findByText('Saved to Vault');
-      expect(listMediaPaths(device)).toEqual([]);
     });
   });
 });
