@@ -2,10 +2,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Text } from './Text';
+import { useIsLargeText } from './useFontScale';
 
 /** Statistics side by side. They wrap when they do not fit. */
 export function StatisticRow({ children }: PropsWithChildren): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  const isLargeText = useIsLargeText();
+  return <View style={[styles.row, isLargeText && styles.largeTextRow]}>{children}</View>;
 }
 
 export function Statistic({ value, label }: { value: string; label: string }): ReactNode {
@@ -21,5 +23,6 @@ export function Statistic({ value, label }: { value: string; label: string }): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  largeTextRow: { columnGap: spacing.xxl },
   statistic: { flexGrow: 1, minWidth: 72, maxWidth: '100%' },
 });

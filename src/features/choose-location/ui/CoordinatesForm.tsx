@@ -1,11 +1,11 @@
 import mapValues from 'lodash-es/mapValues';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import { savedLocationSetting } from '../../../entities/saved-location';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { useSetting } from '../../../shared/storage';
 import { spacing } from '../../../shared/theme';
-import { Button, Section, TextField } from '../../../shared/ui';
+import { Button, FieldRow, Section, TextField } from '../../../shared/ui';
 import { locationLocales } from '../locales';
 import { normalizeHemisphere, parseCoordinate, type Axis } from '../model/parseCoordinate';
 import { useSaveLocation } from './useSaveLocation';
@@ -44,7 +44,7 @@ export function CoordinatesForm({ onSaved }: { onSaved: () => void }): ReactNode
 
   return (
     <Section title={t('orByHand')} gap={spacing.lg}>
-      <View style={styles.fields}>
+      <FieldRow>
         {AXES.map(axis => (
           <TextField
             key={axis}
@@ -60,16 +60,10 @@ export function CoordinatesForm({ onSaved }: { onSaved: () => void }): ReactNode
             errorMessage={
               isSubmitted && getDegrees(axis) === null ? t(`invalid.${axis}`) : undefined
             }
-            style={styles.field}
           />
         ))}
-      </View>
+      </FieldRow>
       <Button label={tCommon('save')} onPress={submitCoordinates} />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
-});

@@ -5,7 +5,7 @@ import { formatTimeUntil } from '../../../entities/reminder';
 import { useFormatter } from '../../../shared/i18n';
 import { useOpenRoute, type Reminder } from '../../../shared/navigation';
 import { createStyleHook, sizes, spacing } from '../../../shared/theme';
-import { Icon, Text, Touchable } from '../../../shared/ui';
+import { Icon, Text, Touchable, useIsLargeText } from '../../../shared/ui';
 
 // 22:22 has as many digits as a time can have, in both hour cycles.
 const LONGEST_TIME = Date.UTC(2024, 0, 1, 22, 22);
@@ -13,6 +13,7 @@ const NO_BREAK_SPACE = '\u00a0';
 
 export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { formatTime } = useFormatter();
   const openRoute = useOpenRoute();
   const { time, title, body, target, icon = 'interface-essential-notification-alert' } = reminder;
@@ -29,7 +30,7 @@ export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number
         {`[${formatTime(time)}]`.padEnd(timeColumnLength, NO_BREAK_SPACE)}
       </Text>
       <Icon name={icon} />
-      <View style={styles.labels}>
+      <View style={[styles.labels, isLargeText && styles.largeTextLabels]}>
         <Text variant="rowTitle">{title}</Text>
         <Text variant="metadata" color="secondaryText">
           {detail}
@@ -52,4 +53,5 @@ const useStyles = createStyleHook(colors => ({
   pressed: { backgroundColor: colors.fill },
   time: { paddingTop: 3 },
   labels: { flexGrow: 1, flexBasis: 140 },
+  largeTextLabels: { flexBasis: '100%' },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { spacing } from '../../../shared/theme';
-import { Text, Touchable } from '../../../shared/ui';
+import { ClampedText, Touchable } from '../../../shared/ui';
 import { useReadingStatus, type ReadingCellProps } from '../../../widgets/reading-list';
 import { articlesLocales } from '../locales';
 
@@ -23,15 +23,15 @@ export function ArticleRow({ item, menuButton, onOpen, onOpenMenu }: ReadingCell
         onLongPress={onOpenMenu}
         style={styles.content}
       >
-        <Text variant="button" numberOfLines={3}>
+        <ClampedText variant="button" numberOfLines={3}>
           {item.title}
-        </Text>
-        <Text variant="small" color="secondaryText" numberOfLines={2}>
+        </ClampedText>
+        <ClampedText variant="small" color="secondaryText" numberOfLines={2}>
           {item.excerpt}
-        </Text>
-        <Text variant="caption" numberOfLines={2}>
+        </ClampedText>
+        <ClampedText variant="caption" numberOfLines={2}>
           {details.join(' · ')}
-        </Text>
+        </ClampedText>
       </Touchable>
       {menuButton}
     </View>

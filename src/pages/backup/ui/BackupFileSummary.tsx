@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { splitExtension } from '../../../shared/lib';
 import { createStyleHook, radii, spacing } from '../../../shared/theme';
-import { Icon, Text } from '../../../shared/ui';
+import { ClampedText, Icon, Text } from '../../../shared/ui';
 import { backupLocales } from '../locales';
 import type { BackupFile } from '../model/backupFormat';
 
@@ -17,9 +17,9 @@ export function BackupFileSummary({ file }: { file: BackupFile }): ReactNode {
         <Icon name="save" />
       </View>
       <View style={styles.labels}>
-        <Text variant="rowTitle" numberOfLines={3}>
+        <ClampedText variant="rowTitle" numberOfLines={3}>
           {splitExtension(file.name).stem}
-        </Text>
+        </ClampedText>
         <Text variant="metadata" color="secondaryText">
           {t('introTitle')}
         </Text>

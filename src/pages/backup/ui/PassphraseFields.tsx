@@ -24,7 +24,7 @@ export function PassphraseFields({ control, onSubmit }: PassphraseFieldsProps): 
     <>
       <SecretField
         label={t('key')}
-        placeholder={t('keyHint', LENGTH_VALUES)}
+        hint={t('keyHint', LENGTH_VALUES)}
         value={passphrase.field.value}
         onChangeText={passphrase.field.onChange}
         errorMessage={passphrase.fieldState.error && t('keyTooShort', LENGTH_VALUES)}

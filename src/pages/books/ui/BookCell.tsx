@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../shared/theme';
-import { BlockMeter, Text, Touchable } from '../../../shared/ui';
+import { BlockMeter, ClampedText, Text, Touchable } from '../../../shared/ui';
 import { useReadingStatus, type ReadingCellProps } from '../../../widgets/reading-list';
 import { BookCover } from './BookCover';
 
@@ -21,12 +21,12 @@ export function BookCell({ item, menuButton, onOpen, onOpenMenu }: ReadingCellPr
           blockHeight={5}
           style={styles.meter}
         />
-        <Text variant="caption" numberOfLines={1}>
+        <ClampedText variant="caption" numberOfLines={1}>
           {item.title}
-        </Text>
-        <Text variant="metadata" color="secondaryText" numberOfLines={1}>
+        </ClampedText>
+        <ClampedText variant="metadata" color="secondaryText" numberOfLines={1}>
           {item.author ?? item.format.toUpperCase()}
-        </Text>
+        </ClampedText>
       </Touchable>
       <View style={styles.statusRow}>
         <Text aria-hidden variant="metadata" color="secondaryText" style={styles.status}>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { createStyleHook, radii, sizes, spacing, typography } from '../../../shared/theme';
-import { MAX_FONT_SCALE, Text, useInputAppearance } from '../../../shared/ui';
+import { Text, useFontScale, useInputAppearance } from '../../../shared/ui';
 import type { AmountDraft } from './useAmountDraft';
 
 const MIN_CHARACTER_COUNT = 10;
@@ -16,7 +16,7 @@ const FRAME_WIDTH = 2 * (spacing.md + sizes.border) + spacing.xs;
 export function AmountField({ label, draft }: { label: string; draft: AmountDraft }): ReactNode {
   const styles = useStyles();
   const appearance = useInputAppearance();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = draft.errorMessage !== null;
   const characterCount = Math.max((draft.savedText ?? draft.text).length, MIN_CHARACTER_COUNT);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { sizes, spacing } from '../../../shared/theme';
-import { BlockMeter, Text, Touchable } from '../../../shared/ui';
+import { BlockMeter, Text, Touchable, useFontScale } from '../../../shared/ui';
 import { budgetLocales } from '../locales';
 import { computeShare, type BudgetEntry } from '../model/budgetEntry';
 import { AmountField } from './AmountField';
@@ -20,6 +20,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, expenseTotal, onCategoryPress }: EntryRowProps): ReactNode {
   const t = useTranslate(budgetLocales);
   const draft = useAmountDraft(entry);
+  const fontScale = useFontScale();
   const { category, type, amount } = entry;
   const isInvalid = draft.errorMessage !== null;
 
@@ -29,7 +30,7 @@ export function EntryRow({ entry, expenseTotal, onCategoryPress }: EntryRowProps
         <Touchable
           label={t('categoryActions', { category })}
           onPress={onCategoryPress}
-          style={styles.category}
+          style={[styles.category, { minWidth: MIN_CATEGORY_WIDTH * fontScale }]}
         >
           <Text variant="rowTitle" color={isInvalid ? 'danger' : 'text'}>
             {category}
@@ -67,7 +68,6 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     gap: spacing.xs,
-    minWidth: MIN_CATEGORY_WIDTH,
     minHeight: sizes.touchTarget,
   },
   meter: { maxWidth: MAX_METER_WIDTH },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../shared/theme';
-import { MAX_FONT_SCALE, Text, useLayoutSize } from '../../../shared/ui';
+import { Text, useFontScale, useLayoutSize } from '../../../shared/ui';
 import { useSeparators } from '../../../widgets/number-entry';
 import { formatExpression, formatResult } from '../model/formatExpression';
 import { useHistory } from '../model/historyQueries';
@@ -14,7 +14,7 @@ export function RecentCalculations(): ReactNode {
   const separators = useSeparators();
   const { data: entries = [] } = useHistory();
   const [{ height }, handleLayout] = useLayoutSize();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const fittingCount = Math.floor(Math.max(height - spacing.md, 0) / (LINE_HEIGHT * fontScale));
 
   return (

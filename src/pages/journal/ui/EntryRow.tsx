@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
 import { createStyleHook, spacing } from '../../../shared/theme';
-import { BlockMeter, Text, Touchable } from '../../../shared/ui';
+import { BlockMeter, ClampedText, Text, Touchable } from '../../../shared/ui';
 import { journalLocales } from '../locales';
 import type { EntrySummary } from '../model/journalRepository';
 
@@ -36,9 +36,13 @@ export function EntryRow({ entry: { date, mood, excerpt }, onOpen }: EntryRowPro
         </Text>
       </View>
       <View style={styles.content}>
-        <Text variant="small" color={excerpt === '' ? 'secondaryText' : 'text'} numberOfLines={2}>
+        <ClampedText
+          variant="small"
+          color={excerpt === '' ? 'secondaryText' : 'text'}
+          numberOfLines={2}
+        >
           {excerpt || moodText}
-        </Text>
+        </ClampedText>
         {mood !== null && (
           <BlockMeter
             fraction={mood / MAX_MOOD}

@@ -65,7 +65,7 @@ export function PassphraseScreen({ unlockLayer }: PassphraseScreenProps): ReactN
         label={t('key')}
         hasPrompt
         enterKeyHint="go"
-        placeholder={t('keyPlaceholder', LENGTH_VALUES)}
+        hint={t('keyPlaceholder', LENGTH_VALUES)}
         value={passphrase}
         onChangeText={setPassphrase}
         onSubmitEditing={submitPassphrase}

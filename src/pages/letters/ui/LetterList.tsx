@@ -3,7 +3,15 @@ import { View } from 'react-native';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { useOpenRoute } from '../../../shared/navigation';
 import { createStyleHook, radii, sizes, spacing } from '../../../shared/theme';
-import { Icon, MessageState, PagedList, Text, Touchable } from '../../../shared/ui';
+import {
+  AdaptiveRow,
+  ClampedText,
+  Icon,
+  MessageState,
+  PagedList,
+  Text,
+  Touchable,
+} from '../../../shared/ui';
 import { lettersLocales } from '../locales';
 import type { Letter, LetterDirection } from '../model/letter';
 import { useCorrespondents, useLetters } from '../model/letterQueries';
@@ -32,15 +40,21 @@ function LetterRow({ letter }: { letter: Letter }): ReactNode {
         <Icon name={ICON_BY_STATE[letter.state]} color={isFailed ? 'danger' : 'text'} />
       </View>
       <View style={styles.content}>
-        <View style={styles.titleLine}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.content}>
+        <AdaptiveRow
+          columnGap={spacing.sm}
+          trailingContent={<Text variant="metadata" color="secondaryText">{`[${timestamp}]`}</Text>}
+        >
+          <ClampedText variant="rowTitle" numberOfLines={1}>
             {title}
-          </Text>
-          <Text variant="metadata" color="secondaryText">{`[${timestamp}]`}</Text>
-        </View>
-        <Text variant="small" color={isFailed ? 'danger' : 'secondaryText'} numberOfLines={2}>
+          </ClampedText>
+        </AdaptiveRow>
+        <ClampedText
+          variant="small"
+          color={isFailed ? 'danger' : 'secondaryText'}
+          numberOfLines={2}
+        >
           {preview}
-        </Text>
+        </ClampedText>
       </View>
     </Touchable>
   );
@@ -90,5 +104,4 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.background,
   },
   content: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

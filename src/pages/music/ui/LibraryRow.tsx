@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { createStyleHook, radii, spacing } from '../../../shared/theme';
-import { Icon, IconButton, MediaImage, Text, Touchable, type IconName } from '../../../shared/ui';
+import {
+  AdaptiveRow,
+  ClampedText,
+  Icon,
+  IconButton,
+  MediaImage,
+  Text,
+  Touchable,
+  type IconName,
+} from '../../../shared/ui';
 import { musicLocales } from '../locales';
 
 const TILE_SIZE = 46;
@@ -58,20 +67,24 @@ export function LibraryRow({
         style={styles.content}
       >
         <RowTile {...tileProps} />
-        <View style={styles.labels}>
-          <Text variant="rowTitle" numberOfLines={2}>
+        <AdaptiveRow
+          style={styles.labels}
+          trailingContent={
+            detail !== undefined && (
+              <Text variant="metadata" color="secondaryText">
+                {detail}
+              </Text>
+            )
+          }
+        >
+          <ClampedText variant="rowTitle" numberOfLines={2}>
             {title}
-          </Text>
-          <Text variant="metadata" color="secondaryText" numberOfLines={1}>
+          </ClampedText>
+          <ClampedText variant="metadata" color="secondaryText" numberOfLines={1}>
             {subtitle}
-          </Text>
+          </ClampedText>
           {status !== undefined && <Text variant="caption">{status}</Text>}
-        </View>
-        {detail !== undefined && (
-          <Text variant="metadata" color="secondaryText">
-            {detail}
-          </Text>
-        )}
+        </AdaptiveRow>
       </Touchable>
       <IconButton
         icon="more-vertical"

@@ -3,13 +3,16 @@ import { View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { createStyleHook, radii, spacing } from '../../../shared/theme';
-import { Icon, Panel, PixelText, Text, Touchable } from '../../../shared/ui';
+import { Icon, Panel, PixelText, Text, Touchable, useFontScale } from '../../../shared/ui';
 import { scannerLocales } from '../locales';
 import { useDraft } from '../model/scanQueries';
+
+const MIN_LABEL_WIDTH = 80;
 
 export function ScannerPanel({ isLocked }: { isLocked: boolean }): ReactNode {
   const t = useTranslate(scannerLocales);
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { navigate } = useAppNavigation();
   const pageCount = useDraft().data?.pages.length ?? 0;
   const hasDraft = pageCount > 0;
@@ -24,7 +27,7 @@ export function ScannerPanel({ isLocked }: { isLocked: boolean }): ReactNode {
     >
       <Panel style={styles.panel}>
         <Icon name="scanner" size={48} />
-        <View style={styles.labels}>
+        <View style={[styles.labels, { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
           <PixelText size={14}>{t('title')}</PixelText>
           <Text variant="metadata" color="secondaryText">
             {status}
@@ -51,7 +54,7 @@ const useStyles = createStyleHook(colors => ({
     padding: 14,
   },
   // The labels take nearly all spare width, so the action grows only when it wraps.
-  labels: { flex: 1000, minWidth: 80, gap: spacing.xs },
+  labels: { flex: 1000, gap: spacing.xs },
   action: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { useOpenRoute } from '../../../shared/navigation';
 import { createStyleHook, sizes, spacing } from '../../../shared/theme';
-import { Icon, Text, Touchable } from '../../../shared/ui';
+import { ClampedText, Icon, Touchable } from '../../../shared/ui';
 import type { SearchRow } from '../model/searchTools';
 import { splitMatches } from '../model/splitMatches';
 
@@ -26,13 +26,13 @@ export function ResultRow({ row, searchText }: { row: SearchRow; searchText: str
     >
       <Icon name={row.tool.icon} size={32} />
       <View style={styles.labels}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <ClampedText variant="rowTitle" numberOfLines={1}>
           <HighlightedText text={row.title} searchText={searchText} />
-        </Text>
+        </ClampedText>
         {row.detail !== '' && (
-          <Text variant="small" color="secondaryText" numberOfLines={2}>
+          <ClampedText variant="small" color="secondaryText" numberOfLines={2}>
             <HighlightedText text={row.detail} searchText={searchText} />
-          </Text>
+          </ClampedText>
         )}
       </View>
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, radii, sizes, spacing } from '../../theme';
 import { Text } from '../Text';
+import { useIsLargeText } from '../useFontScale';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
@@ -26,6 +27,7 @@ export function SegmentedControl<Value extends string | number>({
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isTabList = role === 'tab';
   return (
     <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -40,7 +42,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isTabList ? undefined : isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isLargeText && styles.largeTextSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text variant="chip" color={isSelected ? 'background' : 'secondaryText'} align="center">
               {getLabel(value)}
@@ -68,5 +74,6 @@ const useStyles = createStyleHook(colors => ({
     padding: spacing.xs,
     borderRadius: radii.control,
   },
+  largeTextSegment: { paddingHorizontal: spacing.md },
   selectedSegment: { backgroundColor: colors.text },
 }));

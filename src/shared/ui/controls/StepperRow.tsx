@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { commonLocales, useTranslate } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { Text } from '../Text';
+import { useIsLargeText } from '../useFontScale';
 import { IconButton } from './IconButton';
 
 interface StepperRowProps {
@@ -26,12 +27,13 @@ export function StepperRow({
   onChange,
 }: StepperRowProps): ReactNode {
   const t = useTranslate(commonLocales);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.root}>
       <Text variant="rowTitle" style={styles.title}>
         {title}
       </Text>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isLargeText && styles.largeTextControls]}>
         <IconButton
           variant="filled"
           icon="minus"
@@ -65,5 +67,6 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, maxWidth: '100%' },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  largeTextControls: { width: '100%', justifyContent: 'space-between', marginBottom: spacing.md },
   value: { minWidth: 68 },
 });

@@ -2,6 +2,7 @@ import { createContext, useContext, useState, type ElementType, type ReactNode }
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { createStyleHook, radii, sizes, spacing, typography, useColors } from '../../theme';
 import { MAX_FONT_SCALE, Text } from '../Text';
+import { useIsLargeText } from '../useFontScale';
 
 /** A sheet follows the keyboard only when its own input component has the focus. */
 export const InputComponentContext = createContext<ElementType<TextInputProps>>(TextInput);
@@ -13,6 +14,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   isLabelHidden?: boolean;
   /** Shows the `>` prompt of search and quick-entry fields. */
   hasPrompt?: boolean;
+  /** A placeholder that must be read in full. At a large text size it wraps under the field. */
+  hint?: string;
   /** A unit or file extension. */
   suffix?: string;
   /** A control at the end of the field. */
@@ -37,6 +40,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   hasPrompt = false,
+  hint,
   suffix,
   accessory,
   errorMessage,
@@ -46,6 +50,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const appearance = useInputAppearance();
   const Input = useContext(InputComponentContext);
   const [isFocused, setIsFocused] = useState(false);
@@ -66,6 +71,7 @@ export function TextField({
         )}
         <Input
           {...appearance}
+          placeholder={isLargeText ? undefined : hint}
           {...inputProps}
           aria-label={label}
           onFocus={event => {
@@ -85,6 +91,11 @@ export function TextField({
         )}
         {accessory}
       </View>
+      {isLargeText && hint !== undefined && !hasError && (
+        <Text variant="metadata" color="secondaryText">
+          {hint}
+        </Text>
+      )}
       {hasError && (
         <Text variant="metadata" color="danger" role="alert" aria-live="polite">
           {errorMessage}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useIsLargeText } from '../useFontScale';
 import { Panel } from './Panel';
 
 interface SummaryPanelProps {
@@ -13,10 +14,11 @@ interface SummaryPanelProps {
 
 /** Introduces a screen. */
 export function SummaryPanel({ icon, title, message }: SummaryPanelProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <Panel style={styles.root}>
+    <Panel style={[styles.root, !isLargeText && styles.row]}>
       <Icon name={icon} size={48} />
-      <View style={styles.labels}>
+      <View style={[styles.labels, !isLargeText && styles.rowLabels]}>
         <Text variant="button">{title}</Text>
         {message !== undefined && (
           <Text variant="small" color="secondaryText">
@@ -29,6 +31,8 @@ export function SummaryPanel({ icon, title, message }: SummaryPanelProps): React
 }
 
 const styles = StyleSheet.create({
-  root: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.xs },
-  labels: { flex: 1, gap: spacing.xs },
+  root: { gap: spacing.lg, marginBottom: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  labels: { gap: spacing.xs },
+  rowLabels: { flex: 1 },
 });

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Avatar } from '../Avatar';
+import { ClampedText } from '../ClampedText';
 import { Touchable } from '../controls/Touchable';
-import { Text } from '../Text';
 
 interface PersonRowProps {
   name: string;
@@ -23,13 +23,13 @@ export function PersonRow({ name, detail, accessory, onPress }: PersonRowProps):
     >
       <Avatar name={name} />
       <View style={styles.labels}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <ClampedText variant="rowTitle" numberOfLines={2}>
           {name}
-        </Text>
+        </ClampedText>
         {detail !== '' && (
-          <Text variant="metadata" color="secondaryText" numberOfLines={1}>
+          <ClampedText variant="metadata" color="secondaryText" numberOfLines={1}>
             {detail}
-          </Text>
+          </ClampedText>
         )}
       </View>
       {accessory}

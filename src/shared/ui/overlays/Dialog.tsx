@@ -6,6 +6,7 @@ import { ButtonRow } from '../controls/ButtonRow';
 import { EntranceView } from '../EntranceView';
 import { Panel } from '../layout/Panel';
 import { Text } from '../Text';
+import { useIsLargeText } from '../useFontScale';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -21,11 +22,12 @@ interface DialogProps {
 /** Open while it is mounted. For a yes-or-no question, use `useConfirm`. */
 export function Dialog({ title, message, content, onClose, children }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.lg;
   return (
     <Overlay onClose={onClose}>
       <View style={[styles.scrim, { paddingVertical }]}>
-        <EntranceView style={styles.frame}>
+        <EntranceView style={[styles.frame, isLargeText && styles.largeTextFrame]}>
           <Panel role="alertdialog" aria-live="polite" style={styles.panel}>
             <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
               <Text variant="subheading" align="center" role="heading">
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.scrim,
   },
   frame: { width: '100%', maxWidth: 312, flexShrink: 1 },
+  largeTextFrame: { maxWidth: 420 },
   panel: { flexShrink: 1, gap: spacing.lg, padding: spacing.gutter, paddingBottom: spacing.xl },
   content: { gap: spacing.md },
 });

@@ -10,9 +10,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonLocales, useTranslate } from '../../i18n';
 import { createStyleHook, radii, sizes, spacing, springs } from '../../theme';
+import { ClampedText } from '../ClampedText';
 import { InputComponentContext } from '../fields/TextField';
 import { PixelText } from '../PixelText';
-import { Text } from '../Text';
 import { Overlay } from './Overlay';
 
 const TITLE_FONT_SIZE = 14;
@@ -50,9 +50,9 @@ function SheetBackground(): ReactNode {
 
 function SheetTitle({ title, isUserTitle }: Pick<SheetProps, 'title' | 'isUserTitle'>): ReactNode {
   return isUserTitle ? (
-    <Text variant="subheading" role="heading" numberOfLines={2}>
+    <ClampedText variant="subheading" role="heading" numberOfLines={2}>
       {title}
-    </Text>
+    </ClampedText>
   ) : (
     <PixelText size={TITLE_FONT_SIZE} role="heading">
       {title}

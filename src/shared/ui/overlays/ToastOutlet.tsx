@@ -5,6 +5,7 @@ import { createStyleHook, radii, sizes, spacing } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { EntranceView } from '../EntranceView';
 import { Icon } from '../Icon';
+import { AdaptiveRow } from '../layout/AdaptiveRow';
 import { Text } from '../Text';
 import { ToastContext } from './toastStore';
 
@@ -40,14 +41,20 @@ export function ToastOutlet(): ReactNode {
         style={styles.root}
       >
         <Icon name={ICON_BY_TONE[tone]} color="background" />
-        <Text variant="rowTitle" color="background" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Text variant="button" color="background" style={styles.action}>
-            {action.label}
+        <AdaptiveRow
+          style={styles.message}
+          trailingContent={
+            action && (
+              <Text variant="button" color="background" style={styles.action}>
+                {action.label}
+              </Text>
+            )
+          }
+        >
+          <Text variant="rowTitle" color="background">
+            {message}
           </Text>
-        )}
+        </AdaptiveRow>
       </Touchable>
     </EntranceView>
   );

@@ -4,6 +4,7 @@ import { createStyleHook, radii, spacing } from '../../theme';
 import { TextButton } from '../controls/TextButton';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useIsLargeText } from '../useFontScale';
 
 interface NoticeProps {
   message: string;
@@ -23,9 +24,10 @@ export function Notice({
   secondaryAction,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = isError ? 'danger' : 'text';
   return (
-    <View style={[styles.root, action && styles.rootWithAction]}>
+    <View style={[styles.root, action && !isLargeText && styles.rootWithAction]}>
       <Icon name={isError ? 'warning-box' : icon} color={color} />
       <View style={styles.content}>
         <Text variant="small" color={color} role="alert" aria-live="polite" style={styles.message}>
@@ -50,6 +52,7 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.fill,
   },
+  // At the default text size, the action's touch target provides this padding.
   rootWithAction: { paddingBottom: 0 },
   actions: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
   // With `flex: 1`, Yoga would give the text no width of its own in a content-sized parent.

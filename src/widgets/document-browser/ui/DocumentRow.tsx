@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { getDisplayName, getDocumentFormat, type StoredDocument } from '../../../entities/document';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { createStyleHook, radii, spacing } from '../../../shared/theme';
-import { Icon, IconButton, MediaImage, Text, Touchable } from '../../../shared/ui';
+import { ClampedText, Icon, IconButton, MediaImage, Text, Touchable } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import type { DocumentSelection } from '../model/useDocumentSelection';
 
@@ -49,9 +49,9 @@ export function DocumentRow({
           <MediaImage path={document.thumbnailPath} style={[styles.thumbnail, styles.imageFrame]} />
         )}
         <View style={styles.labels}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <ClampedText variant="rowTitle" numberOfLines={2}>
             {name}
-          </Text>
+          </ClampedText>
           <Text variant="metadata" color="secondaryText">
             {details.join(' · ')}
           </Text>

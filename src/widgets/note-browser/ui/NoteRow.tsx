@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { NoteSummary } from '../../../entities/note';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { createStyleHook, radii, spacing } from '../../../shared/theme';
-import { MediaImage, Text, Touchable } from '../../../shared/ui';
+import { ClampedText, MediaImage, Text, Touchable } from '../../../shared/ui';
 import { noteBrowserLocales } from '../locales';
 
 interface NoteRowProps {
@@ -27,13 +27,13 @@ export function NoteRow({ note, onOpen, onOpenMenu }: NoteRowProps): ReactNode {
       pressedStyle={styles.pressed}
     >
       <View style={styles.labels}>
-        <Text variant="button" numberOfLines={note.excerpt === '' ? 2 : 1}>
+        <ClampedText variant="button" numberOfLines={note.excerpt === '' ? 2 : 1}>
           {title}
-        </Text>
+        </ClampedText>
         {note.excerpt !== '' && (
-          <Text variant="small" color="secondaryText" numberOfLines={2}>
+          <ClampedText variant="small" color="secondaryText" numberOfLines={2}>
             {note.excerpt}
-          </Text>
+          </ClampedText>
         )}
         <Text variant="metadata" color="secondaryText">{`[${timestamp}]`}</Text>
       </View>

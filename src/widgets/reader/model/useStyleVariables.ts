@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSetting } from '../../../shared/storage';
 import { FIXED_COLORS, fonts, useColors } from '../../../shared/theme';
-import { MAX_FONT_SCALE } from '../../../shared/ui';
+import { useFontScale } from '../../../shared/ui';
 import { textSizeSetting, typefaceSetting } from './readerSettings';
 
 // Android's web view cannot see the app's fonts, and uses the generic family.
@@ -16,11 +15,13 @@ export function useStyleVariables(): Record<string, string> {
   const colors = useColors();
   const [textSize] = useSetting(textSizeSetting);
   const [typeface] = useSetting(typefaceSetting);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
 
   return useMemo(
     () => ({
       '--text-size': `${textSize * fontScale}px`,
+      // A control grows with its text, but never shrinks below the touch target.
+      '--control-scale': String(Math.max(1, fontScale)),
       '--text-family': FONT_FAMILIES[typeface],
       '--mono-family': FONT_FAMILIES.mono,
       '--background': colors.background,

@@ -9,6 +9,7 @@ import {
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { sizes, spacing } from '../../../shared/theme';
 import {
+  ClampedText,
   Icon,
   IconButton,
   MessageState,
@@ -40,9 +41,9 @@ function BookmarkRow({ position, excerpt, onPress, onRemove }: BookmarkRowProps)
         <View style={styles.labels}>
           <Text variant="rowTitle">{position}</Text>
           {excerpt !== '' && (
-            <Text variant="small" color="secondaryText" numberOfLines={3}>
+            <ClampedText variant="small" color="secondaryText" numberOfLines={3}>
               {excerpt}
-            </Text>
+            </ClampedText>
           )}
         </View>
       </Touchable>

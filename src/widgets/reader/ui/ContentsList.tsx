@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { ContentsEntry } from '../../../entities/reading-item';
 import { useTranslate } from '../../../shared/i18n';
 import { createStyleHook, radii, sizes, spacing } from '../../../shared/theme';
-import { Text, Touchable, VirtualList } from '../../../shared/ui';
+import { ClampedText, Text, Touchable, VirtualList } from '../../../shared/ui';
 import { readerLocales } from '../locales';
 import type { ReaderTarget } from '../model/readerMessages';
 
@@ -42,13 +42,13 @@ function ContentsRow({ entry, isCurrent, onSelect }: ContentsRowProps): ReactNod
       onPress={() => onSelect({ sectionIndex, fragment })}
       style={[styles.row, indentStyle, isCurrent && styles.currentRow]}
     >
-      <Text
+      <ClampedText
         variant={depth === 0 ? 'rowTitle' : 'body'}
         color={isCurrent ? 'background' : 'text'}
         numberOfLines={3}
       >
         {title}
-      </Text>
+      </ClampedText>
     </Touchable>
   );
 }

@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import type { ReadingItem } from '../../../entities/reading-item';
 import { useTranslate } from '../../../shared/i18n';
 import { sizes, spacing } from '../../../shared/theme';
-import { BlockMeter, Icon, Panel, Text, Touchable, type IconName } from '../../../shared/ui';
+import {
+  BlockMeter,
+  ClampedText,
+  Icon,
+  Panel,
+  Text,
+  Touchable,
+  type IconName,
+} from '../../../shared/ui';
 import { readingListLocales } from '../locales';
 import { useReadingStatus } from '../model/useReadingStatus';
 
@@ -28,9 +36,9 @@ export function KeepReadingPanel({ item, icon, onPress }: KeepReadingPanelProps)
           <Text variant="sectionLabel" color="secondaryText">
             {`${t('keepReading')} · ${status}`}
           </Text>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <ClampedText variant="rowTitle" numberOfLines={2}>
             {item.title}
-          </Text>
+          </ClampedText>
           <BlockMeter
             fraction={item.progress ?? 0}
             blockCount={20}

@@ -5,7 +5,14 @@ import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
 import { useAppNavigation } from '../../../shared/navigation';
 import { createStyleHook, spacing } from '../../../shared/theme';
-import { Icon, Text, Touchable } from '../../../shared/ui';
+import {
+  AdaptiveRow,
+  ClampedText,
+  Icon,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../../shared/ui';
 import { displayLocales } from '../locales';
 import { useWorkoutFormatter } from './useWorkoutFormatter';
 
@@ -20,6 +27,27 @@ function useFigures(workout: WorkoutSummary): [string, string] {
   }
   const rate = `${formatter.formatRate(kind, workout)} ${formatter.getRateLabel(kind)}`;
   return [formatter.formatDistanceWithUnit(workout.distanceMeters), rate];
+}
+
+interface RowFiguresProps {
+  mainFigure: string;
+  secondFigure: string;
+}
+
+function RowFigures({ mainFigure, secondFigure }: RowFiguresProps): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const align = isLargeText ? 'left' : 'right';
+  return (
+    <View style={!isLargeText && styles.figures}>
+      <Text variant="button" align={align}>
+        {mainFigure}
+      </Text>
+      <Text variant="metadata" color="secondaryText" align={align}>
+        {secondFigure}
+      </Text>
+    </View>
+  );
 }
 
 export function WorkoutRow({ workout }: { workout: WorkoutSummary }): ReactNode {
@@ -40,22 +68,17 @@ export function WorkoutRow({ workout }: { workout: WorkoutSummary }): ReactNode 
       pressedStyle={styles.pressed}
     >
       <Icon name={ICON_BY_KIND[workout.kind]} size={32} />
-      <View style={styles.description}>
-        <Text variant="rowTitle" numberOfLines={2}>
+      <AdaptiveRow
+        style={styles.description}
+        trailingContent={<RowFigures mainFigure={mainFigure} secondFigure={secondFigure} />}
+      >
+        <ClampedText variant="rowTitle" numberOfLines={2}>
           {name}
-        </Text>
+        </ClampedText>
         <Text variant="metadata" color="secondaryText">
           {detail}
         </Text>
-      </View>
-      <View style={styles.figures}>
-        <Text variant="button" align="right">
-          {mainFigure}
-        </Text>
-        <Text variant="metadata" color="secondaryText" align="right">
-          {secondFigure}
-        </Text>
-      </View>
+      </AdaptiveRow>
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
 import { spacing } from '../../../../shared/theme';
-import { Section } from '../../../../shared/ui';
+import { FieldRow, Section } from '../../../../shared/ui';
 import { contactsLocales } from '../../locales';
 import { ContactTextField } from './ContactTextField';
 
@@ -21,30 +21,21 @@ export function AddressFields({ isStreetMultiline }: AddressFieldsProps): ReactN
         label={t('street')}
         multiline={isStreetMultiline}
       />
-      <View style={styles.row}>
-        <ContactTextField name="city" nextName="postalCode" label={t('city')} style={styles.cell} />
+      <FieldRow style={styles.row}>
+        <ContactTextField name="city" nextName="postalCode" label={t('city')} />
         <ContactTextField
           name="postalCode"
           nextName="region"
           label={t('postalCode')}
           autoCapitalize="characters"
-          style={styles.cell}
         />
-      </View>
-      <View style={styles.row}>
-        <ContactTextField
-          name="region"
-          nextName="country"
-          label={t('region')}
-          style={styles.cell}
-        />
-        <ContactTextField name="country" nextName="note" label={t('country')} style={styles.cell} />
-      </View>
+      </FieldRow>
+      <FieldRow style={styles.row}>
+        <ContactTextField name="region" nextName="country" label={t('region')} />
+        <ContactTextField name="country" nextName="note" label={t('country')} />
+      </FieldRow>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  cell: { flex: 1 },
-});
+const styles = StyleSheet.create({ row: { alignItems: 'flex-end' } });

@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
 import { spacing } from '../../../../shared/theme';
-import { IconButton, TextButton } from '../../../../shared/ui';
+import { IconButton, TextButton, useIsLargeText } from '../../../../shared/ui';
 import { contactsLocales } from '../../locales';
 import { STANDARD_LABELS, type ContactFields } from '../../model/contact';
 import { ContactTextField } from './ContactTextField';
@@ -26,28 +26,33 @@ function LabeledValueField({ listName, index, onRemove }: LabeledValueFieldProps
   const t = useTranslate(contactsLocales);
   const { titleKey, inputMode, standardLabels } = LIST_OPTIONS[listName];
   const title = index === 0 ? t(titleKey) : t(`numbered.${listName}`, { number: index + 1 });
+  const isLargeText = useIsLargeText();
+  const controls = (
+    <>
+      <LabelPicker
+        name={`${listName}.${index}.label`}
+        fieldTitle={title}
+        standardLabels={standardLabels}
+      />
+      <IconButton
+        icon="close"
+        color="secondaryText"
+        label={t('removeField', { field: title })}
+        onPress={onRemove}
+      />
+    </>
+  );
   return (
-    <ContactTextField
-      name={`${listName}.${index}.value`}
-      label={title}
-      inputMode={inputMode}
-      autoCapitalize="none"
-      accessory={
-        <>
-          <LabelPicker
-            name={`${listName}.${index}.label`}
-            fieldTitle={title}
-            standardLabels={standardLabels}
-          />
-          <IconButton
-            icon="close"
-            color="secondaryText"
-            label={t('removeField', { field: title })}
-            onPress={onRemove}
-          />
-        </>
-      }
-    />
+    <View>
+      <ContactTextField
+        name={`${listName}.${index}.value`}
+        label={title}
+        inputMode={inputMode}
+        autoCapitalize="none"
+        accessory={!isLargeText && controls}
+      />
+      {isLargeText && <View style={styles.controls}>{controls}</View>}
+    </View>
   );
 }
 
@@ -85,6 +90,7 @@ export function PhoneAndEmailFields(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', justifyContent: 'flex-end' },
   addButtons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

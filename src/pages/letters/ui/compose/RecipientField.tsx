@@ -2,7 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslate } from '../../../../shared/i18n';
 import { useOpenRoute } from '../../../../shared/navigation';
 import { createStyleHook, radii, sizes, spacing } from '../../../../shared/theme';
-import { Icon, Notice, RadioListSheet, RadioRow, Text, Touchable } from '../../../../shared/ui';
+import {
+  ClampedText,
+  Icon,
+  Notice,
+  RadioListSheet,
+  RadioRow,
+  Text,
+  Touchable,
+} from '../../../../shared/ui';
 import { lettersLocales } from '../../locales';
 import { formatFingerprint } from '../../model/cardPayload';
 import type { Correspondent } from '../../model/letter';
@@ -60,9 +68,9 @@ export function RecipientField(props: RecipientFieldProps): ReactNode {
         style={styles.field}
       >
         <Text color="secondaryText">{t('direction.out')}</Text>
-        <Text variant="rowTitle" numberOfLines={1} style={styles.value}>
+        <ClampedText variant="rowTitle" numberOfLines={1} style={styles.value}>
           {recipientLabel}
-        </Text>
+        </ClampedText>
         <Icon name="chevron-down" color="secondaryText" />
       </Touchable>
       {isSheetOpen && <RecipientSheet {...props} onClose={() => setIsSheetOpen(false)} />}

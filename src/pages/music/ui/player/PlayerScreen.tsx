@@ -5,7 +5,7 @@ import { playbackLocales, usePlaybackState } from '../../../../features/play-aud
 import { useTranslate } from '../../../../shared/i18n';
 import type { ScreenProps } from '../../../../shared/navigation';
 import { spacing } from '../../../../shared/theme';
-import { IconButton, Screen, Text } from '../../../../shared/ui';
+import { ClampedText, IconButton, Screen } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
 import { useUpdateTrack } from '../../model/trackQueries';
 import { ChapterButton } from './ChapterButton';
@@ -24,12 +24,12 @@ function TrackHeading({ track }: { track: Track }): ReactNode {
   return (
     <View style={styles.heading}>
       <View style={styles.labels}>
-        <Text variant="subheading" role="heading" numberOfLines={2}>
+        <ClampedText variant="subheading" role="heading" numberOfLines={2}>
           {track.title}
-        </Text>
-        <Text color="secondaryText" numberOfLines={1}>
+        </ClampedText>
+        <ClampedText color="secondaryText" numberOfLines={1}>
           {track.artist ?? tPlayback('unknownArtist')}
-        </Text>
+        </ClampedText>
       </View>
       <IconButton
         icon="heart"

@@ -39,7 +39,13 @@ export function LapRow({ lap, formatTime }: LapRowProps): ReactNode {
 }
 
 const useStyles = createStyleHook(colors => ({
-  root: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.row },
+  root: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingVertical: 6,
+  },
   labels: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { saveWorkout, useWorkout, type Workout } from '../../../../entities/workout';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation, type ScreenProps } from '../../../../shared/navigation';
@@ -9,6 +9,7 @@ import { useServices } from '../../../../shared/services';
 import { spacing } from '../../../../shared/theme';
 import {
   Button,
+  FieldRow,
   MAX_NAME_LENGTH,
   QueryScreen,
   Screen,
@@ -80,7 +81,7 @@ function EditorForm({ workout }: { workout: Workout }): ReactNode {
         maxLength={MAX_NAME_LENGTH}
       />
       <StartFields control={control} />
-      <View style={styles.duration}>
+      <FieldRow style={styles.duration}>
         {(['hours', 'minutes', 'seconds'] as const).map(name => (
           <FormField
             key={name}
@@ -89,10 +90,9 @@ function EditorForm({ workout }: { workout: Workout }): ReactNode {
             label={t(name)}
             inputMode="numeric"
             selectTextOnFocus
-            style={styles.durationField}
           />
         ))}
-      </View>
+      </FieldRow>
       {workout.kind !== 'strength' && (
         <FormField
           control={control}
@@ -123,7 +123,4 @@ export default function EditorScreen({ route }: ScreenProps<'WorkoutEditor'>): R
   );
 }
 
-const styles = StyleSheet.create({
-  duration: { flexDirection: 'row', gap: spacing.sm },
-  durationField: { flex: 1 },
-});
+const styles = StyleSheet.create({ duration: { gap: spacing.sm } });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { listSplits, type Route, type RouteKind, type Split } from '../../../../entities/workout';
 import { useTranslate } from '../../../../shared/i18n';
 import { spacing } from '../../../../shared/theme';
-import { BlockMeter, Section, Text, TextButton } from '../../../../shared/ui';
+import { BlockMeter, Section, Text, TextButton, useIsLargeText } from '../../../../shared/ui';
 import { useWorkoutFormatter } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
 
@@ -14,6 +14,35 @@ const BAR_ORIGIN_RATIO = 0.6;
 
 function getSpeed({ distanceMeters, durationMs }: Split): number {
   return distanceMeters / Math.max(durationMs, 1);
+}
+
+interface SplitRowProps {
+  distanceText: string;
+  rateText: string;
+  fraction: number;
+}
+
+function SplitRow({ distanceText, rateText, fraction }: SplitRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const bar = (
+    <BlockMeter
+      fraction={fraction}
+      blockCount={14}
+      style={isLargeText ? styles.largeTextBar : styles.bar}
+    />
+  );
+  return (
+    <View accessible style={[styles.row, isLargeText && styles.largeTextRow]}>
+      <Text variant="small" color="secondaryText" style={styles.distance}>
+        {distanceText}
+      </Text>
+      {!isLargeText && bar}
+      <Text variant="smallStrong" align="right" style={styles.rate}>
+        {rateText}
+      </Text>
+      {isLargeText && bar}
+    </View>
+  );
 }
 
 export function SplitTable({ route, kind }: { route: Route; kind: RouteKind }): ReactNode {
@@ -29,19 +58,12 @@ export function SplitTable({ route, kind }: { route: Route; kind: RouteKind }): 
   return (
     <Section title={t('splits')} gap={6}>
       {splits.slice(0, visibleCount).map((split, index) => (
-        <View key={index} accessible style={styles.row}>
-          <Text variant="small" color="secondaryText" style={styles.distance}>
-            {`${index < wholeSplitCount ? index + 1 : totalDistance} ${distanceLabel}`}
-          </Text>
-          <BlockMeter
-            fraction={(getSpeed(split) / maxSpeed - BAR_ORIGIN_RATIO) / (1 - BAR_ORIGIN_RATIO)}
-            blockCount={14}
-            style={styles.bar}
-          />
-          <Text variant="smallStrong" align="right" style={styles.rate}>
-            {`${formatRate(kind, split)} ${getRateLabel(kind)}`}
-          </Text>
-        </View>
+        <SplitRow
+          key={index}
+          distanceText={`${index < wholeSplitCount ? index + 1 : totalDistance} ${distanceLabel}`}
+          rateText={`${formatRate(kind, split)} ${getRateLabel(kind)}`}
+          fraction={(getSpeed(split) / maxSpeed - BAR_ORIGIN_RATIO) / (1 - BAR_ORIGIN_RATIO)}
+        />
       ))}
       {splits.length > visibleCount && (
         <TextButton
@@ -58,4 +80,6 @@ const styles = StyleSheet.create({
   distance: { minWidth: 72 },
   bar: { flex: 1, overflow: 'hidden' },
   rate: { minWidth: 76 },
+  largeTextRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  largeTextBar: { width: '100%', marginBottom: spacing.sm },
 });

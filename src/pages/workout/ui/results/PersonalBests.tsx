@@ -5,7 +5,15 @@ import type { WorkoutFilter } from '../../../../entities/workout';
 import { useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation } from '../../../../shared/navigation';
 import { sizes, spacing } from '../../../../shared/theme';
-import { Icon, Panel, QueryContent, Text, TextButton, Touchable } from '../../../../shared/ui';
+import {
+  Icon,
+  Panel,
+  QueryContent,
+  Text,
+  TextButton,
+  Touchable,
+  useIsLargeText,
+} from '../../../../shared/ui';
 import { useWorkoutFormatter } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
 import type { PersonalBest } from '../../model/personalBests';
@@ -32,11 +40,12 @@ function useBestText(best: PersonalBest): { title: string; value: string } {
 function BestRow({ best }: { best: PersonalBest }): ReactNode {
   const navigation = useAppNavigation();
   const { title, value } = useBestText(best);
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={`${title}, ${value}`}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: best.workoutId })}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.largeTextRow]}
     >
       <Text style={styles.title}>{title}</Text>
       <Text variant="button">{value}</Text>
@@ -96,5 +105,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  largeTextRow: { paddingVertical: spacing.sm },
   title: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyleHook, radii, sizes, spacing, typography } from '../../../../shared/theme';
-import { MAX_FONT_SCALE, Text, useInputAppearance } from '../../../../shared/ui';
+import { Text, useFontScale, useInputAppearance } from '../../../../shared/ui';
 import type { NumberDraft } from './useNumberDraft';
 
 const MAX_TEXT_LENGTH = 12;
@@ -28,7 +28,7 @@ export function NumberCell({
 }: NumberCellProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const scale = useFontScale();
   const getPadding = (affix: string): number =>
     affix === '' ? 0 : spacing.sm + affix.length * AFFIX_CHARACTER_WIDTH * scale;
 

@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
 import { useServices } from '../../../../shared/services';
 import { createStyleHook, radii, sizes, spacing } from '../../../../shared/theme';
-import { Icon, Text, Touchable } from '../../../../shared/ui';
+import { Icon, Text, Touchable, useIsLargeText } from '../../../../shared/ui';
 import { useWorkoutFormatter } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
 import {
@@ -44,6 +44,7 @@ export function SetRow({
 }: SetRowProps): ReactNode {
   const t = useTranslate(workoutLocales);
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { decimalSeparator } = useServices().region.getSettings();
   const { formatWeight, units, weightLabel } = useWorkoutFormatter();
   const labelValues = { exercise: exerciseName, number: setNumber, unit: weightLabel };
@@ -64,7 +65,7 @@ export function SetRow({
   return (
     <View style={styles.root}>
       <View style={styles.row}>
-        <View style={styles.description}>
+        <View style={[styles.description, isLargeText && styles.largeTextDescription]}>
           <Text variant="metadata" color="secondaryText">
             {setNumber}
           </Text>
@@ -128,6 +129,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     gap: spacing.md,
   },
+  largeTextDescription: { flexBasis: '100%' },
   previousSet: { flex: 1 },
   checkbox: {
     width: sizes.touchTarget,

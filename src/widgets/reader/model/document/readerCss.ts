@@ -30,7 +30,7 @@ body {
   min-height: 100vh;
   max-width: 40rem;
   margin: 0 auto;
-  padding: ${spacing.lg}px ${spacing.xl}px ${RETURN_BUTTON_CLEARANCE}px;
+  padding: ${spacing.lg}px ${spacing.xl}px calc(${RETURN_BUTTON_CLEARANCE}px * var(--control-scale));
 }
 #holdall-content { display: block; overflow: hidden; }
 h1, h2, h3, h4, h5, h6 { margin: 1.2em 0 0.6em; font-size: 1em; line-height: 1.25; }
