@@ -105,3 +105,13 @@ test('editing a saved scan', async ({ page }) => {
   await pressButton(page, 'Save to Files');
   await takeScreenshot(page, 'scanner-saving');
 });
+
+test('auto capture', async ({ page }) => {
+  // A stopped clock holds the countdown part of the way through.
+  await page.clock.setFixedTime('2027-01-08T09:41:00.000Z');
+  await openApp(page);
+  await pressButton(page, /^Scanner/);
+  await expect(page.getByText('Hold still')).toBeVisible();
+  await page.clock.setFixedTime('2027-01-08T09:41:00.600Z');
+  await takeScreenshot(page, 'scanner-countdown');
+});
