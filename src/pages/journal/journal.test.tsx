@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTool, pressButton, pressControl, typeText } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
 import { openTestStore } from '../../../dev/testing/testStore';
@@ -65,6 +65,20 @@ it('undoes a deletion', async () => {
   await writeFirstEntry();
   await pressControl('radio', 'Great');
   await pressButton('Delete');
+  await screen.findByText('Keep a few lines about each day.');
+  await pressButton('Entry deleted, Undo');
+  expect(await screen.findByText('Cold swim')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Great', checked: true })).toBeOnTheScreen();
+});
+
+it('offers Undo after a double tap on Delete', async () => {
+  await writeFirstEntry();
+  await pressControl('radio', 'Great');
+  const deleteButton = await screen.findByRole('button', { name: 'Delete', disabled: false });
+  await act(async () => {
+    fireEvent.press(deleteButton);
+    fireEvent.press(deleteButton);
+  });
   await screen.findByText('Keep a few lines about each day.');
   await pressButton('Entry deleted, Undo');
   expect(await screen.findByText('Cold swim')).toBeOnTheScreen();

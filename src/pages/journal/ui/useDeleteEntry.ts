@@ -21,20 +21,26 @@ export function useDeleteEntry(
   const tCommon = useTranslate(commonLocales);
   const navigation = useAppNavigation();
   const { showToast } = useToast();
-  const deletion = useStoreMutation([JOURNAL_RESOURCE], ({ database }) =>
-    deleteEntry(database, date),
-  );
   const { mutate: undoDeletion } = useStoreMutation(
     [JOURNAL_RESOURCE],
     ({ database }, entry: JournalEntry) => restoreEntry(database, entry),
   );
+  // The callbacks of `mutate` run for its last call only, which deletes nothing in a double tap.
+  const deletion = useStoreMutation(
+    [JOURNAL_RESOURCE],
+    ({ database }) => deleteEntry(database, date),
+    { onSuccess: offerUndo },
+  );
 
-  function closeEditor(deletedEntry: JournalEntry | null): void {
-    draft.closeDraft();
-    navigation.goBack();
+  function offerUndo(deletedEntry: JournalEntry | null): void {
     if (!deletedEntry) return;
     const action = { label: tCommon('undo'), onPress: (): void => undoDeletion(deletedEntry) };
     showToast({ message: t('deleted'), action });
+  }
+
+  function closeEditor(): void {
+    draft.closeDraft();
+    navigation.goBack();
   }
 
   return async function deleteWithUndo() {
