@@ -27,6 +27,17 @@ it.each([
   expect(screen.getByLabelText(expected)).toBeOnTheScreen();
 });
 
+it('keeps recording after a double tap on Start', async () => {
+  const device = await renderApp(createTestDevice(), TOOLS);
+  await pressButton('Run');
+  await pressButton('Start run');
+  await pressButton('Pause');
+  await act(async () => moveDevice(device, 0, 300));
+  await pressButton('Pause');
+  await screen.findByRole('button', { name: 'Resume' });
+  expect(screen.getByLabelText('0.30 km')).toBeOnTheScreen();
+});
+
 it('exports a finished run as GPX', async () => {
   const { sharing } = await recordRoute('Run', 300);
   await pressButton('Finish');

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { isTimeOnly, useRecorderState, type Recording } from '../../../features/record-route';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useWakeLock } from '../../../shared/navigation';
+import { useServices } from '../../../shared/services';
 import { defineSetting, useSetting } from '../../../shared/storage';
 import { ActionSheet, Button, ButtonRow, IconButton, Screen } from '../../../shared/ui';
 import { displayLocales } from '../locales';
@@ -11,6 +12,8 @@ import { LiveFigures, LiveTimer } from './LiveFigures';
 import { MapStatus, RecordingNotices } from './RecordingStatus';
 import { RouteMap } from './RouteMap';
 import { useEndControls, usePauseControl } from './useRecordingControls';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const keepScreenOnSetting = defineSetting('recorder.keepScreenOn', z.boolean(), false);
 
@@ -49,6 +52,7 @@ interface LiveRecordingScreenProps {
 export function LiveRecordingScreen({ title, recording }: LiveRecordingScreenProps): ReactNode {
   const t = useTranslate(displayLocales);
   const tCommon = useTranslate(commonLocales);
+  const { clock } = useServices();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [keepsScreenOn, setKeepsScreenOn] = useSetting(keepScreenOnSetting);
   const { workout } = recording;
@@ -56,6 +60,14 @@ export function LiveRecordingScreen({ title, recording }: LiveRecordingScreenPro
   const pauseControl = usePauseControl(isPaused);
   const { confirmFinish, confirmDiscard } = useEndControls(workout);
   useWakeLock(keepsScreenOn && !isPaused);
+
+  function togglePause(): void {
+    // Pause replaces Start and Resume at the same position, so it receives a double tap's second tap.
+    const isDoubleTap =
+      workout.resumedAt !== null &&
+      Math.abs(clock.getTime() - workout.resumedAt) < DOUBLE_TAP_INTERVAL_MS;
+    if (!isDoubleTap) pauseControl.onPress();
+  }
 
   return (
     <Screen
@@ -70,7 +82,7 @@ export function LiveRecordingScreen({ title, recording }: LiveRecordingScreenPro
       footer={
         <ButtonRow>
           <Button variant="secondary" label={t('finish')} onPress={confirmFinish} />
-          <Button {...pauseControl} />
+          <Button {...pauseControl} onPress={togglePause} />
         </ButtonRow>
       }
     >
