@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { deliverAfter, waitForPendingCount } from '../../../dev/testing/reminders';
 import {
@@ -73,6 +73,18 @@ it('cancels an alarm that is switched off', async () => {
   await pressControl('switch', 'Alarm at 10:00');
   await waitForPendingCount(device, 0);
   expect(await screen.findByRole('switch', { checked: false })).toBeVisible();
+});
+
+it('stays in Time after a double tap on Delete', async () => {
+  const device = await addAlarmAtTen();
+  await pressButton('10:00, Dentist · once');
+  const deleteButton = await screen.findByRole('button', { name: 'Delete' });
+  await act(async () => {
+    fireEvent.press(deleteButton);
+    fireEvent.press(deleteButton);
+  });
+  await waitForPendingCount(device, 0);
+  expect(await findHeading('Time')).toBeVisible();
 });
 
 it('restores a deleted alarm on Undo', async () => {

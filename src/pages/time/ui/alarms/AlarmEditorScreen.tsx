@@ -59,7 +59,8 @@ function AlarmForm({ alarm }: { alarm?: Alarm }): ReactNode {
 
   function closeForm(): void {
     markSaved();
-    navigation.goBack();
+    // A double tap on Delete succeeds twice, and must not close the alarm list too.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
