@@ -13,7 +13,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
-import { ToastOutlet } from './ToastOutlet';
+import { ToastOutlet, useToastLifecycle } from './ToastOutlet';
 
 const IsOverlayOpenContext = createContext(false);
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(noop);
@@ -39,6 +39,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   const [overlayCount, setOverlayCount] = useState(0);
   const insets = useSafeAreaInsets();
   const isOverlayOpen = overlayCount > 0;
+  useToastLifecycle();
   return (
     <SetOverlayCountContext value={setOverlayCount}>
       <IsOverlayOpenContext value={isOverlayOpen}>

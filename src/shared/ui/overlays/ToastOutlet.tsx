@@ -14,9 +14,8 @@ const SHORT_TIMEOUT_MS = 3_500;
 const LONG_TIMEOUT_MS = 8_000;
 const ICON_BY_TONE = { success: 'check', info: 'info-box', error: 'warning-box' } as const;
 
-/** Shows the current toast. Only the topmost screen or overlay mounts it. */
-export function ToastOutlet(): ReactNode {
-  const styles = useStyles();
+/** Announces each toast and hides it after its timeout. Call it once, above the screens. */
+export function useToastLifecycle(): void {
   const { toast, hideToast } = useStore(useContext(ToastContext));
 
   useEffect(() => {
@@ -26,7 +25,12 @@ export function ToastOutlet(): ReactNode {
     const timeout = setTimeout(hideToast, needsLongTimeout ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS);
     return () => clearTimeout(timeout);
   }, [hideToast, toast]);
+}
 
+/** Shows the current toast. Only the topmost screen or overlay mounts it. */
+export function ToastOutlet(): ReactNode {
+  const styles = useStyles();
+  const { toast, hideToast } = useStore(useContext(ToastContext));
   if (!toast) return null;
   const { id, message, action, tone = 'success' } = toast;
   return (
