@@ -84,7 +84,7 @@ export function PinEntryScreen({
   };
 
   return (
-    <Screen {...screenProps}>
+    <Screen {...screenProps} toastPosition="top">
       <View style={[styles.summary, isCompact && styles.compactSummary]}>
         {!isCompact && <Icon name={icon} size={96} />}
         <Text align="center" aria-live="polite">
