@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   icon: { position: 'absolute', marginLeft: -ICON_SIZE / 2, marginTop: -ICON_SIZE / 2 },
-  events: { flexDirection: 'row', gap: spacing.md },
-  sunrise: { flex: 1 },
-  sunset: { flex: 1, alignItems: 'flex-end' },
+  events: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  sunrise: { flexGrow: 1 },
+  sunset: { flexGrow: 1, alignItems: 'flex-end' },
 });
