@@ -54,6 +54,7 @@ export function CountdownSetup(): ReactNode {
 
   return (
     <TimeTabScreen
+      toastPosition="top"
       tab="timer"
       footer={<StartButton isDisabled={digits === ''} onPress={startTypedCountdown} />}
     >
