@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buildEpub } from '../dev/samples/reading/buildEpub';
 import { HISTORY_OF_MAPS } from '../dev/samples/reading/sampleTexts';
-import { getHeading, pressButton, test as base } from './support/app';
+import { getButton, getHeading, pressButton, test as base } from './support/app';
 import { buildPickedFile, getReaderFrame, openReadingFile, waitForReader } from './support/reading';
 
 // Longer than the refresh delay in `buildRemoteMarkup`, and than the reader's autosave interval.
@@ -106,6 +106,8 @@ test('keeps the sentence when the text size overrides the size that the book fix
 }) => {
   const sentence = await scrollToSentence(page);
   await pressButton(page, 'Text settings');
+  // Playwright cannot intercept a click that misses the opening sheet and lands in the frame.
+  await expect(getButton(page, 'Increase Text size')).toBeInViewport({ ratio: 1 });
   for (let stepIndex = 0; stepIndex < 4; stepIndex++) await pressButton(page, 'Increase Text size');
   await expect(sentence).toHaveCSS('font-size', '26px');
   // The words before it in the former top line can now fill a line of their own.
