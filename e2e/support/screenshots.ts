@@ -1,25 +1,28 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { rmSync, writeFileSync } from 'node:fs';
+import appStrings from '../../src/app/locales/en';
+import { listClippedText } from './listClippedText';
 
 const ANIMATION_DURATION_MS = 450;
 
-// The first is the variant in which the tests navigate.
-const VARIANTS = [
-  { width: 390, height: 844, colorScheme: 'light', language: 'en' },
-  { width: 430, height: 932, colorScheme: 'dark', language: 'en' },
-  { width: 320, height: 568, colorScheme: 'dark', language: 'de' },
-] as const;
+/** The size of the design, in which the tests navigate. */
+const BASE_VARIANT = '390x844-en-light';
+const DEFAULT_VARIANTS = [
+  BASE_VARIANT,
+  ...['320x568', '430x932'].flatMap(size =>
+    ['en-light', 'en-dark', 'de-dark', 'de-light'].map(suffix => `${size}-${suffix}`),
+  ),
+];
+const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(',') ?? DEFAULT_VARIANTS;
 
-type Variant = (typeof VARIANTS)[number];
-
-export function getScreenshotPath(
-  name: string,
-  { width, colorScheme, language }: Variant = VARIANTS[0],
-) {
-  return `screenshots/${width}-${colorScheme}-${language}/${name}.png`;
+export function getScreenshotPath(name: string, variant = BASE_VARIANT) {
+  return `screenshots/${variant}/${name}.png`;
 }
 
-async function applyVariant(page: Page, { width, height, colorScheme, language }: Variant) {
-  await page.emulateMedia({ colorScheme });
+async function applyVariant(page: Page, variant: string) {
+  const [size, language, colorScheme] = variant.split('-');
+  const [width, height] = size.split('x').map(Number);
+  await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'dark' : 'light' });
   // A render before the media query's change event makes react-native-web miss that event.
   await page.evaluate(
     () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
@@ -31,12 +34,22 @@ async function applyVariant(page: Page, { width, height, colorScheme, language }
   );
 }
 
+async function writeClippedTextReport(page: Page, screenshotPath: string) {
+  const reportPath = screenshotPath.replace(/png$/, 'txt');
+  const lines = await page.evaluate(listClippedText);
+  if (lines.length === 0) rmSync(reportPath, { force: true });
+  else writeFileSync(reportPath, `${lines.join('\n')}\n`);
+}
+
 /** Writes the current state in each variant, once loading indicators and animations have ended. */
 export async function takeScreenshot(page: Page, name: string) {
   for (const variant of VARIANTS) {
+    const path = getScreenshotPath(name, variant);
     await applyVariant(page, variant);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: getScreenshotPath(name, variant) });
+    await page.screenshot({ path });
+    await writeClippedTextReport(page, path);
   }
-  await applyVariant(page, VARIANTS[0]);
+  await applyVariant(page, BASE_VARIANT);
+  await expect(page.getByText(appStrings.crashMessage)).toBeHidden();
 }
