@@ -11,6 +11,7 @@ export default [
     sort_key TEXT NOT NULL,
     path TEXT NOT NULL,
     thumbnail_path TEXT,
+    preview_path TEXT,
     size_bytes INTEGER NOT NULL,
     page_count INTEGER,
     last_position TEXT,
@@ -21,4 +22,5 @@ export default [
   'CREATE INDEX documents_by_size ON documents (collection, size_bytes)',
   ...buildMediaTriggers('documents', 'path'),
   ...buildMediaTriggers('documents', 'thumbnail_path'),
+  ...buildMediaTriggers('documents', 'preview_path'),
 ];

@@ -27,6 +27,12 @@ export default [
     distance_meters REAL NOT NULL
   ) STRICT`,
   'CREATE INDEX route_points_by_workout ON route_points (workout_id)',
+  // The outline and splits of a route up to last_point_id, so that opening it reads no earlier point.
+  `CREATE TABLE route_snapshots (
+    workout_id TEXT PRIMARY KEY REFERENCES workouts (id) ON DELETE CASCADE,
+    last_point_id INTEGER NOT NULL,
+    route_json TEXT NOT NULL
+  ) STRICT`,
   `CREATE TABLE custom_exercises (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
