@@ -29,6 +29,8 @@ export * from './layout/Section';
 export * from './layout/SummaryPanel';
 export * from './layout/ToolGrid';
 export * from './layout/useLayoutSize';
+export * from './lists/ActionRow';
+export * from './lists/FormList';
 export * from './lists/GroupHeader';
 export * from './lists/ListRow';
 export * from './lists/PersonRow';

@@ -1,26 +1,23 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, sizes, spacing, useColors } from '../../theme';
-import { useIsOverlayOpen } from '../overlays/OverlayProvider';
 import { ToastOutlet } from '../overlays/ToastOutlet';
+import { FooterHeightContext, FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useIsScreenFocused } from './useIsScreenFocused';
+import { useIsScreenTopmost } from './useIsScreenTopmost';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   children?: ReactNode;
   /**
    * 'scroll' scrolls inside the gutter and keeps the focused field above the keyboard.
    * 'fixed' fills the screen inside the gutter, and 'fullBleed' fills it from edge to edge; both
-   * shrink when the keyboard opens.
+   * shrink when the keyboard opens. 'formList' holds a `FormList`, from edge to edge.
    */
-  layout?: 'scroll' | 'fixed' | 'fullBleed';
+  layout?: 'scroll' | 'fixed' | 'fullBleed' | 'formList';
   /** Stays under the header: a search field or tabs. */
   subheader?: ReactNode;
   /** The main actions. They stay at the bottom, above the keyboard. */
@@ -47,13 +44,12 @@ export function Screen({
   const styles = useStyles();
   const { isDark } = useColors();
   const isFocused = useIsScreenFocused();
-  const isOverlayOpen = useIsOverlayOpen();
+  const isTopmost = useIsScreenTopmost();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const isTopmost = isFocused && !isOverlayOpen;
-  const isScrollable = layout === 'scroll';
+  const isScrollable = layout === 'scroll' || layout === 'formList';
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const stickyProps = { enabled: isScrollable && isTopmost, offset: { opened: bottomInset } };
   const safeAreaStyle = {
@@ -75,21 +71,20 @@ export function Screen({
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
         {subheader && <View style={styles.subheader}>{subheader}</View>}
         <View style={styles.fullBleed}>
-          {isScrollable ? (
-            <KeyboardAwareScrollView
-              enabled={isTopmost}
-              bottomOffset={footerHeight + spacing.xxl}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.scroll,
-                Boolean(floatingAction) && styles.floatingActionClearance,
-              ]}
-            >
-              {children}
-            </KeyboardAwareScrollView>
-          ) : (
-            <View style={styles[layout]}>{children}</View>
-          )}
+          <FooterHeightContext value={footerHeight}>
+            {layout === 'scroll' ? (
+              <FormScrollView
+                contentContainerStyle={[
+                  styles.scroll,
+                  Boolean(floatingAction) && styles.floatingActionClearance,
+                ]}
+              >
+                {children}
+              </FormScrollView>
+            ) : (
+              <View style={styles[layout]}>{children}</View>
+            )}
+          </FooterHeightContext>
           <KeyboardStickyView
             {...stickyProps}
             pointerEvents="box-none"
@@ -134,6 +129,7 @@ const useStyles = createStyleHook(colors => ({
     paddingVertical: spacing.sm,
   },
   fullBleed: { flex: 1 },
+  formList: { flex: 1 },
   floatingActionClearance: { paddingBottom: sizes.floatingButton + spacing.xxl },
   floatingLayer: {
     position: 'absolute',

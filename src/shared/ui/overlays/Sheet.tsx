@@ -103,29 +103,36 @@ export function Sheet({ onClose, children, ...titleProps }: SheetProps): ReactNo
   );
 }
 
-interface RadioListSheetProps<Item> extends Pick<SheetProps, 'title' | 'onClose'> {
+interface ListSheetProps<Item> extends Pick<SheetProps, 'title' | 'onClose'> {
+  /** 'radiogroup' for `RadioRow`s, and 'group' for checkboxes. */
+  role?: 'radiogroup' | 'group';
   items: Item[];
   renderItem: (item: Item, index: number) => ReactElement;
+  footer?: ReactElement;
 }
 
-/** A `Sheet` of any number of `RadioRow`s. It renders only those near the visible range. */
-export function RadioListSheet<Item>({
+/** A `Sheet` of any number of options. It renders only those near the visible range. */
+export function ListSheet<Item>({
   title,
   onClose,
+  role = 'radiogroup',
   items,
   renderItem,
-}: RadioListSheetProps<Item>): ReactNode {
+  footer,
+}: ListSheetProps<Item>): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <SheetFrame onClose={onClose}>
       <BottomSheetFlatList
-        role="radiogroup"
+        role={role}
         aria-label={title}
         data={items}
         renderItem={({ item, index }: { item: Item; index: number }) => renderItem(item, index)}
         ListHeaderComponent={<SheetTitle title={title} />}
         ListHeaderComponentStyle={{ marginBottom: spacing.lg }}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={{ marginTop: spacing.lg }}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       />
     </SheetFrame>

@@ -6,7 +6,7 @@ import {
   ClampedText,
   Icon,
   Notice,
-  RadioListSheet,
+  ListSheet,
   RadioRow,
   Text,
   Touchable,
@@ -30,7 +30,7 @@ function RecipientSheet({
 }: RecipientFieldProps & { onClose: () => void }): ReactNode {
   const t = useTranslate(lettersLocales);
   return (
-    <RadioListSheet
+    <ListSheet
       title={t('direction.out')}
       onClose={onClose}
       items={correspondents}

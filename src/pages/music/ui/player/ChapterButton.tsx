@@ -5,7 +5,7 @@ import { usePlaybackState, usePlayer } from '../../../../features/play-audio';
 import { useTranslate } from '../../../../shared/i18n';
 import { formatDuration } from '../../../../shared/lib';
 import { spacing } from '../../../../shared/theme';
-import { Chip, RadioListSheet, RadioRow } from '../../../../shared/ui';
+import { Chip, ListSheet, RadioRow } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
 import { useChapters } from '../../model/trackQueries';
 
@@ -44,7 +44,7 @@ export function ChapterButton({ trackId }: { trackId: string }): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <RadioListSheet
+        <ListSheet
           title={t('chapters')}
           onClose={() => setIsOpen(false)}
           items={chapters}
