@@ -10,7 +10,12 @@ export class FakeAudioPlayer implements AudioPlayer {
   isPlaying = false;
   positionSec = 0;
   rate = 1;
+  unsupportedExtensions: string[] = [];
   private listener?: AudioPlayerListener;
+
+  listUnsupportedExtensions(): string[] {
+    return this.unsupportedExtensions;
+  }
 
   async loadItem(item: AudioItem): Promise<void> {
     this.item = item;

@@ -32,6 +32,7 @@ export function createBrowserAudioPlayer(): AudioPlayer {
 
   return {
     subscribeToEvents,
+    listUnsupportedExtensions: () => ['.aiff', '.wma'],
     async loadItem({ uri, title, artist, album, startPositionSec, rate }) {
       audio.src = uri;
       audio.currentTime = startPositionSec;

@@ -34,6 +34,8 @@ export type AudioPlayerListener = (event: AudioPlayerEvent) => Promise<void>;
 
 /** Plays one item at a time, also in the background. The queue belongs to the app. */
 export interface AudioPlayer {
+  /** Containers that this phone is known not to play, such as '.ogg'. */
+  listUnsupportedExtensions(): string[];
   /** Replaces the loaded item. Call `pause` before it, or `play` after it. */
   loadItem(item: AudioItem): Promise<void>;
   /** Stops, and removes the lock-screen controls. */
