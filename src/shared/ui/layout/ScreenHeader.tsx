@@ -8,6 +8,8 @@ import { PixelText } from '../PixelText';
 import { Text } from '../Text';
 
 const TITLE_FONT_SIZE = 16;
+// As in the platforms' own navigation bars, the title grows less than the content.
+const MAX_TITLE_FONT_SCALE = 1.25;
 // Puts the 24-point icon of a 44-point button on the gutter line.
 const BUTTON_INSET = 10;
 
@@ -42,7 +44,13 @@ export function ScreenHeader({
         />
       )}
       {isUserTitle ? (
-        <Text variant="rowTitle" role="heading" numberOfLines={1} style={titleStyle}>
+        <Text
+          variant="rowTitle"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={titleStyle}
+        >
           {title}
         </Text>
       ) : (
