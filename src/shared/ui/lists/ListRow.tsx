@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyleHook, sizes, spacing } from '../../theme';
-import { Touchable } from '../controls/Touchable';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text, type ColorName } from '../Text';
+import { TouchableRow } from './TouchableRow';
 
 export interface ListRowProps extends Pick<
-  ComponentProps<typeof Touchable>,
+  ComponentProps<typeof TouchableRow>,
   'role' | 'aria-checked' | 'onLongPress'
 > {
   title: string;
@@ -20,7 +20,6 @@ export interface ListRowProps extends Pick<
   onPress: () => void;
 }
 
-/** A row inside a container that has the gutter. Its pressed fill extends over that gutter. */
 export function ListRow({
   title,
   subtitle,
@@ -30,13 +29,11 @@ export function ListRow({
   color = 'text',
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const styles = useStyles();
   return (
-    <Touchable
+    <TouchableRow
       {...touchableProps}
       label={[title, subtitle, value].filter(Boolean).join(', ')}
       style={styles.root}
-      pressedStyle={styles.pressed}
     >
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.content}>
@@ -57,21 +54,12 @@ export function ListRow({
         )}
       </View>
       {accessory}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  root: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.row,
-    marginHorizontal: -spacing.gutter,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
-  pressed: { backgroundColor: colors.fill },
+const styles = StyleSheet.create({
+  root: { alignItems: 'center', paddingVertical: spacing.sm },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -81,4 +69,4 @@ const useStyles = createStyleHook(colors => ({
     columnGap: spacing.md,
   },
   labels: { maxWidth: '100%' },
-}));
+});

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
 import { Avatar } from '../Avatar';
 import { ClampedText } from '../ClampedText';
-import { Touchable } from '../controls/Touchable';
+import { TouchableRow } from './TouchableRow';
 
 interface PersonRowProps {
   name: string;
@@ -16,7 +15,7 @@ interface PersonRowProps {
 
 export function PersonRow({ name, detail, accessory, onPress }: PersonRowProps): ReactNode {
   return (
-    <Touchable
+    <TouchableRow
       label={[name, detail].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.root}
@@ -33,11 +32,11 @@ export function PersonRow({ name, detail, accessory, onPress }: PersonRowProps):
         )}
       </View>
       {accessory}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
+  root: { alignItems: 'center', paddingVertical: 6 },
   labels: { flex: 1 },
 });
