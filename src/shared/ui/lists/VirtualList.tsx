@@ -11,7 +11,12 @@ const UNANCHORED_POSITION = { disabled: true };
 
 interface VirtualListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached' | 'initialScrollIndex'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'onEndReached'
+  | 'initialScrollIndex'
+  | 'getItemType'
+  | 'renderScrollComponent'
 > {
   items: Item[];
   getKey: (item: Item) => string;
