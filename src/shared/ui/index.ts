@@ -36,6 +36,7 @@ export * from './lists/ListRow';
 export * from './lists/PersonRow';
 export * from './lists/RadioRow';
 export * from './lists/SwitchRow';
+export * from './lists/TouchableRow';
 export * from './lists/VirtualList';
 export * from './media/MediaImage';
 export * from './media/PdfReader';
