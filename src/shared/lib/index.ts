@@ -10,6 +10,7 @@ export * from './localDate';
 export * from './parseDecimalInput';
 export * from './paths';
 export * from './searchText';
+export * from './splitMatches';
 export * from './task';
 export * from './unitFactors';
 export * from './utf8';

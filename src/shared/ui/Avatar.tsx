@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, radii, sizes } from '../theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { Icon, type IconName } from './Icon';
+import { Text, type ColorName } from './Text';
 
 const LARGE_SIZE = 64;
 
-/** Returns the first letters of the first and last words of `name`. */
+/** Returns the first letters of the first and last words of `name`, outside parentheses. */
 function getInitials(name: string): string {
-  const letters = name.normalize('NFC').match(/(?<=^|\s)\p{L}/gu) ?? [];
+  const words = name.normalize('NFC').replace(/\([^)]*\)/g, '');
+  const letters = words.match(/(?<=^|\s)\p{L}/gu) ?? [];
   const outerLetters = letters.filter(
     (_letter, index) => index === 0 || index === letters.length - 1,
   );
@@ -38,6 +39,16 @@ export function Avatar({ name, isLarge = false }: AvatarProps): ReactNode {
   );
 }
 
+/** A dashed tile, shown instead of an `Avatar` for a record that is not complete. */
+export function PendingAvatar({ icon, color }: { icon: IconName; color?: ColorName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.tile, styles.pendingTile]}>
+      <Icon name={icon} color={color} />
+    </View>
+  );
+}
+
 const useStyles = createStyleHook(colors => ({
   tile: {
     width: sizes.touchTarget,
@@ -46,6 +57,12 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     borderRadius: radii.control,
     backgroundColor: colors.strongFill,
+  },
+  pendingTile: {
+    borderWidth: sizes.border,
+    borderStyle: 'dashed',
+    borderColor: colors.decoration,
+    backgroundColor: colors.background,
   },
   largeTile: {
     width: LARGE_SIZE,

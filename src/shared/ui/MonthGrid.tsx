@@ -9,6 +9,7 @@ import { Text } from './Text';
 
 // 1 January of this year is a Sunday.
 const REFERENCE_YEAR = 2023;
+const MAX_WEEK_COUNT = 6;
 
 function useFirstWeekday(): number {
   const { region } = useServices();
@@ -41,11 +42,14 @@ interface MonthGridProps {
   month: Date;
   /** `day` is at local noon. The result is stretched to its cell's width, and sets its height. */
   renderDay: (day: Date) => ReactNode;
+  /** Always takes the height of six weeks, so that a sheet's controls stay still between months. */
+  hasFixedHeight?: boolean;
 }
 
 /** The days of one month, in weeks that start on the region's first weekday. */
-export function MonthGrid({ month, renderDay }: MonthGridProps): ReactNode {
+export function MonthGrid({ month, renderDay, hasFixedHeight = false }: MonthGridProps): ReactNode {
   const weeks = listMonthWeeks(month, useFirstWeekday());
+  const spacerWeekCount = hasFixedHeight ? MAX_WEEK_COUNT - weeks.length : 0;
   return (
     <View style={styles.grid}>
       {weeks.map((days, weekIndex) => (
@@ -55,6 +59,11 @@ export function MonthGrid({ month, renderDay }: MonthGridProps): ReactNode {
               {day && renderDay(day)}
             </View>
           ))}
+        </View>
+      ))}
+      {range(spacerWeekCount).map(index => (
+        <View key={index} aria-hidden pointerEvents="none" style={styles.spacerWeek}>
+          {renderDay(month)}
         </View>
       ))}
     </View>
@@ -67,4 +76,6 @@ const styles = StyleSheet.create({
   header: { paddingVertical: spacing.xs },
   week: { flexDirection: 'row' },
   cell: { flex: 1 },
+  // An invisible day gives the row its height at any text size.
+  spacerWeek: { opacity: 0 },
 });

@@ -1,7 +1,9 @@
+import upperFirst from 'lodash-es/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonLocales, useTranslate } from '../../i18n';
 import { sizes } from '../../theme';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
@@ -24,8 +26,8 @@ export function DateNavigator({
 }: DateNavigatorProps): ReactNode {
   const t = useTranslate(commonLocales);
   const titleText = (
-    <Text variant="button" align="center" aria-live="polite">
-      {title}
+    <Text variant="button" align="center" aria-live="polite" style={styles.titleText}>
+      {upperFirst(title)}
     </Text>
   );
   return (
@@ -34,6 +36,7 @@ export function DateNavigator({
       {onTitlePress ? (
         <Touchable label={title} onPress={onTitlePress} style={styles.title}>
           {titleText}
+          <Icon name="chevron-down" color="secondaryText" />
         </Touchable>
       ) : (
         <View style={styles.title}>{titleText}</View>
@@ -50,5 +53,12 @@ export function DateNavigator({
 
 const styles = StyleSheet.create({
   root: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -10 },
-  title: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+  },
+  titleText: { flexShrink: 1 },
 });

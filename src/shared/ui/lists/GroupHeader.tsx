@@ -1,3 +1,4 @@
+import upperFirst from 'lodash-es/upperFirst';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, spacing } from '../../theme';
@@ -10,7 +11,7 @@ export function GroupHeader({ title }: { title: string }): ReactNode {
     <View style={styles.root}>
       <View style={styles.dash} />
       <Text variant="metadata" color="secondaryText" role="heading" style={styles.title}>
-        {title}
+        {upperFirst(title)}
       </Text>
     </View>
   );

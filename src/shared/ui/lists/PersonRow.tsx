@@ -2,18 +2,26 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../Avatar';
 import { ClampedText } from '../ClampedText';
+import { HighlightedText } from '../HighlightedText';
 import { TouchableRow } from './TouchableRow';
 
 interface PersonRowProps {
   name: string;
   /** One line under the name. It can be empty. */
   detail: string;
+  searchText?: string;
   /** Decoration at the end of the row. */
   accessory?: ReactNode;
   onPress: () => void;
 }
 
-export function PersonRow({ name, detail, accessory, onPress }: PersonRowProps): ReactNode {
+export function PersonRow({
+  name,
+  detail,
+  searchText,
+  accessory,
+  onPress,
+}: PersonRowProps): ReactNode {
   return (
     <TouchableRow
       label={[name, detail].filter(Boolean).join(', ')}
@@ -23,11 +31,11 @@ export function PersonRow({ name, detail, accessory, onPress }: PersonRowProps):
       <Avatar name={name} />
       <View style={styles.labels}>
         <ClampedText variant="rowTitle" numberOfLines={2}>
-          {name}
+          <HighlightedText text={name} searchText={searchText} />
         </ClampedText>
         {detail !== '' && (
           <ClampedText variant="metadata" color="secondaryText" numberOfLines={1}>
-            {detail}
+            <HighlightedText text={detail} searchText={searchText} />
           </ClampedText>
         )}
       </View>
