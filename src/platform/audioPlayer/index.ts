@@ -1,5 +1,6 @@
 import { AppRegistry, Platform } from 'react-native';
 import type { AudioPlayer, AudioPlayerListener } from '../../shared/services';
+import { listUnsupportedExtensions } from './listUnsupportedExtensions';
 import type { NativePlayer } from './nativePlayer';
 
 const PLAYBACK_SERVICE_TASK_KEY = 'TrackPlayer';
@@ -21,6 +22,7 @@ async function getPlayer(): Promise<NativePlayer> {
 }
 
 export const audioPlayer: AudioPlayer = {
+  listUnsupportedExtensions,
   loadItem: async item => (await getPlayer()).loadItem(item),
   unloadItem: async () => (await getPlayer()).unloadItem(),
   play: async () => (await getPlayer()).play(),

@@ -29,7 +29,7 @@ const REMOTE_COMMANDS: [Event, RemoteCommand][] = [
   [Event.RemoteJumpForward, 'skipForward'],
 ];
 
-export type NativePlayer = Omit<AudioPlayer, 'subscribeToEvents'>;
+export type NativePlayer = Omit<AudioPlayer, 'listUnsupportedExtensions' | 'subscribeToEvents'>;
 
 type EmitEvent = (event: AudioPlayerEvent) => void;
 

@@ -10,12 +10,13 @@ export async function createTemporaryDirectory(fileSystem: FileSystem): Promise<
 
 export class FileTooLargeError extends Error {}
 
-/** Reads `file` into memory. Rejects with `FileTooLargeError` before reading more than `maxBytes`. */
-export async function readPickedFile(
+/** Runs `operation` on a temporary copy of `file`. Rejects with `FileTooLargeError` above `maxBytes`. */
+export async function runWithPickedFile<Result>(
   fileSystem: FileSystem,
   file: PickedFile,
   maxBytes: number,
-): Promise<Uint8Array> {
+  operation: (absolutePath: string) => Promise<Result>,
+): Promise<Result> {
   function checkSize(sizeBytes: number): void {
     if (sizeBytes > maxBytes) {
       throw new FileTooLargeError(`sizeBytes ${sizeBytes} exceeds maxBytes ${maxBytes}`);
@@ -28,8 +29,17 @@ export async function readPickedFile(
     const path = `${directory}/content`;
     await file.copyTo(path);
     checkSize(await fileSystem.getFileSize(path));
-    return await fileSystem.readFile(path);
+    return await operation(path);
   } finally {
     await fileSystem.deletePath(directory);
   }
+}
+
+/** Reads `file` into memory. Rejects with `FileTooLargeError` before reading more than `maxBytes`. */
+export function readPickedFile(
+  fileSystem: FileSystem,
+  file: PickedFile,
+  maxBytes: number,
+): Promise<Uint8Array> {
+  return runWithPickedFile(fileSystem, file, maxBytes, path => fileSystem.readFile(path));
 }
