@@ -20,6 +20,7 @@ export * from './fields/SearchField';
 export * from './fields/SecretField';
 export * from './fields/TextField';
 export * from './haptics';
+export * from './HighlightedText';
 export * from './Icon';
 export * from './layout/AdaptiveRow';
 export * from './layout/Pager';
