@@ -38,7 +38,9 @@ async function visitTool(page: Page, title: string) {
   if (title === 'Scanner') await expect(getButton(page, /^Review/)).toBeVisible();
   if (title === 'Music') await pressButton(page, /^North Pier/);
   if (title in RECORD_NAME_BY_TOOL) {
-    await getButton(page, RECORD_NAME_BY_TOOL[title]).first().click();
+    const row = getButton(page, RECORD_NAME_BY_TOOL[title]).first();
+    await row.click();
+    await expect(row).toBeHidden();
     await page.waitForTimeout(VIEWING_DURATION_MS);
     await pressButton(page, /^(Back|Close)$/);
   }

@@ -3,6 +3,7 @@ export { RecorderScreen } from './ui/RecorderScreen';
 export { RouteMap } from './ui/RouteMap';
 export { TotalsRow } from './ui/TotalsRow';
 export { useRecordingPanel } from './ui/useRecordingPanel';
+export { useWeekTotals } from './ui/useWeekTotals';
 export { useWorkoutFormatter } from './ui/useWorkoutFormatter';
 export { WeekPanel } from './ui/WeekPanel';
 export { WorkoutRow } from './ui/WorkoutRow';

@@ -2,8 +2,16 @@ import type { ReactNode } from 'react';
 import { ICON_BY_KIND, useWorkouts, type WorkoutSummary } from '../../../entities/workout';
 import { useTranslate } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
-import { Button, ButtonRow, MessageState, QueryContent, Screen, Section } from '../../../shared/ui';
-import { WeekPanel, WorkoutRow } from '../../../widgets/workout-display';
+import {
+  Button,
+  ButtonRow,
+  LoadingState,
+  MessageState,
+  QueryContent,
+  Screen,
+  Section,
+} from '../../../shared/ui';
+import { useWeekTotals, WeekPanel, WorkoutRow } from '../../../widgets/workout-display';
 import { workoutLocales } from '../locales';
 import { useActiveSession } from '../model/queries';
 import { useStartSession } from './useStartSession';
@@ -13,13 +21,15 @@ const RECENT_WORKOUT_COUNT = 10;
 function Overview({ workouts }: { workouts: WorkoutSummary[] }): ReactNode {
   const t = useTranslate(workoutLocales);
   const navigation = useAppNavigation();
+  const weekTotals = useWeekTotals('all');
   const isEmpty = workouts.length === 0;
+  if (weekTotals.query.isPending) return <LoadingState />;
   return (
     <>
       {isEmpty ? (
         <MessageState icon={ICON_BY_KIND.strength} message={t('empty')} />
       ) : (
-        <WeekPanel filter="all" />
+        <WeekPanel {...weekTotals} />
       )}
       <ButtonRow isEvenlySized>
         <Button

@@ -9,9 +9,18 @@ import {
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
 import { useOpenRoute } from '../../../shared/navigation';
-import { Button, MessageState, Notice, PagedList, QueryScreen, Screen } from '../../../shared/ui';
+import {
+  Button,
+  LoadingState,
+  MessageState,
+  Notice,
+  PagedList,
+  QueryScreen,
+  Screen,
+} from '../../../shared/ui';
 import { displayLocales } from '../locales';
 import { LiveRecordingScreen } from './LiveRecordingScreen';
+import { useWeekTotals } from './useWeekTotals';
 import { WeekPanel } from './WeekPanel';
 import { WorkoutRow } from './WorkoutRow';
 
@@ -42,16 +51,22 @@ function StartFooter({ kind }: { kind: RouteKind }): ReactNode {
 function HistoryScreen({ kind, title }: RecorderScreenProps): ReactNode {
   const t = useTranslate(displayLocales);
   const { formatDateGroup } = useFormatter();
+  const weekTotals = useWeekTotals(kind);
+  const workoutsQuery = useWorkouts(kind);
   return (
     <Screen title={title} layout="fullBleed" footer={<StartFooter kind={kind} />}>
-      <PagedList
-        query={useWorkouts(kind)}
-        emptyState={<MessageState icon={ICON_BY_KIND[kind]} message={t(`empty.${kind}`)} />}
-        ListHeaderComponent={<WeekPanel filter={kind} />}
-        getKey={({ id }) => id}
-        getGroupTitle={({ date }) => formatDateGroup(parseLocalDate(date))}
-        renderItem={workout => <WorkoutRow workout={workout} />}
-      />
+      {weekTotals.query.isPending ? (
+        <LoadingState />
+      ) : (
+        <PagedList
+          query={workoutsQuery}
+          emptyState={<MessageState icon={ICON_BY_KIND[kind]} message={t(`empty.${kind}`)} />}
+          ListHeaderComponent={<WeekPanel {...weekTotals} />}
+          getKey={({ id }) => id}
+          getGroupTitle={({ date }) => formatDateGroup(parseLocalDate(date))}
+          renderItem={workout => <WorkoutRow workout={workout} />}
+        />
+      )}
     </Screen>
   );
 }

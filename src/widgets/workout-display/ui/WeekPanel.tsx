@@ -1,38 +1,20 @@
-import { addDays } from 'date-fns/addDays';
-import { millisecondsInMinute } from 'date-fns/constants';
-import range from 'lodash-es/range';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { sumTotals, useDailyTotals, type WorkoutFilter } from '../../../entities/workout';
+import { sumTotals } from '../../../entities/workout';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
-import {
-  DAYS_PER_WEEK,
-  formatLocalDate,
-  getFirstWeekday,
-  getWeekdayIndex,
-  parseLocalDate,
-} from '../../../shared/lib';
-import { useCurrentTime, useServices } from '../../../shared/services';
+import { parseLocalDate } from '../../../shared/lib';
 import { spacing } from '../../../shared/theme';
 import { Panel, QueryContent, Text } from '../../../shared/ui';
 import { displayLocales } from '../locales';
 import { BlockColumns } from './BlockColumns';
 import { TotalsRow } from './TotalsRow';
+import type { WeekTotals } from './useWeekTotals';
 import { useWorkoutFormatter } from './useWorkoutFormatter';
 
-function listWeekDates(now: number, firstWeekday: number): string[] {
-  const todayIndex = getWeekdayIndex(new Date(now), firstWeekday);
-  return range(DAYS_PER_WEEK).map(index => formatLocalDate(addDays(now, index - todayIndex)));
-}
-
-export function WeekPanel({ filter }: { filter: WorkoutFilter }): ReactNode {
+export function WeekPanel({ filter, dates, currentDate, query }: WeekTotals): ReactNode {
   const t = useTranslate(displayLocales);
   const { formatDate } = useFormatter();
   const { formatTotalTime } = useWorkoutFormatter();
-  const { region } = useServices();
-  const now = useCurrentTime(millisecondsInMinute);
-  const dates = listWeekDates(now, getFirstWeekday(region.getSettings().countryCode));
-  const query = useDailyTotals(filter, { firstDate: dates[0], lastDate: dates[DAYS_PER_WEEK - 1] });
 
   const columns = dates.map(date => {
     const durationMs = query.data?.find(totals => totals.date === date)?.durationMs ?? 0;
@@ -41,7 +23,7 @@ export function WeekPanel({ filter }: { filter: WorkoutFilter }): ReactNode {
       value: durationMs,
       label: formatDate(day, 'weekdayNarrow'),
       summary: `${formatDate(day, 'weekday')}: ${formatTotalTime(durationMs)}`,
-      isCurrent: date === formatLocalDate(now),
+      isCurrent: date === currentDate,
     };
   });
 
