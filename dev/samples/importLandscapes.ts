@@ -1,7 +1,7 @@
-import { importDocument } from '../../src/entities/document';
+import { importPhoto } from '../../src/entities/document';
 import type { Services } from '../../src/shared/services';
 import type { DataStore } from '../../src/shared/storage';
-import { createPickedFile } from '../standins/pickedFile';
+import { createOriginalPhoto } from '../standins/pickedFile';
 import type { SampleMedia } from './sampleMedia';
 
 /** Imports one drawn landscape for each of `photoNumbers`. */
@@ -13,6 +13,6 @@ export async function importLandscapes(
 ): Promise<void> {
   for (const photoNumber of photoNumbers) {
     const photo = { name: `IMG_${photoNumber}.jpg`, bytes: await media.drawLandscape(photoNumber) };
-    await importDocument(services, store, createPickedFile(services.fileSystem, photo), 'image');
+    await importPhoto(services, store, createOriginalPhoto(services.fileSystem, photo));
   }
 }

@@ -18,6 +18,7 @@ export function addVaultImages(
         extension: '.jpg',
         path,
         thumbnailPath: path,
+        previewPath: null,
         sizeBytes: bytes.length,
         pageCount: null,
         lastPosition: null,

@@ -1,5 +1,5 @@
 import { getBaseName } from '../../src/shared/lib';
-import type { FileSystem, PickedFile } from '../../src/shared/services';
+import type { FileSystem, OriginalPhoto, PickedFile } from '../../src/shared/services';
 
 export interface NamedBytes {
   name: string;
@@ -12,6 +12,18 @@ export function createPickedFile(fileSystem: FileSystem, { name, bytes }: NamedB
     sizeBytes: bytes.length,
     copyTo: destinationPath => fileSystem.writeFile(destinationPath, bytes),
     release: () => Promise.resolve(),
+  };
+}
+
+export interface NamedPhoto extends NamedBytes {
+  /** What the system's decoder makes of `bytes`. Defaults to `bytes`. */
+  reducedBytes?: Uint8Array;
+}
+
+export function createOriginalPhoto(fileSystem: FileSystem, photo: NamedPhoto): OriginalPhoto {
+  return {
+    ...createPickedFile(fileSystem, photo),
+    readReducedCopy: async () => photo.reducedBytes ?? photo.bytes,
   };
 }
 

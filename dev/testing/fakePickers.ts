@@ -1,5 +1,17 @@
-import type { FilePicker, FileSystem, PhotoPicker, PickedFile } from '../../src/shared/services';
-import { createPickedFile, readNamedFiles, type NamedBytes } from '../standins/pickedFile';
+import type {
+  FilePicker,
+  FileSystem,
+  OriginalPhoto,
+  PhotoPicker,
+  PickedFile,
+} from '../../src/shared/services';
+import {
+  createOriginalPhoto,
+  createPickedFile,
+  readNamedFiles,
+  type NamedBytes,
+  type NamedPhoto,
+} from '../standins/pickedFile';
 
 export class FakeFilePicker implements FilePicker {
   /** What the user picks next. Empty means that the user cancels. */
@@ -20,12 +32,18 @@ export class FakeFilePicker implements FilePicker {
 
 export class FakePhotoPicker implements PhotoPicker {
   /** What the user picks or photographs next. Empty means that the user cancels. */
-  nextPhotos: NamedBytes[] = [];
+  nextPhotos: NamedPhoto[] = [];
 
   constructor(private readonly fileSystem: FileSystem) {}
 
   async pickPhotos({ maxCount }: { maxCount: number }): Promise<PickedFile[]> {
     return this.nextPhotos.slice(0, maxCount).map(file => createPickedFile(this.fileSystem, file));
+  }
+
+  async pickOriginalPhotos({ maxCount }: { maxCount: number }): Promise<OriginalPhoto[]> {
+    return this.nextPhotos
+      .slice(0, maxCount)
+      .map(photo => createOriginalPhoto(this.fileSystem, photo));
   }
 
   async takePhoto(): Promise<PickedFile | null> {

@@ -33,7 +33,7 @@ export async function createPopulatedDevice(marker: string): Promise<TestDevice>
   const { fileSystem, secureStorage } = device;
   const { dataDirectory, generation, mainStore } = await getStorage(device);
   const document = { name: `${marker} document.txt`, bytes: encodeUtf8(`${marker} document`) };
-  await importDocument(device, mainStore, createPickedFile(fileSystem, document), 'file');
+  await importDocument(device, mainStore, createPickedFile(fileSystem, document));
   await writeSetting(mainStore.database, lastBackupSetting, BACKUP_SUMMARY);
   for (const name of ['vault', 'layers/first']) {
     await fileSystem.createDirectory(`${dataDirectory}/${name}`);

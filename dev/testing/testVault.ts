@@ -25,7 +25,7 @@ export function importTextFile(
   name: string,
 ): Promise<StoredDocument> {
   const file = { name: `${name}.txt`, bytes: encodeUtf8(`${name} content`) };
-  return importDocument(device, store, createPickedFile(device.fileSystem, file), 'file');
+  return importDocument(device, store, createPickedFile(device.fileSystem, file));
 }
 
 export async function listFileNames({ database }: DataStore): Promise<string[]> {

@@ -20,6 +20,18 @@ test('first import', async ({ page }) => {
   await takeScreenshot(page, 'images-imported');
 });
 
+test('damaged photo', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Images');
+  await pickFiles(page, 'Add', {
+    name: 'IMG_2052.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.of(1),
+  });
+  await expect(page.getByText('1 file was not imported')).toBeVisible();
+  await takeScreenshot(page, 'images-import-failed');
+});
+
 test('images', async ({ page }) => {
   await openApp(page, { samples: ['images'] });
   await pressButton(page, 'Images');

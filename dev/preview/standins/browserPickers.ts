@@ -13,13 +13,14 @@ export function openFileChooser(
   });
 }
 
+async function readBytes(file: File): Promise<Uint8Array> {
+  return new Uint8Array(await file.arrayBuffer());
+}
+
 export function createPickedFiles(fileSystem: FileSystem, files: File[]): Promise<PickedFile[]> {
   return Promise.all(
     files.map(async file =>
-      createPickedFile(fileSystem, {
-        name: file.name,
-        bytes: new Uint8Array(await file.arrayBuffer()),
-      }),
+      createPickedFile(fileSystem, { name: file.name, bytes: await readBytes(file) }),
     ),
   );
 }
@@ -42,14 +43,25 @@ async function reducePhoto(file: File, maxDimension: number): Promise<File> {
   return new File([await canvas.convertToBlob({ type: 'image/jpeg' })], file.name);
 }
 
+async function choosePhotos(maxCount: number): Promise<File[]> {
+  const files = await openFileChooser({ accept: 'image/*', multiple: maxCount > 1 });
+  return files.slice(0, maxCount);
+}
+
 export function createPhotoPicker(fileSystem: FileSystem): PhotoPicker {
   const pickPhotos: PhotoPicker['pickPhotos'] = async ({ maxCount, maxDimension }) => {
-    const files = await openFileChooser({ accept: 'image/*', multiple: maxCount > 1 });
-    const photos = files.slice(0, maxCount).map(file => reducePhoto(file, maxDimension));
+    const photos = (await choosePhotos(maxCount)).map(file => reducePhoto(file, maxDimension));
     return createPickedFiles(fileSystem, await Promise.all(photos));
   };
   return {
     pickPhotos,
+    async pickOriginalPhotos({ maxCount, maxDimension }) {
+      const files = await choosePhotos(maxCount);
+      return (await createPickedFiles(fileSystem, files)).map((pickedFile, index) => ({
+        ...pickedFile,
+        readReducedCopy: async () => readBytes(await reducePhoto(files[index], maxDimension)),
+      }));
+    },
     takePhoto: async options => (await pickPhotos({ ...options, maxCount: 1 })).at(0) ?? null,
   };
 }

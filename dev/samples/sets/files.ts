@@ -41,5 +41,5 @@ export default async function addFileSamples(
     name: 'Moving checklist.csv',
     bytes: new TextEncoder().encode('task,done\nBook the van,yes\nRead the meters,no\n'),
   });
-  await importDocument(backdateServices(650), store, checklist, 'file');
+  await importDocument(backdateServices(650), store, checklist);
 }

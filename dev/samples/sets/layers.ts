@@ -38,6 +38,6 @@ export default async function addLayerSamples(
     );
   }
   const receipt = { name: 'Gift receipt.jpg', bytes: await media.loadPhoto('receipt') };
-  await importDocument(services, layer, createPickedFile(services.fileSystem, receipt), 'file');
+  await importDocument(services, layer, createPickedFile(services.fileSystem, receipt));
   await layer.release();
 }

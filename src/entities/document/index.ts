@@ -17,5 +17,5 @@ export {
   saveDocument,
   type DocumentFilter,
 } from './model/documentRepository';
-export { importDocument, THUMBNAIL_OPTIONS } from './model/importDocument';
+export { importDocument, importPhoto, THUMBNAIL_OPTIONS } from './model/importDocument';
 export { writeNamedCopies } from './model/writeNamedCopies';

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { findHeading, openTool, pressButton, pressControl } from '../../../dev/testing/renderApp';
-import { loadTestPhoto } from '../../../dev/testing/testPhotos';
+import { loadHeicPhoto, loadTestPhoto } from '../../../dev/testing/testPhotos';
 import { listMediaPaths } from '../../../dev/testing/testStore';
 import { imagesTool } from '.';
 
@@ -15,8 +16,8 @@ beforeEach(async () => {
   device = await openTool(imagesTool);
 });
 
-async function importPhotos() {
-  device.photoPicker.nextPhotos = photos;
+async function importPhotos(nextPhotos = photos) {
+  device.photoPicker.nextPhotos = nextPhotos;
   await pressButton('Add');
   await pressButton('Got it');
   await screen.findByText('Saved to Images');
@@ -47,6 +48,13 @@ it('shows the next photo after a deletion in the viewer', async () => {
   await screen.findByText('Delete “invoice.jpg”?');
   await pressButton('Delete');
   expect(await screen.findByRole('adjustable', { name: 'letter.jpg, 2 of 2' })).toBeVisible();
+});
+
+it('shows a HEIC photo through its preview', async () => {
+  await importPhotos([await loadHeicPhoto()]);
+  await pressButton('Saved to Images, Open');
+  const viewer = await screen.findByLabelText('IMG_0001.heic');
+  await waitFor(() => expect(viewer.findByType(Image).props.source.uri).toMatch(/\.jpg$/));
 });
 
 it('shares the selected photos', async () => {

@@ -39,7 +39,7 @@ export async function copyScan(
   };
 }
 
-/** Copies the content, thumbnail and scan originals of `documentId` in `source`. */
+/** Copies the content, thumbnail, preview and scan originals of `documentId` in `source`. */
 export async function copyDocument(
   source: SqlExecutor,
   documentId: string,
@@ -57,9 +57,10 @@ export async function copyDocument(
 
   const path = await copyFile(document.path);
   const thumbnailPath = document.thumbnailPath && (await copyFile(document.thumbnailPath));
+  const previewPath = document.previewPath && (await copyFile(document.previewPath));
   const insertScan = scans.length > 0 ? await copyScan(source, scans[0].id, copyFile) : null;
   return async transaction => {
-    await saveDocument(transaction, { ...document, path, thumbnailPath });
+    await saveDocument(transaction, { ...document, path, thumbnailPath, previewPath });
     await insertScan?.(transaction);
   };
 }

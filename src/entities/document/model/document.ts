@@ -12,6 +12,8 @@ export interface StoredDocument {
   extension: string;
   path: string;
   thumbnailPath: string | null;
+  /** A reduced copy that the viewer shows in place of a photo that it cannot decode cheaply. */
+  previewPath: string | null;
   sizeBytes: number;
   pageCount: number | null;
   lastPosition: string | null;

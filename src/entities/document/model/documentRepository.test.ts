@@ -17,7 +17,7 @@ it.each([
   const store = await openTestStore(device);
   for (const [name, sizeBytes] of Object.entries(SIZES_BY_NAME)) {
     const file = createPickedFile(device.fileSystem, { name, bytes: new Uint8Array(sizeBytes) });
-    await importDocument(device, store, file, 'file');
+    await importDocument(device, store, file);
   }
   const filter = { collection: 'files', order, searchText: '' };
   const documents = await listDocuments(store.database, filter, ALL_ROWS);

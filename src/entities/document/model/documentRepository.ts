@@ -21,8 +21,8 @@ const ORDER_CLAUSES: Record<DocumentOrder, string> = {
 };
 
 const SELECT_DOCUMENTS = `SELECT id, kind, name, extension, path, thumbnail_path AS thumbnailPath,
-  size_bytes AS sizeBytes, page_count AS pageCount, last_position AS lastPosition,
-  created_at AS createdAt FROM documents`;
+  preview_path AS previewPath, size_bytes AS sizeBytes, page_count AS pageCount,
+  last_position AS lastPosition, created_at AS createdAt FROM documents`;
 
 export function listDocuments(
   database: SqlExecutor,
@@ -62,12 +62,12 @@ export function findDocument(database: SqlExecutor, id: string): Promise<StoredD
 export function saveDocument(database: SqlExecutor, document: StoredDocument): Promise<void> {
   return database.execute(
     `INSERT INTO documents (id, kind, collection, name, extension, search_name, sort_key, path,
-       thumbnail_path, size_bytes, page_count, last_position, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+       thumbnail_path, preview_path, size_bytes, page_count, last_position, created_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, search_name = excluded.search_name,
        sort_key = excluded.sort_key, path = excluded.path, thumbnail_path = excluded.thumbnail_path,
-       size_bytes = excluded.size_bytes, page_count = excluded.page_count,
-       last_position = excluded.last_position`,
+       preview_path = excluded.preview_path, size_bytes = excluded.size_bytes,
+       page_count = excluded.page_count, last_position = excluded.last_position`,
     [
       document.id,
       document.kind,
@@ -78,6 +78,7 @@ export function saveDocument(database: SqlExecutor, document: StoredDocument): P
       buildSortKey(document.name),
       document.path,
       document.thumbnailPath,
+      document.previewPath,
       document.sizeBytes,
       document.pageCount,
       document.lastPosition,

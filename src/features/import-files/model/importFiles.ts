@@ -15,9 +15,9 @@ export interface ImportReport<Item> {
 }
 
 /** Imports `files` in order. Neither a failure nor a cancellation undoes the other files. */
-export async function importFiles<Item>(
-  files: PickedFile[],
-  importFile: (file: PickedFile) => Promise<Item>,
+export async function importFiles<Item, Source extends PickedFile>(
+  files: Source[],
+  importFile: (file: Source) => Promise<Item>,
   { signal, reportProgress }: TaskContext,
 ): Promise<ImportReport<Item>> {
   const report: ImportReport<Item> = { items: [], failures: [] };

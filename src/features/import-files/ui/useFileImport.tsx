@@ -7,20 +7,20 @@ import { importFilesLocales } from '../locales';
 import { importFiles, type ImportReport } from '../model/importFiles';
 import { ImportFailureDialog } from './ImportFailureDialog';
 
-type PickFiles = () => Promise<PickedFile[]>;
+type PickFiles<Source> = () => Promise<Source[]>;
 
-interface FileImportOptions<Item> {
+interface FileImportOptions<Item, Source> {
   /** The resources whose queries the import changes. */
   resourceNames: string[];
-  importFile: (store: DataStore, file: PickedFile, signal: AbortSignal) => Promise<Item>;
+  importFile: (store: DataStore, file: Source, signal: AbortSignal) => Promise<Item>;
   /** Explains the importer's own errors. Undefined selects a general explanation. */
   getFailureReason?: (error: unknown) => string | undefined;
   /** Called with at least one item, once the user has seen any failures. */
   onImported: (items: Item[]) => void;
 }
 
-interface FileImport {
-  startImport: (pickFiles: PickFiles) => void;
+interface FileImport<Source> {
+  startImport: (pickFiles: PickFiles<Source>) => void;
   /** True from the opening of the picker until the last file is stored. */
   isImporting: boolean;
   /** Render it anywhere in the screen. */
@@ -28,12 +28,12 @@ interface FileImport {
 }
 
 /** The app's one import flow: pick, progress with Cancel, then what failed and why. */
-export function useFileImport<Item>({
+export function useFileImport<Item, Source extends PickedFile = PickedFile>({
   resourceNames,
   importFile,
   getFailureReason,
   onImported,
-}: FileImportOptions<Item>): FileImport {
+}: FileImportOptions<Item, Source>): FileImport<Source> {
   const t = useTranslate(importFilesLocales);
   const { showToast } = useToast();
   // A lock unmounts the screen. The import then finishes, and reports failures without names.
@@ -49,7 +49,7 @@ export function useFileImport<Item>({
   }, []);
   const [failedReport, setFailedReport] = useState<ImportReport<Item> | null>(null);
 
-  const mutation = useStoreMutation(resourceNames, async (store, pickFiles: PickFiles) => {
+  const mutation = useStoreMutation(resourceNames, async (store, pickFiles: PickFiles<Source>) => {
     const files = await pickFiles();
     if (files.length === 0) return { items: [], failures: [] };
     const report = await runTask(task =>
@@ -66,7 +66,7 @@ export function useFileImport<Item>({
     if (items.length > 0) onImported(items);
   }
 
-  function startImport(pickFiles: PickFiles): void {
+  function startImport(pickFiles: PickFiles<Source>): void {
     if (mutation.isPending) return;
     mutation.mutate(pickFiles, {
       onSuccess: report =>

@@ -54,6 +54,7 @@ export async function omitProtectedData(
 ): Promise<BackupContent> {
   const rows = await database.query<{ path: string | null }>(
     `SELECT path FROM documents UNION SELECT thumbnail_path FROM documents
+     UNION SELECT preview_path FROM documents
      UNION SELECT photo_path FROM scan_pages UNION SELECT preview_path FROM scan_pages
      UNION SELECT path FROM obsolete_media UNION SELECT path FROM uncommitted_media`,
   );

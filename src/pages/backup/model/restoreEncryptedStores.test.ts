@@ -17,7 +17,7 @@ let restoredStorage: AppStorage;
 
 function addDocument(store: DataStore, text: string) {
   const file = createPickedFile(oldDevice.fileSystem, { name: 'a.txt', bytes: encodeUtf8(text) });
-  return importDocument(oldDevice, store, file, 'file');
+  return importDocument(oldDevice, store, file);
 }
 
 async function readDocument({ database, media }: DataStore) {

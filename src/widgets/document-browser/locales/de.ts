@@ -7,7 +7,7 @@ export default {
   importPhotos: 'Fotos importieren',
   originalsTitle: 'Die Originale sind noch in deiner Galerie',
   originalsMessage:
-    'Die Kopien hier sind komprimiert, große Fotos verkleinert und Ortsangaben entfernt. Behalte die Originale, wenn du die volle Qualität brauchst.',
+    'Die Kopien hier haben die volle Qualität. Ort und Live-Bewegung lässt dein Handy eventuell weg.',
   gotIt: 'Verstanden',
   imageCount_one: '{{count}} Foto',
   imageCount_other: '{{count}} Fotos',

@@ -4,7 +4,7 @@ export default {
   importPhotos: 'Import photos',
   originalsTitle: 'The originals are still in your gallery',
   originalsMessage:
-    'The copies here are compressed, large photos are made smaller, and location is left out. Keep the originals if you need full quality.',
+    'The copies here have full quality. Your phone may leave out the location and a Live Photo’s motion.',
   gotIt: 'Got it',
   imageCount_one: '{{count}} photo',
   imageCount_other: '{{count}} photos',

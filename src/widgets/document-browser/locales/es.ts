@@ -7,7 +7,7 @@ export default {
   importPhotos: 'Importar fotos',
   originalsTitle: 'Los originales siguen en tu galería',
   originalsMessage:
-    'Estas copias se comprimen, las fotos grandes se reducen y se quita la ubicación. Conserva los originales si necesitas la máxima calidad.',
+    'Estas copias conservan toda la calidad. Tu teléfono puede omitir la ubicación y el movimiento de las Live Photos.',
   gotIt: 'Entendido',
   imageCount_one: '{{count}} foto',
   imageCount_other: '{{count}} fotos',

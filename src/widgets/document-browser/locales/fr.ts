@@ -7,7 +7,7 @@ export default {
   importPhotos: 'Importer des photos',
   originalsTitle: 'Les originaux sont toujours dans votre galerie',
   originalsMessage:
-    'Ici, les copies sont compressées, les grandes photos réduites et le lieu retiré. Gardez les originaux pour la pleine qualité.',
+    'Les copies gardent toute leur qualité. Votre téléphone peut omettre le lieu et l’animation des Live Photos.',
   gotIt: 'Compris',
   imageCount_one: '{{count}} photo',
   imageCount_other: '{{count}} photos',

@@ -7,7 +7,7 @@ export default {
   importPhotos: 'Importar fotos',
   originalsTitle: 'Os originais continuam na sua galeria',
   originalsMessage:
-    'As cópias daqui são comprimidas, fotos grandes são reduzidas e a localização é removida. Guarde os originais se precisar da qualidade máxima.',
+    'As cópias daqui têm a qualidade original. Seu celular pode omitir a localização e o movimento das Live Photos.',
   gotIt: 'Entendi',
   imageCount_one: '{{count}} foto',
   imageCount_other: '{{count}} fotos',

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
+import { createOriginalPhoto } from '../../../../dev/standins/pickedFile';
 import { createTaskContext } from '../../../../dev/standins/taskContext';
 import { FAULTS, injectFault } from '../../../../dev/testing/faultInjection';
 import { createTestDevice } from '../../../../dev/testing/testDevice';
-import { loadTestPhoto } from '../../../../dev/testing/testPhotos';
+import { loadHeicPhoto, loadTestPhoto } from '../../../../dev/testing/testPhotos';
 import {
   findPathsContaining,
   importTextFile,
@@ -10,7 +11,7 @@ import {
   setTestPin,
   unlockTestVault,
 } from '../../../../dev/testing/testVault';
-import { UnsavedScanError } from '../../../entities/document';
+import { importPhoto, UnsavedScanError } from '../../../entities/document';
 import { openVault } from '../../../entities/vault';
 import { readEncryptedRows } from '../../../entities/vault/model/vaultRepository';
 import { addPhoto } from '../../../pages/scanner/model/addPhoto';
@@ -63,6 +64,7 @@ async function readContent({ database, media }) {
   const rows = await database.query(
     `SELECT name AS label, path FROM documents
      UNION ALL SELECT 'thumbnail', thumbnail_path FROM documents WHERE thumbnail_path NOT NULL
+     UNION ALL SELECT 'reduced copy', preview_path FROM documents WHERE preview_path NOT NULL
      UNION ALL SELECT 'photo ' || corners_json, photo_path FROM scan_pages
      UNION ALL SELECT 'preview', preview_path FROM scan_pages ORDER BY label`,
   );
@@ -208,4 +210,12 @@ describe.each(['intoVault', 'outOfVault'])('an interrupted move %s', direction =
     }
     expect(outcomes).toEqual(new Set(['rejected', 'fulfilled']));
   });
+});
+
+it('moves the original bytes of a photo with its preview', async () => {
+  const photo = createOriginalPhoto(device.fileSystem, await loadHeicPhoto());
+  const { id } = await importPhoto(device, mainStore, photo);
+  const expectedContent = await readContent(mainStore);
+  await move('intoVault', [...documentIds, id]);
+  expect(await readContent(vault)).toEqual(expectedContent);
 });

@@ -68,7 +68,7 @@ export function DocumentListScreen({
   const selectionProps = useSelectionScreenProps(selection, filter, getActions);
   const { startImport, importDialog } = useFileImport({
     resourceNames: [DOCUMENTS_RESOURCE],
-    importFile: (store, file) => importDocument(services, store, file, 'file'),
+    importFile: (store, file) => importDocument(services, store, file),
     onImported: ([document]) => showSavedToast(title, getViewerRoute(document)),
   });
 

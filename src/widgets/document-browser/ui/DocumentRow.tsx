@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getDisplayName, getDocumentFormat, type StoredDocument } from '../../../entities/document';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
-import { createStyleHook, radii, spacing } from '../../../shared/theme';
-import { ClampedText, Icon, IconButton, MediaImage, Text, Touchable } from '../../../shared/ui';
+import { createStyleHook, radii } from '../../../shared/theme';
+import { ActionRow, ClampedText, Icon, IconButton, MediaImage, Text } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import type { DocumentSelection } from '../model/useDocumentSelection';
 
@@ -35,60 +35,48 @@ export function DocumentRow({
   ];
 
   return (
-    <View style={styles.root}>
-      <Touchable
-        {...selection.getItemProps(document, onOpen)}
-        label={[name, ...details].join(', ')}
-        style={styles.content}
-      >
-        {document.thumbnailPath === null ? (
-          <View style={[styles.thumbnail, styles.iconFrame]}>
-            <Icon name={ICON_BY_FORMAT[getDocumentFormat(document.extension)]} />
-          </View>
-        ) : (
-          <MediaImage path={document.thumbnailPath} style={[styles.thumbnail, styles.imageFrame]} />
-        )}
-        <View style={styles.labels}>
-          <ClampedText variant="rowTitle" numberOfLines={2}>
-            {name}
-          </ClampedText>
-          <Text variant="metadata" color="secondaryText">
-            {details.join(' · ')}
-          </Text>
+    <ActionRow
+      {...selection.getItemProps(document, onOpen)}
+      label={[name, ...details].join(', ')}
+      action={
+        !isSelecting && (
+          <IconButton
+            icon="more-vertical"
+            color="secondaryText"
+            label={t('actionsFor', { name })}
+            onPress={onOpenMenu}
+          />
+        )
+      }
+    >
+      {document.thumbnailPath === null ? (
+        <View style={[styles.thumbnail, styles.iconFrame]}>
+          <Icon name={ICON_BY_FORMAT[getDocumentFormat(document.extension)]} />
         </View>
-        {isSelecting && (
-          <View style={styles.checkbox}>
-            <Icon
-              name={isSelected ? 'checkbox-on' : 'checkbox'}
-              color={isSelected ? 'text' : 'secondaryText'}
-            />
-          </View>
-        )}
-      </Touchable>
-      {!isSelecting && (
-        <IconButton
-          icon="more-vertical"
-          color="secondaryText"
-          label={t('actionsFor', { name })}
-          onPress={onOpenMenu}
+      ) : (
+        <MediaImage path={document.thumbnailPath} style={[styles.thumbnail, styles.imageFrame]} />
+      )}
+      <View style={styles.labels}>
+        <ClampedText variant="rowTitle" numberOfLines={2}>
+          {name}
+        </ClampedText>
+        <Text variant="metadata" color="secondaryText">
+          {details.join(' · ')}
+        </Text>
+      </View>
+      {isSelecting && (
+        <Icon
+          name={isSelected ? 'checkbox-on' : 'checkbox'}
+          color={isSelected ? 'text' : 'secondaryText'}
         />
       )}
-    </View>
+    </ActionRow>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
-  root: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 9,
-  },
   thumbnail: { width: 42, height: 58, borderRadius: radii.thumbnail },
   imageFrame: { borderWidth: 1, borderColor: colors.decoration },
   iconFrame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.strongFill },
   labels: { flex: 1 },
-  checkbox: { marginRight: spacing.md },
 }));

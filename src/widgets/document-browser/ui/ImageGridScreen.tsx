@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { DOCUMENTS_RESOURCE, importDocument, useDocuments } from '../../../entities/document';
+import { DOCUMENTS_RESOURCE, importPhoto, useDocuments } from '../../../entities/document';
 import { useFileImport, useSavedToast } from '../../../features/import-files';
 import { useTranslate } from '../../../shared/i18n';
 import { useOpenRoute } from '../../../shared/navigation';
-import { useServices } from '../../../shared/services';
+import { useServices, type OriginalPhoto } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
 import { EmptyState, IconButton, PagedList, Screen, useConfirm } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
@@ -16,8 +16,8 @@ import { ImageTotals } from './ImageTotals';
 import { useDocumentActions } from './useDocumentActions';
 import { useSelectionScreenProps } from './useSelectionScreenProps';
 
-// A 12-megapixel photo keeps its size.
-const PICKER_OPTIONS = { maxCount: 100, maxDimension: 4096 };
+// `maxDimension` bounds the preview, at about twice the pixels that fit across a screen.
+const PICKER_OPTIONS = { maxCount: 100, maxDimension: 3072 };
 const MIN_COLUMN_COUNT = 3;
 const TARGET_TILE_WIDTH = 130;
 
@@ -45,7 +45,7 @@ export function ImageGridScreen({
   const selectionProps = useSelectionScreenProps(selection, IMAGE_FILTER, getActions);
   const { startImport, importDialog } = useFileImport({
     resourceNames: [DOCUMENTS_RESOURCE],
-    importFile: (store, file) => importDocument(services, store, file, 'image'),
+    importFile: (store, photo: OriginalPhoto) => importPhoto(services, store, photo),
     async onImported(documents) {
       const isAcknowledged = await confirm({
         title: t('originalsTitle'),
@@ -61,7 +61,7 @@ export function ImageGridScreen({
   });
 
   const importPhotos = (): void =>
-    startImport(() => services.photoPicker.pickPhotos(PICKER_OPTIONS));
+    startImport(() => services.photoPicker.pickOriginalPhotos(PICKER_OPTIONS));
   const hasImages = Boolean(images.data?.length);
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_TILE_WIDTH));
 

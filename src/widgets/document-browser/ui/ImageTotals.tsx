@@ -6,16 +6,19 @@ import { spacing } from '../../../shared/theme';
 import { GroupHeader } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 
+// A no-break space reserves the line, so that the grid does not move when the totals load.
+const PLACEHOLDER_TITLE = '\u00a0';
+
 export function ImageTotals(): ReactNode {
   const t = useTranslate(documentBrowserLocales);
   const { formatFileSize } = useFormatter();
   const { data: totals } = useCollectionTotals('images');
-  const details = totals
-    ? [t('imageCount', { count: totals.documentCount }), formatFileSize(totals.sizeBytes)]
-    : [];
+  const title = totals
+    ? `${t('imageCount', { count: totals.documentCount })} · ${formatFileSize(totals.sizeBytes)}`
+    : PLACEHOLDER_TITLE;
   return (
     <View style={styles.root}>
-      <GroupHeader title={details.join(' · ')} />
+      <GroupHeader title={title} />
     </View>
   );
 }

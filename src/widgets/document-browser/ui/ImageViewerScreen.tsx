@@ -51,7 +51,7 @@ function ImagePager({ images, imageIndex, onIndexChange }: ImagePagerProps): Rea
         renderPage={index => (
           <ZoomableImage
             key={images[index].id}
-            path={images[index].path}
+            path={images[index].previewPath ?? images[index].path}
             label={getDisplayName(images[index])}
             onZoomChange={isZoomed => setZoomedImageId(isZoomed ? images[index].id : null)}
           />
