@@ -31,5 +31,7 @@ export interface DataStore {
   /** Prefixes query keys, so that the cached rows of two stores never mix. */
   id: string;
   database: Database;
+  /** The same rows, but a change that a full disk refuses succeeds, and is written later. */
+  writeBehindDatabase?: Database;
   media: MediaStore;
 }

@@ -69,6 +69,7 @@ export async function openEncryptedStore(
     id,
     key,
     database: connection.database,
+    writeBehindDatabase: connection.database.writeBehindView,
     media: createEncryptedMediaStore(services, dataDirectory, options),
     release: once(() => enqueue(releaseConnection)),
   };

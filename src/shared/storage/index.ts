@@ -13,3 +13,4 @@ export * from './storeTemporaryFiles';
 export * from './temporaryFiles';
 export * from './uncommittedMedia';
 export * from './useSetting';
+export * from './useWriteBehindOnUnmount';

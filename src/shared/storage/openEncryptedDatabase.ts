@@ -9,11 +9,15 @@ import {
 } from '../database';
 import type { Services } from '../services';
 
+type SaveCiphertext = (ciphertext: Uint8Array) => Promise<void>;
+
 export interface EncryptedDatabaseOptions {
   key: Uint8Array;
   /** Returns null if the database has never been saved. */
   readCiphertext(mainDatabase: SqlExecutor): Promise<Uint8Array | null>;
   writeCiphertext(mainTransaction: SqlExecutor, ciphertext: Uint8Array): Promise<void>;
+  /** Like `writeCiphertext`, but keeps what a full disk refuses. Enables `writeBehindView`. */
+  bufferCiphertext?: SaveCiphertext;
 }
 
 export interface EncryptedDatabase extends Database {
@@ -21,6 +25,8 @@ export interface EncryptedDatabase extends Database {
   runJointTransaction(
     operation: (transaction: SqlExecutor, mainTransaction: SqlExecutor) => Promise<void>,
   ): Promise<void>;
+  /** Saves its changes through `bufferCiphertext`. */
+  writeBehindView?: Database;
 }
 
 async function getChangeCount(transaction: SqlExecutor): Promise<number> {
@@ -35,7 +41,7 @@ async function getChangeCount(transaction: SqlExecutor): Promise<number> {
 export async function openEncryptedDatabase(
   { crypto, sqlite }: Pick<Services, 'crypto' | 'sqlite'>,
   mainDatabase: Database,
-  { key, readCiphertext, writeCiphertext }: EncryptedDatabaseOptions,
+  { key, readCiphertext, writeCiphertext, bufferCiphertext }: EncryptedDatabaseOptions,
 ): Promise<EncryptedDatabase> {
   const context = { secret: key, purpose: 'rows', fileId: '' };
   const savedCiphertext = await readCiphertext(mainDatabase);
@@ -48,35 +54,40 @@ export async function openEncryptedDatabase(
     throw error;
   }
 
-  async function saveRows(transaction: SqlExecutor, destination: SqlExecutor): Promise<void> {
-    const ciphertext = await encryptBytes(crypto, context, await dumpRows(transaction));
-    await writeCiphertext(destination, ciphertext);
+  async function encryptRows(transaction: SqlExecutor): Promise<Uint8Array> {
+    return encryptBytes(crypto, context, await dumpRows(transaction));
   }
 
-  const runTransaction: Database['runTransaction'] = operation =>
-    database.runTransaction(async transaction => {
-      const initialChangeCount = await getChangeCount(transaction);
-      const result = await operation(transaction);
-      const hasChanges = (await getChangeCount(transaction)) !== initialChangeCount;
-      if (hasChanges) await saveRows(transaction, mainDatabase);
-      return result;
-    });
+  function createView(saveCiphertext: SaveCiphertext): Database {
+    const runTransaction: Database['runTransaction'] = operation =>
+      database.runTransaction(async transaction => {
+        const initialChangeCount = await getChangeCount(transaction);
+        const result = await operation(transaction);
+        const hasChanges = (await getChangeCount(transaction)) !== initialChangeCount;
+        if (hasChanges) await saveCiphertext(await encryptRows(transaction));
+        return result;
+      });
+    return {
+      // A query can write too, through a RETURNING clause.
+      query: (sql, parameters) => runTransaction(transaction => transaction.query(sql, parameters)),
+      queryFirst: (sql, parameters) =>
+        runTransaction(transaction => transaction.queryFirst(sql, parameters)),
+      execute: (sql, parameters) =>
+        runTransaction(transaction => transaction.execute(sql, parameters)),
+      runTransaction,
+      close: database.close,
+    };
+  }
 
   return {
-    // A query can write too, through a RETURNING clause.
-    query: (sql, parameters) => runTransaction(transaction => transaction.query(sql, parameters)),
-    queryFirst: (sql, parameters) =>
-      runTransaction(transaction => transaction.queryFirst(sql, parameters)),
-    execute: (sql, parameters) =>
-      runTransaction(transaction => transaction.execute(sql, parameters)),
-    runTransaction,
+    ...createView(ciphertext => writeCiphertext(mainDatabase, ciphertext)),
+    writeBehindView: bufferCiphertext && createView(bufferCiphertext),
     runJointTransaction: operation =>
       database.runTransaction(transaction =>
         mainDatabase.runTransaction(async mainTransaction => {
           await operation(transaction, mainTransaction);
-          await saveRows(transaction, mainTransaction);
+          await writeCiphertext(mainTransaction, await encryptRows(transaction));
         }),
       ),
-    close: database.close,
   };
 }

@@ -7,7 +7,7 @@ import { useConfirm } from './overlays/ConfirmProvider';
  * Asks before a form with unsaved changes is closed. Call the returned function after saving,
  * just before closing the form.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): () => void {
   const t = useTranslate(commonLocales);
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -20,7 +20,11 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
       confirmLabel: t('discard'),
       isDestructive: true,
     };
-    if (isSaved.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (!isSaved.current) {
+      if (!(await confirm(question))) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return function markSaved() {

@@ -12,6 +12,8 @@ export default {
   'tab.notes': 'Notas',
   'tab.files': 'Arquivos',
   noFiles: 'Os arquivos daqui só abrem com a sua chave.',
+  unsavedChanges:
+    'O celular está cheio. Libere espaço, ou suas últimas alterações serão perdidas quando o Holdall fechar.',
   confirmTitle: 'Repita sua chave',
   confirmMessage:
     'Digite mais uma vez, para que um erro de digitação não tranque o que você adicionar.',

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+import { fillDisk } from '../../../../dev/testing/faultInjection';
 import { createTestDevice } from '../../../../dev/testing/testDevice';
 import {
   findPathsContaining,
@@ -8,6 +10,7 @@ import { TEST_LAYER_KEY } from '../../../../dev/testSecrets';
 import { listNotes, saveNoteText } from '../../../entities/note';
 import { ALL_ROWS } from '../../../shared/database';
 import { getStorage } from '../../../shared/storage';
+import { hasBufferedRows } from './layerRepository';
 import { openLayer } from './layerStore';
 
 const MARKER = 'zebracorn';
@@ -71,4 +74,52 @@ it('derives another id from the same key on another installation', async () => {
   const { id } = await openAfterRestart(TEST_LAYER_KEY);
   device = createTestDevice();
   expect((await openAfterRestart(TEST_LAYER_KEY)).id).not.toBe(id);
+});
+
+describe('after a write-behind change on a full disk', () => {
+  let storage;
+  let freeDisk;
+
+  const reopenLayer = (passphrase = TEST_LAYER_KEY) => openLayer(device, storage, passphrase);
+  const saveTitle = (database, title) => saveNoteText(database, 'note', { title, bodyHtml: '' }, 1);
+  const readTitle = async ({ database }) => (await listNotes(database, '', ALL_ROWS))[0].title;
+  const readStoredTitle = async () => readTitle(await openAfterRestart(TEST_LAYER_KEY));
+
+  beforeEach(async () => {
+    storage = await getStorage(device);
+    const layer = await reopenLayer();
+    freeDisk = fillDisk(device);
+    await saveTitle(layer.writeBehindDatabase, 'buffered');
+    await layer.release();
+  });
+
+  it('opens with the change while the disk is still full', async () => {
+    expect(await readTitle(await reopenLayer())).toBe('buffered');
+  });
+
+  it('stores the change at the next unlock', async () => {
+    freeDisk();
+    await reopenLayer();
+    expect(await readStoredTitle()).toBe('buffered');
+  });
+
+  it('stores the change without the key when the user returns to the app', async () => {
+    freeDisk();
+    device.appLifecycle.emitState('active');
+    await waitFor(async () => expect(await readStoredTitle()).toBe('buffered'));
+  });
+
+  it('does not overwrite a later change', async () => {
+    const layer = await reopenLayer();
+    freeDisk();
+    await saveTitle(layer.database, 'later');
+    await layer.release();
+    await reopenLayer();
+    expect(await readStoredTitle()).toBe('later');
+  });
+
+  it('reports nothing to another key', async () => {
+    const { id } = await reopenLayer(`${TEST_LAYER_KEY}!`);
+    expect(hasBufferedRows(storage.mainStore.database, id)).toBe(false);
+  });
 });

@@ -2,13 +2,20 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { KEY_BYTES, stretchPassphrase } from '../../../shared/crypto';
 import type { SqlExecutor } from '../../../shared/database';
 import { encodeUtf8 } from '../../../shared/lib';
-import type { Crypto } from '../../../shared/services';
+import type { Crypto, Services } from '../../../shared/services';
 import {
   openEncryptedStore,
   type AppStorage,
   type EncryptedStore,
   type EncryptedStoreServices,
 } from '../../../shared/storage';
+import {
+  flushBufferedRows,
+  hasLayer,
+  readEncryptedRows,
+  writeEncryptedRows,
+  writeOrBufferRows,
+} from './layerRepository';
 
 export const MIN_PASSPHRASE_LENGTH = 8;
 const LAYER_ID_BYTES = 16;
@@ -37,30 +44,26 @@ async function deriveLayerSecrets(
   };
 }
 
-async function readEncryptedRows(database: SqlExecutor, id: string): Promise<Uint8Array | null> {
-  const row = await database.queryFirst<{ bytes: Uint8Array }>(
-    'SELECT encrypted_rows AS bytes FROM layers WHERE id = ?',
-    [id],
-  );
-  return row?.bytes ?? null;
-}
-
 /** Every passphrase opens a layer. A new one leaves no trace on disk before its first change. */
 export async function openLayer(
-  services: EncryptedStoreServices,
+  services: EncryptedStoreServices & Pick<Services, 'appLifecycle'>,
   storage: AppStorage,
   passphrase: string,
 ): Promise<LayerStore> {
   const { database } = storage.mainStore;
   const { id, key } = await deriveLayerSecrets(services.crypto, database, passphrase);
-  const isNew = (await database.queryFirst('SELECT 1 FROM layers WHERE id = ?', [id])) === null;
+  // If the disk is still full, the layer opens from its buffered rows.
+  await Promise.allSettled([flushBufferedRows(database, id)]);
+  const isNew = !(await hasLayer(database, id));
   const store = await openEncryptedStore(services, storage, {
     id,
     key,
     mediaDirectory: `layers/${id}`,
-    readCiphertext: mainDatabase => readEncryptedRows(mainDatabase, id),
-    writeCiphertext: (mainTransaction, ciphertext) =>
-      mainTransaction.execute('INSERT OR REPLACE INTO layers VALUES (?, ?)', [id, ciphertext]),
+    readCiphertext: () => readEncryptedRows(database, id),
+    // A layer exchanges nothing with the main store, so it never runs a joint transaction.
+    writeCiphertext: (_mainTransaction, ciphertext) => writeEncryptedRows(database, id, ciphertext),
+    bufferCiphertext: ciphertext =>
+      writeOrBufferRows(services.appLifecycle, database, id, ciphertext),
   });
   return { ...store, isNew };
 }

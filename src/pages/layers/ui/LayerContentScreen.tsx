@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../../shared/ui';
 import { DocumentListScreen } from '../../../widgets/document-browser';
 import { NoteListScreen } from '../../../widgets/note-browser';
 import { layersLocales } from '../locales';
+import { UnsavedChangesNotice } from './UnsavedChangesNotice';
 import { usePassphraseConfirmation } from './usePassphraseConfirmation';
 
 export function LayerContentScreen({ isNewLayer }: { isNewLayer: boolean }): ReactNode {
@@ -13,14 +14,17 @@ export function LayerContentScreen({ isNewLayer }: { isNewLayer: boolean }): Rea
   const [tabName, setTabName] = useState<'notes' | 'files'>('notes');
   const { runConfirmed, confirmationSheet } = usePassphraseConfirmation(isNewLayer);
   const tabs = (
-    <SegmentedControl
-      role="tab"
-      label={t('title')}
-      values={['notes', 'files']}
-      selectedValue={tabName}
-      getLabel={value => t(`tab.${value}`)}
-      onChange={setTabName}
-    />
+    <>
+      <SegmentedControl
+        role="tab"
+        label={t('title')}
+        values={['notes', 'files']}
+        selectedValue={tabName}
+        getLabel={value => t(`tab.${value}`)}
+        onChange={setTabName}
+      />
+      {tabName === 'notes' && <UnsavedChangesNotice />}
+    </>
   );
 
   return (
