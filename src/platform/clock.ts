@@ -1,9 +1,8 @@
 import type { Clock } from '../shared/services';
-
-// React Native installs this global, but its type definitions leave it out.
-declare const performance: { now(): number };
+import NativeMonotonicClock from './specs/NativeMonotonicClock';
 
 export const clock: Clock = {
   getTime: () => Date.now(),
-  getMonotonicTime: () => performance.now(),
+  // `performance.now()` stops while the phone sleeps, on both platforms.
+  getMonotonicTime: () => NativeMonotonicClock.getTime(),
 };

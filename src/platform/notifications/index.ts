@@ -10,7 +10,6 @@ import {
   type NotificationPermission,
   type Notifications,
 } from '../../shared/services';
-import { clock } from '../clock';
 import { clearDeliveredNotifications } from './clearDeliveredNotifications';
 import {
   buildCategories,
@@ -53,7 +52,7 @@ export const notifications: Notifications = {
     if (currentLabels === null) throw new Error('setLabels must precede scheduleNotification');
     await notifee.createTriggerNotification(
       buildNativeNotification(notification, currentLabels),
-      buildTrigger(notification, clock.getTime()),
+      buildTrigger(notification, Date.now()),
     );
   },
   cancelPendingNotification: id => notifee.cancelTriggerNotification(id),

@@ -3,7 +3,7 @@ export interface Clock {
   getTime(): number;
   /**
    * Milliseconds since an arbitrary origin, comparable within one process. The user cannot move
-   * it, but it stops while the phone sleeps.
+   * it, and it keeps running while the phone sleeps.
    */
   getMonotonicTime(): number;
 }
