@@ -13,6 +13,7 @@ export interface PreviewSettings {
   gps: 'running' | 'cycling' | 'standing' | 'no signal' | 'switched off';
   notificationPermission: NotificationPermission;
   fingerprint: 'matches' | 'dismissed' | 'newly enrolled' | 'no sensor';
+  diskSpace: 'free' | 'full';
   /** 'samples' shows the next sample page after each photo. Also 'webcam', or an image's URL. */
   cameraSource: string;
 }
@@ -26,6 +27,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   gps: 'running',
   notificationPermission: 'granted',
   fingerprint: 'matches',
+  diskSpace: 'free',
   cameraSource: 'samples',
 };
 

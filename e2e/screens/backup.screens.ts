@@ -10,6 +10,7 @@ import {
   suspendFileWrites,
   test,
 } from '../support/app';
+import { updatePreviewSettings } from '../support/device';
 import { getScreenshotPath, takeScreenshot } from '../support/screenshots';
 
 const PASSPHRASE = 'correct horse';
@@ -107,4 +108,26 @@ test('backup in progress', async ({ page }) => {
   await submitBackupForm(page, PASSPHRASE);
   await expect(getHeading(page, 'Sealing the backup')).toBeVisible();
   await takeScreenshot(page, 'backup-progress');
+});
+
+test('a backup from a newer version', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'tab', 'Settings');
+  await pickBackup(page, 'Restore', Buffer.from('HOLD\x02'.padEnd(200)));
+  await expect(page.getByText('made by a newer Holdall')).toBeVisible();
+  await takeScreenshot(page, 'restore-newer-version');
+});
+
+test('not enough space', async ({ page }) => {
+  await openApp(page);
+  await updatePreviewSettings(page, { diskSpace: 'full' });
+  await pressControl(page, 'tab', 'Settings');
+  await pressButton(page, /^Back up/);
+  await submitBackupForm(page, PASSPHRASE);
+  await expect(page.getByText('Not enough space')).toBeVisible();
+  await takeScreenshot(page, 'backup-no-space');
+  await pressButton(page, 'Back');
+  await pickBackup(page, 'Restore', Buffer.from('HOLD'));
+  await expect(page.getByText('Not enough space')).toBeVisible();
+  await takeScreenshot(page, 'restore-no-space');
 });

@@ -53,6 +53,12 @@ export function StandInControls(): ReactNode {
         onChange={fingerprint => setState({ fingerprint })}
       />
       <Select
+        label="Disk space"
+        values={['free', 'full']}
+        value={settings.diskSpace}
+        onChange={diskSpace => setState({ diskSpace })}
+      />
+      <Select
         label="Permission: notifications"
         values={['granted', 'denied', 'channelBlocked', 'inexact']}
         value={settings.notificationPermission}

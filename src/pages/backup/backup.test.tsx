@@ -168,3 +168,24 @@ describe('Restore from Settings', () => {
     expect(await listGenerations()).toEqual([expect.not.stringMatching(/^1$/)]);
   });
 });
+
+describe('the message for a lack of space', () => {
+  async function renderFullDevice() {
+    const device = await createDeviceWithNote('Packing list');
+    device.filePicker.nextFiles = [{ name: 'a.holdall', bytes: await createBackupBytes(device) }];
+    jest.spyOn(device.fileSystem, 'getFreeBytes').mockResolvedValue(0);
+    await renderApp(device, TOOLS);
+  }
+
+  it('names no amount for a backup', async () => {
+    await renderFullDevice();
+    await submitBackupForm();
+    expect(await screen.findByText(/^Not enough space\D+$/)).toBeVisible();
+  });
+
+  it('names no amount for a restore', async () => {
+    await renderFullDevice();
+    await openSettingsRow('Restore');
+    expect(await screen.findByText(/^Not enough space\D+$/)).toBeVisible();
+  });
+});

@@ -50,7 +50,10 @@ export default {
     'Das Backup ist beschädigt oder unvollständig. Nichts wurde geändert. Versuche eine andere Kopie.',
   newerBackup:
     'Das Backup stammt aus einer neueren Holdall-Version. Aktualisiere die App und versuche es erneut.',
-  notEnoughSpace: 'Zu wenig Speicherplatz. Gib {{size}} frei und versuche es erneut.',
+  'notEnoughSpace.backup':
+    'Zu wenig Speicherplatz für das Backup. Schaffe Platz und versuche es erneut.',
+  'notEnoughSpace.restore':
+    'Zu wenig Speicherplatz. Nötig ist die doppelte Größe der Datei. Schaffe Platz und versuche es erneut.',
   backupFailed: 'Das Backup konnte nicht erstellt werden. Versuche es erneut.',
   restoreFailed: 'Die Datei konnte nicht gelesen werden. Nichts wurde geändert. Wähle sie erneut.',
 } satisfies Translation<typeof en>;

@@ -49,7 +49,10 @@ export default {
   notBackup: 'This is not a Holdall backup. Look for a file whose name ends in .holdall.',
   damagedBackup: 'This backup is damaged or incomplete. Nothing was changed. Try another copy.',
   newerBackup: 'This backup was made by a newer Holdall. Update the app, then try again.',
-  notEnoughSpace: 'Not enough space on this phone. Free {{size}}, then try again.',
+  'notEnoughSpace.backup':
+    'Not enough space on this phone for the backup. Free some space, then try again.',
+  'notEnoughSpace.restore':
+    'Not enough space on this phone. A restore needs twice the size of the file. Free some space, then try again.',
   backupFailed: 'The backup could not be made. Please try again.',
   restoreFailed: 'This file could not be read. Nothing was changed. Please choose it again.',
 };

@@ -49,7 +49,10 @@ export default {
   damagedBackup: 'Esta copia está dañada o incompleta. No se cambió nada. Prueba con otra.',
   newerBackup:
     'Esta copia es de una versión más reciente de Holdall. Actualiza la app e inténtalo de nuevo.',
-  notEnoughSpace: 'No hay espacio suficiente. Libera {{size}} e inténtalo de nuevo.',
+  'notEnoughSpace.backup':
+    'No hay espacio suficiente para la copia. Libera espacio e inténtalo de nuevo.',
+  'notEnoughSpace.restore':
+    'No hay espacio suficiente. Hace falta el doble del tamaño del archivo. Libera espacio e inténtalo de nuevo.',
   backupFailed: 'No se pudo crear la copia. Inténtalo de nuevo.',
   restoreFailed: 'No se pudo leer el archivo. No se cambió nada. Vuelve a elegirlo.',
 } satisfies Translation<typeof en>;

@@ -52,7 +52,10 @@ export default {
     'Cette sauvegarde est endommagée ou incomplète. Rien n’a été modifié. Essayez une autre copie.',
   newerBackup:
     'Cette sauvegarde vient d’une version plus récente de Holdall. Mettez l’app à jour, puis réessayez.',
-  notEnoughSpace: 'Espace insuffisant. Libérez {{size}}, puis réessayez.',
+  'notEnoughSpace.backup':
+    'Espace insuffisant pour la sauvegarde. Libérez de l’espace, puis réessayez.',
+  'notEnoughSpace.restore':
+    'Espace insuffisant. Il faut le double de la taille du fichier. Libérez de l’espace, puis réessayez.',
   backupFailed: 'La sauvegarde n’a pas pu être créée. Réessayez.',
   restoreFailed: 'Ce fichier n’a pas pu être lu. Rien n’a été modifié. Choisissez-le à nouveau.',
 } satisfies Translation<typeof en>;

@@ -48,7 +48,10 @@ export default {
   notBackup: 'Este não é um backup do Holdall. Procure um arquivo cujo nome termine em .holdall.',
   damagedBackup: 'Este backup está danificado ou incompleto. Nada foi alterado. Tente outra cópia.',
   newerBackup: 'Este backup é de uma versão mais nova do Holdall. Atualize o app e tente de novo.',
-  notEnoughSpace: 'Falta espaço neste celular. Libere {{size}} e tente de novo.',
+  'notEnoughSpace.backup':
+    'Falta espaço neste celular para o backup. Libere espaço e tente de novo.',
+  'notEnoughSpace.restore':
+    'Falta espaço neste celular. É preciso o dobro do tamanho do arquivo. Libere espaço e tente de novo.',
   backupFailed: 'Não foi possível criar o backup. Tente de novo.',
   restoreFailed: 'Não foi possível ler o arquivo. Nada foi alterado. Escolha-o de novo.',
 } satisfies Translation<typeof en>;

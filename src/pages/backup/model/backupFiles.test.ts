@@ -11,7 +11,6 @@ import { CancellationError, decodeUtf8, encodeUtf8 } from '../../../shared/lib';
 import { DiskFullError } from '../../../shared/services';
 import { getStorage } from '../../../shared/storage';
 import { createBackupFile, importBackupFile } from './backupFiles';
-import { NotEnoughSpaceError } from './freeSpace';
 
 let device: TestDevice;
 
@@ -40,7 +39,7 @@ describe('createBackupFile', () => {
 
   it('rejects before writing the content if free space is short', async () => {
     jest.spyOn(device.fileSystem, 'getFreeBytes').mockResolvedValue(1000);
-    await expect(createBackup()).rejects.toThrow(NotEnoughSpaceError);
+    await expect(createBackup()).rejects.toThrow(DiskFullError);
     expect(await listCache()).toEqual([]);
   });
 
@@ -93,7 +92,7 @@ describe('importBackupFile', () => {
   it('does not start to copy a file that cannot fit', async () => {
     jest.spyOn(device.fileSystem, 'getFreeBytes').mockResolvedValue(1e9);
     const file = { ...createFile(''), sizeBytes: 5e9, copyTo: jest.fn() };
-    await expect(importBackupFile(device.fileSystem, file)).rejects.toThrow(NotEnoughSpaceError);
+    await expect(importBackupFile(device.fileSystem, file)).rejects.toThrow(DiskFullError);
     expect(file.copyTo).not.toHaveBeenCalled();
   });
 });

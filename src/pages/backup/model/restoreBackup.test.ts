@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { pack, type Header } from 'tar-stream';
+import { createOriginalPhoto } from '../../../../dev/standins/pickedFile';
 import { createTaskContext } from '../../../../dev/standins/taskContext';
 import {
   BACKUP_SOURCE,
@@ -8,6 +9,8 @@ import {
   readUserData,
 } from '../../../../dev/testing/testBackups';
 import type { TestDevice } from '../../../../dev/testing/testDevice';
+import { loadHeicPhoto } from '../../../../dev/testing/testPhotos';
+import { importPhoto } from '../../../entities/document';
 import { readCardSecretKey } from '../../../entities/letter-card';
 import {
   CHUNK_BYTES,
@@ -19,10 +22,10 @@ import {
 import { HEADER_BYTES } from '../../../shared/crypto/header';
 import { LATEST_SCHEMA_VERSION, NewerSchemaError } from '../../../shared/database';
 import { CancellationError } from '../../../shared/lib';
+import { DiskFullError } from '../../../shared/services';
 import { getStorage, readMetadata, writeMetadata } from '../../../shared/storage';
 import { buildEncryptionContext, type Manifest } from './backupFormat';
 import { deleteInactiveGenerations } from './deleteInactiveGenerations';
-import { NotEnoughSpaceError } from './freeSpace';
 import { inspectBackup, restoreBackup } from './restoreBackup';
 
 type RawEntry = Pick<Header, 'name'> & Partial<Header> & { content?: string };
@@ -97,7 +100,7 @@ describe('inspectBackup', () => {
 
   it('rejects a backup that exceeds the free space', async () => {
     jest.spyOn(device.fileSystem, 'getFreeBytes').mockResolvedValue(CHUNK_BYTES);
-    await expect(inspectBackup(device, BACKUP_SOURCE)).rejects.toThrow(NotEnoughSpaceError);
+    await expect(inspectBackup(device, BACKUP_SOURCE)).rejects.toThrow(DiskFullError);
   });
 });
 
@@ -139,6 +142,8 @@ describe('a successful restore', () => {
   });
 
   it('has no Vault, Files or Images if the backup was made without the PIN', async () => {
+    const photo = createOriginalPhoto(device.fileSystem, await loadHeicPhoto());
+    await importPhoto(device, (await getStorage(device)).mainStore, photo);
     await restoreBytes(await createBackupBytes(device, { includesProtectedData: false }));
     expect(await readUserData(device)).toEqual({
       rowsJson: expect.not.stringContaining('old document'),

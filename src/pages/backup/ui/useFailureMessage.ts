@@ -5,11 +5,10 @@ import {
   WrongKeyError,
 } from '../../../shared/crypto';
 import { InvalidRowPageError, NewerSchemaError } from '../../../shared/database';
-import { getErrorMessage, useFormatter, useTranslate } from '../../../shared/i18n';
+import { useTranslate } from '../../../shared/i18n';
 import { CancellationError } from '../../../shared/lib';
 import { DiskFullError } from '../../../shared/services';
 import { backupLocales } from '../locales';
-import { NotEnoughSpaceError } from '../model/freeSpace';
 
 // A subclass precedes its base class.
 const RESTORE_FAILURES = [
@@ -27,13 +26,10 @@ export function useFailureMessage(
   error: unknown,
 ): string | undefined {
   const t = useTranslate(backupLocales);
-  const { formatFileSize } = useFormatter();
 
   if (error === null || error instanceof CancellationError) return undefined;
-  if (error instanceof NotEnoughSpaceError) {
-    return t('notEnoughSpace', { size: formatFileSize(error.missingBytes) });
-  }
-  if (error instanceof DiskFullError) return getErrorMessage(error);
+  // It names no amount, because an amount that the visible data cannot explain hints at layers.
+  if (error instanceof DiskFullError) return t(`notEnoughSpace.${operation}`);
   if (operation === 'backup') return t('backupFailed');
   const failure = RESTORE_FAILURES.find(({ errorClass }) => error instanceof errorClass);
   return t(failure?.messageKey ?? 'restoreFailed');
