@@ -1,4 +1,5 @@
 import sum from 'lodash-es/sum';
+import { computeCrossProduct, computeDistance } from '../../../shared/imaging/geometry';
 import type { Corners, FrameAnalysis } from '../../../shared/imaging/types';
 import { compareSignatures, type PageSignature } from './pageSignature';
 
@@ -43,17 +44,13 @@ export const INITIAL_TRACKER: CaptureTracker = {
 };
 
 function computeArea(corners: Corners): number {
-  const crossProducts = corners.map(({ x, y }, index) => {
-    const next = corners[(index + 1) % 4];
-    return x * next.y - next.x * y;
-  });
-  return sum(crossProducts) / 2;
+  return (
+    sum(corners.map((corner, index) => computeCrossProduct(corner, corners[(index + 1) % 4]))) / 2
+  );
 }
 
 function measureDrift(first: Corners, second: Corners): number {
-  return Math.max(
-    ...first.map(({ x, y }, index) => Math.hypot(x - second[index].x, y - second[index].y)),
-  );
+  return Math.max(...first.map((corner, index) => computeDistance(corner, second[index])));
 }
 
 function isCapturedPage({ capturedSignature }: CaptureTracker, signature: PageSignature): boolean {

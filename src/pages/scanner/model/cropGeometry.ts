@@ -1,22 +1,11 @@
 'worklet';
 // Crop gestures call these functions on the UI thread. Each is defined before its first use.
+import { clampValue, mapCorners } from '../../../shared/imaging/geometry';
 import type { Corners, Point, Rotation, Size } from '../../../shared/imaging/types';
 
 // As a fraction of the photo. It keeps handles apart, and the page from collapsing into a line.
 const MIN_CORNER_CLEARANCE = 0.03;
 const LIMIT_SEARCH_STEP_COUNT = 12;
-
-export function mapCorners(
-  corners: Corners,
-  mapPoint: (corner: Point, cornerIndex: number) => Point,
-): Corners {
-  return [
-    mapPoint(corners[0], 0),
-    mapPoint(corners[1], 1),
-    mapPoint(corners[2], 2),
-    mapPoint(corners[3], 3),
-  ];
-}
 
 export function scaleCorners(corners: Corners, { width, height }: Size): Corners {
   return mapCorners(corners, ({ x, y }) => ({ x: x * width, y: y * height }));
@@ -42,10 +31,6 @@ function measureClearance(corners: Corners): number {
   return Math.min(...distances);
 }
 
-function clampFraction(value: number): number {
-  return Math.min(1, Math.max(0, value));
-}
-
 /**
  * Moves the corners at `cornerIndexes` by `delta`, or as far as they can go while the outline
  * stays convex and inside the photo.
@@ -55,8 +40,8 @@ export function moveCorners(corners: Corners, cornerIndexes: number[], delta: Po
     mapCorners(corners, (corner, index) =>
       cornerIndexes.includes(index)
         ? {
-            x: clampFraction(corner.x + delta.x * fraction),
-            y: clampFraction(corner.y + delta.y * fraction),
+            x: clampValue(corner.x + delta.x * fraction, 0, 1),
+            y: clampValue(corner.y + delta.y * fraction, 0, 1),
           }
         : corner,
     );

@@ -1,16 +1,10 @@
+import { WHOLE_PHOTO_CORNERS } from '../../../shared/imaging/geometry';
 import type { Corners, PageEdits, PageFilter, Rotation, Size } from '../../../shared/imaging/types';
 import type { PageSize, PdfQuality, ScanLayout } from './pdf/pdfOptions';
 
 export const PAGE_FILTERS: PageFilter[] = ['original', 'color', 'grayscale', 'blackAndWhite'];
 
 export const DEFAULT_FILTER: PageFilter = 'color';
-
-export const WHOLE_PHOTO_CORNERS: Corners = [
-  { x: 0, y: 0 },
-  { x: 1, y: 0 },
-  { x: 1, y: 1 },
-  { x: 0, y: 1 },
-];
 
 /** An untouched photo with the edits that make it a page. The size is the upright photo's. */
 export interface ScanPage extends Size {

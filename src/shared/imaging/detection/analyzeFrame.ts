@@ -2,7 +2,7 @@
 
 import type { FrameAnalysis, LumaImage } from '../types';
 import { detectPageCorners, type DetectionModel } from './detectPageCorners';
-import { getRectangleCorners, normalizeCorners } from './geometry';
+import { normalizeCorners, WHOLE_PHOTO_CORNERS } from '../geometry';
 import { createLumaPlanes, sampleGrid } from './planes';
 import { reduceFrame } from './reduceFrame';
 import { isRegionSharp } from './sharpness';
@@ -27,6 +27,6 @@ export function analyzeFrame(frame: LumaImage): FrameAnalysis {
   return {
     corners,
     brightness: computeMean(sampleGrid(planes.luma, planes, BRIGHTNESS_GRID_SIZE)),
-    isSharp: isRegionSharp(frame, corners ?? getRectangleCorners({ width: 1, height: 1 })),
+    isSharp: isRegionSharp(frame, corners ?? WHOLE_PHOTO_CORNERS),
   };
 }

@@ -3,7 +3,7 @@
 import { buildBandProfile, type BandProfile } from './bandProfile';
 import { buildEdgeProfile, type EdgeProfile } from './edgeProfile';
 import type { EdgeMaps } from './edges';
-import { createLine, getRectangleCorners, type Line } from './geometry';
+import { createLine, getRectangleCorners, type Line } from '../geometry';
 import { sampleLine } from './lineSampling';
 import type { Planes } from './planes';
 

@@ -1,5 +1,5 @@
 import { isConfident, measureInterior, type PageEvidence } from './confidence';
-import { getRectangleCorners } from './geometry';
+import { getRectangleCorners } from '../geometry';
 import { createLumaPlanes } from './planes';
 
 const SIZE = { width: 100, height: 100 };

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Corners } from '../types';
-import { interpolateCorners } from './geometry';
+import { interpolateCorners } from '../geometry';
 import type { Planes } from './planes';
 
 /** What is known about the best candidate. */

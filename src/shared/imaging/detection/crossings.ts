@@ -2,7 +2,7 @@
 
 import type { Point, Size } from '../types';
 import type { Boundary } from './boundaries';
-import { clampValue, computeCrossProduct, computePosition, intersectLines } from './geometry';
+import { clampValue, computeCrossProduct, computePosition, intersectLines } from '../geometry';
 import { SAMPLE_SPACING_PX } from './lineSampling';
 
 /** The point where another boundary crosses a boundary: a possible page corner. */

@@ -3,7 +3,7 @@
 import type { Corners } from '../types';
 import { findCandidates, measureImageScale } from './candidates';
 import { isConfident, measureInterior } from './confidence';
-import { convertToFractions } from './geometry';
+import { convertToFractions } from '../geometry';
 import type { Planes } from './planes';
 import { countBorderSides, getCorners } from './quadrilaterals';
 import { selectBestCandidate, type Weights } from './ranking';

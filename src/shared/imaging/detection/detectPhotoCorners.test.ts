@@ -6,7 +6,7 @@ import {
   renderFixture,
 } from '../../../../bench/scanner/detection/fixtures';
 import type { Corners } from '../types';
-import { getRectangleCorners, mapCorners } from './geometry';
+import { getRectangleCorners, mapCorners } from '../geometry';
 import { detectPhotoCorners } from './index';
 
 const IMAGE_CORNERS = getRectangleCorners({ width: 1, height: 1 });

@@ -3,7 +3,7 @@
 import type { Corners, RgbaImage } from '../types';
 import { detectPageCorners, type DetectionModel } from './detectPageCorners';
 import { isFlatScan } from './flatScan';
-import { getRectangleCorners, normalizeCorners } from './geometry';
+import { normalizeCorners, WHOLE_PHOTO_CORNERS } from '../geometry';
 import { createColorPlanes } from './planes';
 import { refineCorners } from './refineCorners';
 import { COLOR_WEIGHTS } from './weights';
@@ -25,7 +25,7 @@ export function detectCornersWithModel(
   model: DetectionModel,
 ): Corners | null {
   const planes = createColorPlanes(detectionImage);
-  if (isFlatScan(planes)) return getRectangleCorners({ width: 1, height: 1 });
+  if (isFlatScan(planes)) return WHOLE_PHOTO_CORNERS;
   const corners = detectPageCorners(planes, model);
   return corners && normalizeCorners(refineCorners(refinementImage, corners), refinementImage);
 }

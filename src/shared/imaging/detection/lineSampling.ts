@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Size } from '../types';
-import { computePoint, type Line } from './geometry';
+import { computePoint, type Line } from '../geometry';
 
 /** A line clipped to the image, with its origin at the first sample. */
 export interface SampledLine extends Line {

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { EdgeMaps } from './edges';
-import { computeCrossProduct, type Line } from './geometry';
+import { computeCrossProduct, type Line } from '../geometry';
 import { addMoments, fitLine, type Moments } from './moments';
 import { findSegments, type Segment } from './segments';
 

@@ -1,6 +1,6 @@
 'worklet';
 
-import type { Line } from './geometry';
+import type { Line } from '../geometry';
 
 /** Coordinate sums of a set of pixels. Two sets are merged and refitted in constant time. */
 export interface Moments {

@@ -3,7 +3,7 @@ import {
   PAGE_CORNERS,
   renderFixture,
 } from '../../../../bench/scanner/detection/fixtures';
-import { computeDistance, convertToPixels, mapCorners } from './geometry';
+import { computeDistance, convertToPixels, mapCorners } from '../geometry';
 import { refineCorners } from './refineCorners';
 
 it.each([

@@ -10,7 +10,7 @@ import {
   intersectLines,
   mapCorners,
   type Line,
-} from './geometry';
+} from '../geometry';
 import { computeMedian } from './statistics';
 import { trackEdge, type EdgePoint } from './trackEdge';
 

@@ -2,7 +2,7 @@
 
 import type { Point } from '../types';
 import type { EdgeMap } from './edges';
-import { computePoint, type Line } from './geometry';
+import { computePoint, type Line } from '../geometry';
 import { computeMoments, fitLine, type Moments } from './moments';
 
 /** A straight run of edge pixels of equal polarity. */

@@ -1,6 +1,6 @@
 'worklet';
 
-import { computeCrossProduct, computeDotProduct } from './geometry';
+import { computeCrossProduct, computeDotProduct } from '../geometry';
 import { countBorderSides, type Quadrilateral } from './quadrilaterals';
 import { compressDifference, type ImageScale, type SideMeasurement } from './sideFeatures';
 

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Corners, LumaImage, Point } from '../types';
-import { convertToPixels, interpolateCorners } from './geometry';
+import { convertToPixels, interpolateCorners } from '../geometry';
 import { computeQuantile } from './statistics';
 
 /** The steepest luma transition on a scan line. */

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { RgbaImage } from '../types';
-import { computePoint, type Line } from './geometry';
+import { computePoint, type Line } from '../geometry';
 
 /** A point of the page's edge, in the coordinates of the detected side. */
 export interface EdgePoint {

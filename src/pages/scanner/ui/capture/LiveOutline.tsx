@@ -8,10 +8,10 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
+import { mapCorners, WHOLE_PHOTO_CORNERS } from '../../../../shared/imaging/geometry';
 import type { Corners, Size } from '../../../../shared/imaging/types';
 import { FIXED_COLORS, springs } from '../../../../shared/theme';
-import { buildPolygonPath, mapCorners } from '../../model/cropGeometry';
-import { WHOLE_PHOTO_CORNERS } from '../../model/scan';
+import { buildPolygonPath } from '../../model/cropGeometry';
 import { AnimatedPath } from '../AnimatedPath';
 import type { TrackerStore } from './useCameraCapture';
 

@@ -6,6 +6,7 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { WHOLE_PHOTO_CORNERS } from '../../../../shared/imaging/geometry';
 import type { Corners, Size } from '../../../../shared/imaging/types';
 import { FIXED_COLORS } from '../../../../shared/theme';
 import {
@@ -14,7 +15,6 @@ import {
   projectOntoNormal,
   scaleCorners,
 } from '../../model/cropGeometry';
-import { WHOLE_PHOTO_CORNERS } from '../../model/scan';
 
 const TOUCH_SIZE = 48;
 

@@ -7,10 +7,11 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
+import { mapCorners } from '../../../../shared/imaging/geometry';
 import type { Corners } from '../../../../shared/imaging/types';
 import { FIXED_COLORS, radii, spacing } from '../../../../shared/theme';
 import { useLayoutSize } from '../../../../shared/ui';
-import { buildPolygonPath, getCentroid, mapCorners } from '../../model/cropGeometry';
+import { buildPolygonPath, getCentroid } from '../../model/cropGeometry';
 import { AnimatedPath } from '../AnimatedPath';
 import { RotatedPhoto, type RotatedPhotoProps } from './RotatedPhoto';
 

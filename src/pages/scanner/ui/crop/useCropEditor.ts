@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useTranslate } from '../../../../shared/i18n';
+import { WHOLE_PHOTO_CORNERS } from '../../../../shared/imaging/geometry';
 import type { Corners, Rotation } from '../../../../shared/imaging/types';
 import { useServices } from '../../../../shared/services';
 import { useStoreMutation } from '../../../../shared/storage';
@@ -8,12 +9,7 @@ import { useToast } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
 import { applyRotation, undoRotation } from '../../model/cropGeometry';
 import { setPageCrop } from '../../model/pageRepository';
-import {
-  getNextRotation,
-  getPageEdits,
-  WHOLE_PHOTO_CORNERS,
-  type ScanPage,
-} from '../../model/scan';
+import { getNextRotation, getPageEdits, type ScanPage } from '../../model/scan';
 import { useChangeDraft } from '../../model/scanQueries';
 
 interface CropEditorState {

@@ -1,12 +1,19 @@
 'worklet';
 
-import type { Corners, Point, Size } from '../types';
+import type { Corners, Point, Size } from './types';
 
 export interface Line {
   origin: Point;
   /** Unit vector. With y pointing down, the line's right-hand normal is (-y, x). */
   direction: Point;
 }
+
+export const WHOLE_PHOTO_CORNERS: Corners = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
 
 export function clampValue(value: number, minimum: number, maximum: number): number {
   if (value < minimum) return minimum;
