@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQueryResult } from '../../storage';
 import { sizes, spacing } from '../../theme';
@@ -18,6 +18,7 @@ interface VirtualListProps<Item> extends Pick<
   | 'getItemType'
   | 'renderScrollComponent'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   items: Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactNode;
