@@ -4,19 +4,26 @@ import {
   createContext,
   useContext,
   useLayoutEffect,
-  useState,
+  useReducer,
   type Dispatch,
   type PropsWithChildren,
   type ReactNode,
-  type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ToastOutlet, useToastLifecycle } from './ToastOutlet';
 
+type OverlayEvent = 'opened' | 'closed';
+type EventCounts = Record<OverlayEvent, number>;
+
 const IsOverlayOpenContext = createContext(false);
-const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(noop);
+const ReportEventContext = createContext<Dispatch<OverlayEvent>>(noop);
+
+function countEvent(counts: EventCounts, event: OverlayEvent): EventCounts {
+  return { ...counts, [event]: counts[event] + 1 };
+}
 
 export function useIsOverlayOpen(): boolean {
   return useContext(IsOverlayOpenContext);
@@ -24,11 +31,11 @@ export function useIsOverlayOpen(): boolean {
 
 /** Counts the calling component as an open overlay while it is mounted. */
 export function useOverlayRegistration(): void {
-  const setOverlayCount = useContext(SetOverlayCountContext);
+  const reportEvent = useContext(ReportEventContext);
   useLayoutEffect(() => {
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
-  }, [setOverlayCount]);
+    reportEvent('opened');
+    return () => reportEvent('closed');
+  }, [reportEvent]);
 }
 
 /**
@@ -36,12 +43,13 @@ export function useOverlayRegistration(): void {
  * cannot present a picker or the share sheet while a native modal is closing.
  */
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [eventCounts, reportEvent] = useReducer(countEvent, { opened: 0, closed: 0 });
   const insets = useSafeAreaInsets();
-  const isOverlayOpen = overlayCount > 0;
+  const isOverlayOpen = eventCounts.opened > eventCounts.closed;
+  const eventCount = eventCounts.opened + eventCounts.closed;
   useToastLifecycle();
   return (
-    <SetOverlayCountContext value={setOverlayCount}>
+    <ReportEventContext value={reportEvent}>
       <IsOverlayOpenContext value={isOverlayOpen}>
         <PortalProvider shouldAddRootHost={false}>
           <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.content}>
@@ -53,9 +61,11 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
               <ToastOutlet />
             </View>
           )}
+          {/* Opening or closing an overlay puts a different control under the second tap. */}
+          {eventCount > 0 && <DoubleTapGuard key={eventCount} />}
         </PortalProvider>
       </IsOverlayOpenContext>
-    </SetOverlayCountContext>
+    </ReportEventContext>
   );
 }
 
