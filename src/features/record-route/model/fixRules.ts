@@ -14,6 +14,10 @@ const MIN_STEP_METERS = 5;
 // The position of a receiver at rest drifts by the first within seconds, and the second in minutes.
 const MIN_DRIFT_RADIUS_METERS = 15;
 const MAX_DRIFT_RADIUS_METERS = 45;
+// With independent errors, 98% of fixes are within this many jitters of the true position.
+const ACCURACY_PER_JITTER = 2;
+// Errors that persist add up, and can carry a resting position this many jitters away.
+const DRIFT_PER_JITTER = 40;
 const MAX_DELIVERY_DELAY_MS = 5000;
 const MAX_FIRST_FIX_GAP_MS = 60_000;
 // By default geolib rounds each step to a whole metre.
@@ -67,4 +71,16 @@ export function isBeyondDrift(anchor: TimedFix, fix: TimedFix): boolean {
     MAX_DRIFT_RADIUS_METERS,
   );
   return measureMeters(anchor, fix) >= Math.max(radiusMeters, 2 * fix.accuracyMeters);
+}
+
+/** Returns `fix` with the accuracy that `jitterMeters` implies, if it reports a better one. */
+export function limitAccuracy(fix: TimedFix, jitterMeters: number): TimedFix {
+  const measuredMeters = Math.min(ACCURACY_PER_JITTER * jitterMeters, MAX_ACCURACY_METERS);
+  return { ...fix, accuracyMeters: Math.max(fix.accuracyMeters, measuredMeters) };
+}
+
+/** True if `fix` is further from `anchor` than accumulated jitter, or two worst-case errors. */
+export function isBeyondJitter(anchor: TimedFix, fix: TimedFix, jitterMeters: number): boolean {
+  const radiusMeters = Math.min(DRIFT_PER_JITTER * jitterMeters, 2 * MAX_ACCURACY_METERS);
+  return measureMeters(anchor, fix) >= radiusMeters;
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import range from 'lodash-es/range';
 import { getOffsetCoordinates } from '../../../../dev/samples/routes';
+import { generateNoisyTrack } from '../../../../dev/testing/noisyTrack';
 import type { TimedFix } from './fixRules';
 import { TrackFilter } from './trackFilter';
 
@@ -109,5 +110,41 @@ describe.each([
     }));
     const remainder = range(51, 101).map(second => buildFix(second + 600, 3 * second));
     expect(measureDistance([...run.slice(0, 51), ...stop, ...remainder])).toBe(300);
+  });
+});
+
+describe('with fixes that scatter beyond their reported accuracy', () => {
+  function measureNorthwardPath(
+    northMeters: number[],
+    scatterMeters,
+    correlationSeconds,
+    seed = 1,
+  ) {
+    const path = northMeters.map(y => ({ x: 0, y }));
+    return measureDistance(generateNoisyTrack(path, { scatterMeters, correlationSeconds }, seed));
+  }
+
+  describe.each([
+    [8, 0],
+    [8, 10],
+    [12, 0],
+    [12, 10],
+  ])('by %i m, correlated over %i s', (scatterMeters, correlationSeconds) => {
+    it('adds no distance in ten minutes of standing still', () => {
+      const distances = range(10).map(seed =>
+        measureNorthwardPath(Array(600).fill(0), scatterMeters, correlationSeconds, seed),
+      );
+      expect(distances).toEqual(Array(10).fill(0));
+    });
+
+    it('measures a walk at 0.5 m/s within 10%', () => {
+      const meters = measureNorthwardPath(range(0, 2000, 0.5), scatterMeters, correlationSeconds);
+      expect(Math.abs(meters - 2000)).toBeLessThan(200);
+    });
+  });
+
+  it('keeps the approach to a U-turn', () => {
+    const northMeters = [...range(0, 300, 3), ...range(300, 0, -3)];
+    expect(measureNorthwardPath(northMeters, 4, 0)).toBeGreaterThan(540);
   });
 });
