@@ -3,7 +3,10 @@ import { subDays } from 'date-fns/subDays';
 import range from 'lodash-es/range';
 import {
   createWorkout,
+  EMPTY_ROUTE,
+  extendRoute,
   insertRoutePoints,
+  saveRouteSnapshot,
   saveWorkout,
   type RouteKind,
   type Workout,
@@ -75,6 +78,7 @@ async function addRoute(database: SqlExecutor, workout: Workout, ageDays: number
     };
   });
   await insertRoutePoints(database, workout.id, points);
+  await saveRouteSnapshot(database, workout.id, extendRoute(EMPTY_ROUTE, points));
 }
 
 const KINDS_BY_WEEKDAY: Partial<Record<number, RouteKind | 'strength'>> = {

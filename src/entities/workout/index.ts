@@ -6,7 +6,12 @@ export {
   type Route,
   type RoutePoint,
 } from './model/route';
-export { insertRoutePoints, listRoutePoints } from './model/routeRepository';
+export {
+  insertRoutePoints,
+  listRoutePoints,
+  readRoute,
+  saveRouteSnapshot,
+} from './model/routeRepository';
 export { getLastSplit, listSplits, type Split } from './model/splits';
 export type { DistanceUnit, WeightUnit } from './model/units';
 export {

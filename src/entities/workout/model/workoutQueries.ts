@@ -1,7 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { usePagedStoreQuery, useStoreQuery, type PagedQueryResult } from '../../../shared/storage';
-import { EMPTY_ROUTE, extendRoute, type Route } from './route';
-import { listRoutePoints } from './routeRepository';
+import type { Route } from './route';
+import { readRoute } from './routeRepository';
 import type { WorkoutFilter } from './workout';
 import { findWorkout, listWorkouts, type WorkoutSummary } from './workoutRepository';
 import { listDailyTotals, type DailyTotals, type DateRange } from './workoutTotals';
@@ -33,7 +33,5 @@ export function useDailyTotals(
 
 /** A resource of its own, because no edit changes the route of a finished workout. */
 export function useRoute(workoutId: string): UseQueryResult<Route> {
-  return useStoreQuery(['routes', workoutId], async ({ database }) =>
-    extendRoute(EMPTY_ROUTE, await listRoutePoints(database, workoutId)),
-  );
+  return useStoreQuery(['routes', workoutId], ({ database }) => readRoute(database, workoutId));
 }

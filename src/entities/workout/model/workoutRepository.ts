@@ -44,7 +44,7 @@ export function saveWorkout(database: SqlExecutor, workout: Workout): Promise<vo
   );
 }
 
-/** Also deletes its sets and route points. */
+/** Also deletes its sets and its route. */
 export function deleteWorkout(database: SqlExecutor, workoutId: string): Promise<void> {
   return database.execute('DELETE FROM workouts WHERE id = ?', [workoutId]);
 }

@@ -1,7 +1,7 @@
 import { moveDevice } from '../../../../dev/testing/moveDevice';
 import { createTestDevice, type TestDevice } from '../../../../dev/testing/testDevice';
 import { openTestStore } from '../../../../dev/testing/testStore';
-import { listRoutePoints, listWorkouts } from '../../../entities/workout';
+import { listRoutePoints, listWorkouts, readRoute } from '../../../entities/workout';
 import { ALL_ROWS, migrateDatabase } from '../../../shared/database';
 import { DiskFullError } from '../../../shared/services';
 import { activateStorage, getStorage, openGeneration } from '../../../shared/storage';
@@ -134,6 +134,34 @@ describe('500 m into a run', () => {
     await recorder.loadRecording();
     expect(recorder.store.getState().recording).toBeNull();
     expect(device.location).toMatchObject({ trackingNotice: null, listeners: new Set() });
+  });
+});
+
+describe('2.5 km into a run', () => {
+  let recording;
+
+  beforeEach(async () => {
+    await recorder.startRecording('run');
+    await moveNorth(0, 2500);
+    ({ recording } = recorder.store.getState());
+  });
+
+  it('restores the same route after a kill', async () => {
+    await restartProcess(MINUTE_MS);
+    expect(recorder.store.getState().recording?.route).toEqual(recording.route);
+  });
+
+  it('needs only the points of the last kilometre after a kill', async () => {
+    const { database } = await openTestStore(device);
+    await database.execute('DELETE FROM route_points WHERE distance_meters < 2000');
+    expect(await readRoute(database, recording.workout.id)).toEqual(recording.route);
+  });
+
+  it('needs no point to read the finished route', async () => {
+    await recorder.finishRecording();
+    const { database } = await openTestStore(device);
+    await database.execute('DELETE FROM route_points');
+    expect(await readRoute(database, recording.workout.id)).toEqual(recording.route);
   });
 });
 

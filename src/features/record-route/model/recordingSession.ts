@@ -5,7 +5,8 @@ import {
   findActiveWorkout,
   getElapsedMs,
   insertRoutePoints,
-  listRoutePoints,
+  readRoute,
+  saveRouteSnapshot,
   saveWorkout,
   stopTimer,
   type Route,
@@ -21,6 +22,12 @@ import { TrackFilter } from './trackFilter';
 const HEARTBEAT_INTERVAL_MS = 30_000;
 // After a longer time without the process, the user is unlikely to be on the same outing.
 const MAX_INTERRUPTION_MS = 30 * 60_000;
+// Bounds the points that a launch reads after the process was killed.
+const SNAPSHOT_INTERVAL_METERS = 1000;
+
+function getSnapshotIndex({ distanceMeters }: Workout): number {
+  return Math.floor(distanceMeters / SNAPSHOT_INTERVAL_METERS);
+}
 
 /** One active run or ride, and its rows in the database. */
 export class RecordingSession {
@@ -73,9 +80,12 @@ export class RecordingSession {
   private async saveChanges(changes: Partial<Workout<RouteKind>>): Promise<void> {
     const distanceMeters = this.route.lastPoint?.distanceMeters ?? 0;
     const workout = { ...this.workout, ...changes, distanceMeters };
+    const isSnapshotDue =
+      workout.resumedAt === null || getSnapshotIndex(workout) > getSnapshotIndex(this.workout);
     await this.database.runTransaction(async transaction => {
       await saveWorkout(transaction, workout);
       await insertRoutePoints(transaction, workout.id, this.unsavedPoints);
+      if (isSnapshotDue) await saveRouteSnapshot(transaction, workout.id, this.route);
     });
     this.unsavedPoints = [];
     this.workout = workout;
@@ -91,7 +101,7 @@ export async function loadRecordingSession(
     (await findActiveWorkout(database, 'run')) ?? (await findActiveWorkout(database, 'cycling'));
   if (!workout) return null;
 
-  const route = extendRoute(EMPTY_ROUTE, await listRoutePoints(database, workout.id));
+  const route = await readRoute(database, workout.id);
   const { lastActivityAt } = workout;
   const isAbandoned = lastActivityAt !== null && now - lastActivityAt > MAX_INTERRUPTION_MS;
   return new RecordingSession(
