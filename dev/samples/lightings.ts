@@ -25,6 +25,12 @@ export const LIGHTINGS = {
     getIllumination: (x, y) => computeFalloff(x, y, 0.45),
     noiseLevel: 4,
   },
+  /** Light with much ultraviolet, in which the paper's optical brighteners glow violet. */
+  ultraviolet: {
+    lightColor: [150, 146, 216],
+    getIllumination: (x, y) => computeFalloff(x, y, 0.45),
+    noiseLevel: 4,
+  },
   softShadow: {
     lightColor: [232, 228, 220],
     getIllumination: (x, y) => computeFalloff(x, y, 0.2) * computeShadow(x, y, 0.45, 0.12),

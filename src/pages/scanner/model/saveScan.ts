@@ -60,6 +60,7 @@ async function renderDraft(
       extension: '.pdf',
       path: await media.writeFile('.pdf', pdf.bytes),
       thumbnailPath: await media.writeFile('.jpg', thumbnail.bytes),
+      previewPath: null,
       sizeBytes: pdf.bytes.length,
       pageCount: pdf.pageCount,
       lastPosition: null,

@@ -35,7 +35,9 @@ async function scanSheet(sheet: Sheet, lighting: keyof typeof LIGHTINGS, filter:
   return page;
 }
 
-describe.each(['warmLamp', 'softShadow', 'hardShadow', 'dim'] as const)('color in %s', lighting => {
+const POOR_LIGHTINGS = ['warmLamp', 'ultraviolet', 'softShadow', 'hardShadow', 'dim'] as const;
+
+describe.each(POOR_LIGHTINGS)('color in %s', lighting => {
   let page: JpegImage;
   beforeAll(async () => {
     page = await scanSheet(SHEET, lighting, 'color');

@@ -10,6 +10,12 @@ const MAX_LIGHT_TINT = 0.12;
 /** Below `COOL_WARMTH`, a cast leans towards violet by this tint, while blue dye leans to cyan. */
 const COOL_LIGHT_TINT = -0.06;
 const COOL_WARMTH = -0.1;
+/**
+ * The optical brighteners in white paper turn ultraviolet into blue, and raise it by up to this
+ * factor. They leave red and green equal, whereas blue dye absorbs red and lilac dye green.
+ */
+const MAX_BRIGHTENER_BLUE_GAIN = 1.65;
+const MAX_BRIGHTENER_RED_GREEN_RATIO = 1.08;
 /** A shadow is lit by a second source, such as a window or a wall, of another temperature. */
 const MAX_SHADOW_WARMTH_SHIFT = 0.4;
 const MAX_SHADOW_TINT_SHIFT = 0.1;
@@ -38,11 +44,25 @@ function computeColorCast([red, green, blue]: Color): ColorCast {
   return { warmth: Math.log(red / blue), tint: Math.log(green / Math.sqrt(red * blue)) };
 }
 
-/** Returns true if white paper has `color` under some common light. */
-export function isWhitePaperColor(color: Color): boolean {
+function isIlluminantColor(color: Color): boolean {
   const { warmth, tint } = computeColorCast(color);
   const tintError = Math.abs(tint - (warmth < COOL_WARMTH ? COOL_LIGHT_TINT : 0));
   return warmth >= MIN_LIGHT_WARMTH && warmth <= MAX_LIGHT_WARMTH && tintError <= MAX_LIGHT_TINT;
+}
+
+function isBrightenerColor([red, green, blue]: Color): boolean {
+  const blueGain = blue / Math.sqrt(red * green);
+  const redGreenRatio = Math.max(red / green, green / red);
+  return (
+    blueGain >= 1 &&
+    blueGain <= MAX_BRIGHTENER_BLUE_GAIN &&
+    redGreenRatio <= MAX_BRIGHTENER_RED_GREEN_RATIO
+  );
+}
+
+/** Returns true if white paper has `color` under some common light. */
+export function isWhitePaperColor(color: Color): boolean {
+  return isIlluminantColor(color) || isBrightenerColor(color);
 }
 
 /** Returns true if paper of `paperColor` can have `color` in a shadow. */
