@@ -1,5 +1,5 @@
 export { playbackLocales } from './locales';
 export type { SleepTimerChoice } from './model/playbackState';
 export { registerPlaybackHandler } from './model/playerRegistry';
-export { usePlaybackState, usePlayer } from './ui/playerHooks';
+export { usePlaybackQueue, usePlaybackState, usePlayer } from './ui/playerHooks';
 export { usePlaybackSession } from './ui/usePlaybackSession';

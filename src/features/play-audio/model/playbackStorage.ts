@@ -54,14 +54,7 @@ export function saveQueue(context: PlaybackContext, queue: Queue): Promise<void>
   );
 }
 
-async function readQueue(database: SqlExecutor): Promise<Queue> {
-  const row = await database.queryFirst<{ queueJson: string }>(
-    'SELECT queue_json AS queueJson FROM playback_queue WHERE json_valid(queue_json)',
-  );
-  return (row && queueSchema.safeParse(JSON.parse(row.queueJson)).data) ?? EMPTY_QUEUE;
-}
-
-/** Brings back the last session, paused. It does not use the audio player. */
+/** Restores the current track, paused, as the only one queued. It does not use the audio player. */
 export async function readSession({
   store: { database },
   setState,
@@ -73,13 +66,23 @@ export async function readSession({
   setState({ songRate, repeatMode });
   const track = trackId === null ? null : await getTrack(database, trackId);
   if (!track) return;
-  const queue = await readQueue(database);
   setState({
-    // The process can end between the write of a new queue and that of its first track.
-    queue: queue.trackIds.includes(track.id) ? queue : insertIntoQueue(queue, track.id),
+    queue: insertIntoQueue(EMPTY_QUEUE, track.id),
     track,
     positionSec,
     savedPositionSec: positionSec,
     rate: track.isResumable ? (track.rate ?? 1) : songRate,
   });
+}
+
+/** Restores the queue around the track that `readSession` has restored. */
+export async function readQueue({ store, getState, setState }: PlaybackContext): Promise<void> {
+  const { track } = getState();
+  if (!track) return;
+  const row = await store.database.queryFirst<{ queueJson: string }>(
+    'SELECT queue_json AS queueJson FROM playback_queue WHERE json_valid(queue_json)',
+  );
+  const queue = (row && queueSchema.safeParse(JSON.parse(row.queueJson)).data) ?? EMPTY_QUEUE;
+  // The process can end between the write of a new queue and that of its first track.
+  setState({ queue: queue.trackIds.includes(track.id) ? queue : insertIntoQueue(queue, track.id) });
 }

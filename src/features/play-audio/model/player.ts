@@ -5,7 +5,7 @@ import type { AudioPlayerEvent } from '../../../shared/services';
 import type { DataStore } from '../../../shared/storage';
 import { handlePlayerEvent } from './handlePlayerEvent';
 import { INITIAL_PLAYBACK_STATE, type PlaybackContext } from './playbackState';
-import { readSession } from './playbackStorage';
+import { readQueue, readSession } from './playbackStorage';
 import * as queueCommands from './queueCommands';
 import * as transport from './transport';
 
@@ -21,6 +21,11 @@ type Operation<Parameters extends unknown[]> = (
 export class Player {
   readonly state = createStore(() => INITIAL_PLAYBACK_STATE);
   readonly restoreSession: () => Promise<void> = once(() => this.runOperation(readSession));
+  /** A queue can hold every track, so it is read for the first command instead of at launch. */
+  readonly restoreQueue: () => Promise<void> = once(async () => {
+    await this.restoreSession();
+    await this.runOperation(readQueue);
+  });
 
   readonly playQueue = this.createCommand(queueCommands.playQueue);
   readonly selectTrack = this.createCommand(queueCommands.selectTrack);
@@ -69,7 +74,7 @@ export class Player {
     operation: Operation<Parameters>,
   ): (...parameters: Parameters) => Promise<void> {
     return async (...parameters) => {
-      await this.restoreSession();
+      await this.restoreQueue();
       await this.runOperation(context => operation(context, ...parameters));
     };
   }
