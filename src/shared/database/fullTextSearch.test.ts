@@ -15,6 +15,8 @@ const TEXTS = [
   '2 * 3',
   'e-mail "Ann"',
   '🥳party',
+  '𠮷野家',
+  'สวัสดีครับ',
 ];
 
 async function createIndexedTable() {
@@ -42,9 +44,17 @@ async function searchTexts(database, searchText) {
 
 it.each([
   ['video', ['Vidéo club']],
+  ['v', ['Vidéo club']],
+  ['ел', ['ЁЛКА дома']],
   ['CLU vid', ['Vidéo club']],
   ['елка', ['ЁЛКА дома']],
   ['北京', ['明天去北京开会']],
+  ['京', ['明天去北京开会']],
+  ['京北', []],
+  ['开会 明天', ['明天去北京开会']],
+  ['𠮷', ['𠮷野家']],
+  ['ดี', ['สวัสดีครับ']],
+  ['ดู', []],
   ['ｹｰｽ', ['新しいiPhoneケース']],
   ['iphone', ['新しいiPhoneケース']],
   ['北京 video', []],
@@ -60,6 +70,16 @@ it.each([
   [' ', TEXTS],
 ])('searches for %s', async (searchText, expected) => {
   expect(await searchTexts(await createIndexedTable(), searchText)).toEqual(expected);
+});
+
+it('finds Chinese without scanning the table', async () => {
+  const { sql, parameters } = buildSearchCondition('items', '北京开会');
+  const database = await createIndexedTable();
+  const plan = await database.query(
+    `EXPLAIN QUERY PLAN SELECT * FROM items WHERE ${sql}`,
+    parameters,
+  );
+  expect(plan[0].detail).toMatch(/^SEARCH items/);
 });
 
 it('accepts any typed text', async () => {
