@@ -42,6 +42,7 @@ export * from './lists/VirtualList';
 export * from './media/MediaImage';
 export * from './media/PdfReader';
 export * from './media/ZoomableImage';
+export * from './media/ZoomableView';
 export * from './MonthGrid';
 export * from './overlays/ActionSheet';
 export * from './overlays/ConfirmProvider';
