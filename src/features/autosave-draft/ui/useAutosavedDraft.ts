@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useAutosave } from '../../../shared/services';
-import { useStoreMutation, type DataStore } from '../../../shared/storage';
+import { useStoreMutation, useWriteBehindOnUnmount, type DataStore } from '../../../shared/storage';
 import { useDiscardGuard } from '../../../shared/ui';
 import { checkDraftLength } from '../model/draftLength';
 
@@ -22,19 +22,28 @@ export function useAutosavedDraft<Draft extends object>(
   saveDraft: (store: DataStore, draft: Draft) => Promise<void>,
 ): AutosavedDraft<Draft> {
   const draftRef = useRef(initialDraft);
+  const savedDraftRef = useRef(initialDraft);
   const isClosedRef = useRef(false);
   const [saveError, setSaveError] = useState<Error | null>(null);
-  const allowLeaving = useDiscardGuard(saveError !== null);
+  const allowLeaving = useDiscardGuard(saveError !== null, () => {
+    isClosedRef.current = true;
+  });
 
-  const { mutate, mutateAsync } = useStoreMutation(
-    [resourceName],
-    async (store, draft: Draft) => {
-      checkDraftLength(draft);
-      await saveDraft(store, draft);
-    },
-    { onSuccess: () => setSaveError(null), onError: error => setSaveError(error) },
-  );
+  async function writeDraft(store: DataStore, draft: Draft): Promise<void> {
+    checkDraftLength(draft);
+    await saveDraft(store, draft);
+    savedDraftRef.current = draft;
+  }
+
+  const { mutate, mutateAsync } = useStoreMutation([resourceName], writeDraft, {
+    onSuccess: () => setSaveError(null),
+    onError: error => setSaveError(error),
+  });
   const scheduleSave = useAutosave<Draft>(mutate);
+  useWriteBehindOnUnmount([resourceName], async store => {
+    if (isClosedRef.current || draftRef.current === savedDraftRef.current) return;
+    await writeDraft(store, draftRef.current);
+  });
 
   return {
     saveError,
