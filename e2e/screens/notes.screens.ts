@@ -14,8 +14,14 @@ test('no notes', async ({ page }) => {
   await takeScreenshot(page, 'notes-camera-denied');
   await pressButton(page, 'Cancel');
   await page.getByLabel('Title').fill('Everything that the letting agent said about the boiler');
-  await pasteIntoEditor(page, { 'text/plain': 'Bleed the radiators first. '.repeat(38_000) });
-  await page.getByText('Not saved').scrollIntoViewIfNeeded();
+  await page.getByText(/^Saved ·/).waitFor();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
+    };
+  });
+  await pasteIntoEditor(page, { 'text/plain': 'Bleed the radiators first.' });
+  await page.getByText('Not saved').waitFor();
   await takeScreenshot(page, 'notes-not-saved');
 });
 

@@ -4,9 +4,9 @@ it('joins lines', () => {
   expect(buildExcerpt(' one\n\ntwo ', '')).toBe('one two');
 });
 
-it('starts at a word shortly before a distant match', () => {
-  expect(buildExcerpt(`${'filler '.repeat(50)}the Café opens`, 'cafe')).toBe(
-    '…filler filler the Café opens',
+it.each(['Café', 'CAFE'])('starts at a word shortly before a distant %s', word => {
+  expect(buildExcerpt(`${'filler\n'.repeat(50)}the ${word} opens`, 'cafe')).toBe(
+    `…filler filler the ${word} opens`,
   );
 });
 

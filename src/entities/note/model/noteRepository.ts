@@ -1,6 +1,6 @@
 import {
-  buildSearchCondition,
   buildSearchText,
+  querySearchPage,
   type Database,
   type RowRange,
   type SqlExecutor,
@@ -16,26 +16,21 @@ type SummaryRow = Omit<NoteSummary, 'isPinned' | 'excerpt'> & {
   plainText: string;
 };
 
-const LIST_ORDER = 'is_pinned DESC, updated_at DESC, row_id DESC';
-
 /** Lists pinned notes first, then the most recently changed. */
 export async function listNotes(
   database: SqlExecutor,
   searchText: string,
-  { limit, offset }: RowRange,
+  range: RowRange,
 ): Promise<NoteSummary[]> {
-  const condition = buildSearchCondition('notes', searchText);
-  // The range is selected first, so that text is read only for the rows that are returned.
-  const rows = await database.query<SummaryRow>(
-    `SELECT id, title, is_pinned AS isPinned, updated_at AS updatedAt,
-      substr(plain_text, 1, ?) AS plainText,
+  const query = {
+    table: 'notes',
+    columns: `id, title, is_pinned AS isPinned, updated_at AS updatedAt,
+      substr(plain_text, 1, ${getExcerptSourceLength(searchText)}) AS plainText,
       (SELECT thumbnail_path FROM note_photos WHERE note_id = notes.id ORDER BY note_photos.id)
-        AS thumbnailPath
-    FROM notes WHERE row_id IN (
-      SELECT row_id FROM notes WHERE ${condition.sql} ORDER BY ${LIST_ORDER} LIMIT ? OFFSET ?
-    ) ORDER BY ${LIST_ORDER}`,
-    [getExcerptSourceLength(searchText), ...condition.parameters, limit, offset],
-  );
+        AS thumbnailPath`,
+    orderBy: 'is_pinned DESC, updated_at DESC, row_id DESC',
+  };
+  const rows = await querySearchPage<SummaryRow>(database, query, searchText, range);
   return rows.map(({ plainText, ...row }) => ({
     ...row,
     ...summarizeNote(row.title, plainText, searchText),

@@ -3,10 +3,13 @@ import type { NoteSummary } from './note';
 
 // A longer first line would not fit in a row's title, so the excerpt shows it too.
 const MAX_TITLE_LINE_LENGTH = 48;
+const CLOSING_PUNCTUATION = '.,:;!?。！？';
 
 /** Separates list items and headings, which would otherwise read as one sentence. */
 function joinLines(lines: string[]): string {
-  return lines.join('\n').replace(/([^.,:;!?。！？])\n/g, '$1 · ');
+  const needsSeparator = (line: string, index: number): boolean =>
+    index < lines.length - 1 && !CLOSING_PUNCTUATION.includes(line.slice(-1));
+  return lines.map((line, index) => (needsSeparator(line, index) ? `${line} ·` : line)).join(' ');
 }
 
 /** Returns the texts of a list row. The first line stands in for a missing `title`. */

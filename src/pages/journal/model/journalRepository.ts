@@ -1,6 +1,6 @@
 import {
-  buildSearchCondition,
   buildSearchText,
+  querySearchPage,
   type Database,
   type RowRange,
   type SqlExecutor,
@@ -23,7 +23,9 @@ export interface EntrySummary extends Pick<JournalEntry, 'date' | 'mood'> {
   excerpt: string;
 }
 
-const SUMMARY_COLUMNS = 'date, mood, substr(body, 1, ?) AS excerpt';
+function buildSummaryColumns(searchText: string): string {
+  return `date, mood, substr(body, 1, ${getExcerptSourceLength(searchText)}) AS excerpt`;
+}
 
 function shortenExcerpts(rows: EntrySummary[], searchText: string): EntrySummary[] {
   return rows.map(row => ({ ...row, excerpt: buildExcerpt(row.excerpt, searchText) }));
@@ -33,16 +35,14 @@ function shortenExcerpts(rows: EntrySummary[], searchText: string): EntrySummary
 export async function listEntries(
   database: SqlExecutor,
   searchText: string,
-  { limit, offset }: RowRange,
+  range: RowRange,
 ): Promise<EntrySummary[]> {
-  const condition = buildSearchCondition('journal_entries', searchText);
-  // The range is selected first, so that text is read only for the rows that are returned.
-  const rows = await database.query<EntrySummary>(
-    `SELECT ${SUMMARY_COLUMNS} FROM journal_entries WHERE id IN (
-      SELECT id FROM journal_entries WHERE ${condition.sql} ORDER BY date DESC LIMIT ? OFFSET ?
-    ) ORDER BY date DESC`,
-    [getExcerptSourceLength(searchText), ...condition.parameters, limit, offset],
-  );
+  const query = {
+    table: 'journal_entries',
+    columns: buildSummaryColumns(searchText),
+    orderBy: 'date DESC',
+  };
+  const rows = await querySearchPage<EntrySummary>(database, query, searchText, range);
   return shortenExcerpts(rows, searchText);
 }
 
@@ -52,8 +52,9 @@ export async function listMonthEntries(
   month: string,
 ): Promise<EntrySummary[]> {
   const rows = await database.query<EntrySummary>(
-    `SELECT ${SUMMARY_COLUMNS} FROM journal_entries WHERE date BETWEEN ? AND ? ORDER BY date DESC`,
-    [getExcerptSourceLength(''), `${month}-01`, `${month}-31`],
+    `SELECT ${buildSummaryColumns('')} FROM journal_entries
+    WHERE date BETWEEN ? AND ? ORDER BY date DESC`,
+    [`${month}-01`, `${month}-31`],
   );
   return shortenExcerpts(rows, '');
 }

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
 import type { ScreenProps } from '../../../shared/navigation';
+import { useToday } from '../../../shared/services';
 import { GroupHeader, QueryContent, Screen, Text } from '../../../shared/ui';
 import { journalLocales } from '../locales';
 import { useMonthEntries } from '../model/journalQueries';
-import { useToday } from '../../../shared/services';
 import { EntryCalendar } from './EntryCalendar';
 import { EntryRow } from './EntryRow';
 

@@ -1,7 +1,10 @@
+import { isSameYear } from 'date-fns/isSameYear';
+import upperFirst from 'lodash-es/upperFirst';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
+import { useToday } from '../../../shared/services';
 import { sizes, spacing } from '../../../shared/theme';
 import { Icon, Sheet, Text, Touchable } from '../../../shared/ui';
 import { journalLocales } from '../locales';
@@ -16,8 +19,9 @@ interface DateButtonProps {
 /** The entry's date. It opens a calendar that shows which days are occupied. */
 export function DateButton({ date, onChange }: DateButtonProps): ReactNode {
   const t = useTranslate(journalLocales);
+  const { formatDate } = useFormatter();
   const day = parseLocalDate(date);
-  const dateText = useFormatter().formatDate(day, 'full');
+  const isThisYear = isSameYear(day, parseLocalDate(useToday()));
   const [sheetMonth, setSheetMonth] = useState<Date | null>(null);
 
   function selectDate(selectedDate: string): void {
@@ -28,12 +32,12 @@ export function DateButton({ date, onChange }: DateButtonProps): ReactNode {
   return (
     <>
       <Touchable
-        label={t('changeDateFrom', { date: dateText })}
+        label={t('changeDateFrom', { date: formatDate(day, 'full') })}
         onPress={() => setSheetMonth(day)}
         style={styles.root}
       >
         <Text variant="subheading" style={styles.label}>
-          {dateText}
+          {upperFirst(formatDate(day, isThisYear ? 'weekdayDayMonth' : 'full'))}
         </Text>
         <Icon name="chevron-down" />
       </Touchable>
@@ -42,6 +46,7 @@ export function DateButton({ date, onChange }: DateButtonProps): ReactNode {
           <EntryCalendar
             month={sheetMonth}
             outlinedDate={date}
+            hasFixedHeight
             onChangeMonth={setSheetMonth}
             onSelectDate={selectDate}
           />

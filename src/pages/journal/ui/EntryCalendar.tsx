@@ -3,15 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '../../../shared/i18n';
 import { formatLocalDate } from '../../../shared/lib';
+import { useToday } from '../../../shared/services';
 import { DateNavigator, MonthGrid, WeekdayHeader } from '../../../shared/ui';
 import { useMonthEntries } from '../model/journalQueries';
-import { useToday } from '../../../shared/services';
 import { CalendarDay } from './CalendarDay';
 import { MonthPicker } from './MonthPicker';
 
 interface EntryCalendarProps {
   month: Date;
   outlinedDate: string;
+  hasFixedHeight?: boolean;
   onChangeMonth: (month: Date) => void;
   onSelectDate: (date: string) => void;
 }
@@ -20,6 +21,7 @@ interface EntryCalendarProps {
 export function EntryCalendar({
   month,
   outlinedDate,
+  hasFixedHeight,
   onChangeMonth,
   onSelectDate,
 }: EntryCalendarProps): ReactNode {
@@ -56,7 +58,7 @@ export function EntryCalendar({
         onTitlePress={() => setIsPickingMonth(true)}
       />
       <WeekdayHeader />
-      <MonthGrid month={month} renderDay={renderDay} />
+      <MonthGrid month={month} renderDay={renderDay} hasFixedHeight={hasFixedHeight} />
     </View>
   );
 }

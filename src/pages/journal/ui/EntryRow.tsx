@@ -1,10 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
-import { createStyleHook, spacing } from '../../../shared/theme';
-import { BlockMeter, ClampedText, Text, Touchable } from '../../../shared/ui';
+import { BlockMeter, ClampedText, HighlightedText, Text, TouchableRow } from '../../../shared/ui';
 import { journalLocales } from '../locales';
 import type { EntrySummary } from '../model/journalRepository';
 
@@ -12,22 +11,21 @@ const MAX_MOOD = 5;
 
 interface EntryRowProps {
   entry: EntrySummary;
+  searchText?: string;
   onOpen: (date: string) => void;
 }
 
-export function EntryRow({ entry: { date, mood, excerpt }, onOpen }: EntryRowProps): ReactNode {
+export function EntryRow({ entry, searchText, onOpen }: EntryRowProps): ReactNode {
   const t = useTranslate(journalLocales);
   const tCommon = useTranslate(commonLocales);
   const { formatDate } = useFormatter();
-  const styles = useStyles();
+  const { date, mood, excerpt } = entry;
   const day = parseLocalDate(date);
   const moodText = mood === null ? '' : t('moodValue', { mood: tCommon(`mood.${mood}`) });
   return (
-    <Touchable
+    <TouchableRow
       label={[formatDate(day, 'full'), excerpt, moodText].filter(Boolean).join(', ')}
       onPress={() => onOpen(date)}
-      style={styles.root}
-      pressedStyle={styles.pressed}
     >
       <View style={styles.date}>
         <Text variant="title">{lightFormat(day, 'dd')}</Text>
@@ -41,7 +39,7 @@ export function EntryRow({ entry: { date, mood, excerpt }, onOpen }: EntryRowPro
           color={excerpt === '' ? 'secondaryText' : 'text'}
           numberOfLines={2}
         >
-          {excerpt || moodText}
+          <HighlightedText text={excerpt || moodText} searchText={searchText} />
         </ClampedText>
         {mood !== null && (
           <BlockMeter
@@ -52,20 +50,12 @@ export function EntryRow({ entry: { date, mood, excerpt }, onOpen }: EntryRowPro
           />
         )}
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  root: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    marginHorizontal: -spacing.gutter,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 10,
-  },
-  pressed: { backgroundColor: colors.fill },
+const styles = StyleSheet.create({
   date: { minWidth: 40 },
   content: { flex: 1, gap: 6 },
   mood: { width: 56 },
-}));
+});

@@ -1,19 +1,16 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
-import { SaveErrorNotice, SaveStatus, useAutosavedDraft } from '../../../features/autosave-draft';
+import { View } from 'react-native';
+import {
+  DraftTextInput,
+  SaveErrorNotice,
+  SaveStatus,
+  useAutosavedDraft,
+} from '../../../features/autosave-draft';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { formatLocalDate } from '../../../shared/lib';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
-import { createStyleHook, sizes, typography } from '../../../shared/theme';
-import {
-  IconButton,
-  MoodPicker,
-  QueryScreen,
-  Screen,
-  useInputAppearance,
-  useToast,
-} from '../../../shared/ui';
+import { IconButton, MoodPicker, QueryScreen, Screen, useToast } from '../../../shared/ui';
 import { journalLocales } from '../locales';
 import { JOURNAL_RESOURCE, useJournalDay, type JournalDay } from '../model/journalQueries';
 import { saveEntry, type EntryContent } from '../model/journalRepository';
@@ -24,8 +21,6 @@ import { useDeleteEntry } from './useDeleteEntry';
 function EntryEditor({ date, entry }: JournalDay): ReactNode {
   const t = useTranslate(journalLocales);
   const tCommon = useTranslate(commonLocales);
-  const styles = useStyles();
-  const inputAppearance = useInputAppearance();
   const { clock } = useServices();
   const [content, setContent] = useState<EntryContent>({
     body: entry?.body ?? '',
@@ -63,16 +58,12 @@ function EntryEditor({ date, entry }: JournalDay): ReactNode {
         <SaveStatus savedAt={entry?.updatedAt ?? null} hasError={draft.saveError !== null} />
       </View>
       <MoodPicker value={content.mood} onChange={mood => updateContent({ mood })} />
-      <TextInput
-        {...inputAppearance}
+      <DraftTextInput
         aria-label={t('entryText')}
         placeholder={t(isToday ? 'todayPrompt' : 'dayPrompt')}
         value={content.body}
         onChangeText={body => updateContent({ body })}
         autoFocus={content.body === ''}
-        multiline
-        scrollEnabled={false}
-        style={styles.input}
       />
     </Screen>
   );
@@ -93,15 +84,3 @@ export default function EntryScreen({ route }: ScreenProps<'JournalEntry'>): Rea
     </QueryScreen>
   );
 }
-
-const useStyles = createStyleHook(colors => ({
-  input: {
-    ...typography.editor,
-    flexGrow: 1,
-    flexShrink: 0,
-    minHeight: 2 * sizes.field,
-    padding: 0,
-    color: colors.text,
-    textAlignVertical: 'top',
-  },
-}));

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
 import type { ScreenProps } from '../../../shared/navigation';
+import { useToday } from '../../../shared/services';
 import {
   EmptyState,
   IconButton,
@@ -14,7 +15,6 @@ import {
 } from '../../../shared/ui';
 import { journalLocales } from '../locales';
 import { useEntries } from '../model/journalQueries';
-import { useToday } from '../../../shared/services';
 import { EntryRow } from './EntryRow';
 import { TodayPanel } from './TodayPanel';
 
@@ -88,7 +88,7 @@ export default function JournalScreen({ navigation }: ScreenProps<'Journal'>): R
         query={entries}
         getKey={entry => entry.date}
         getGroupTitle={entry => formatMonth(parseLocalDate(entry.date))}
-        renderItem={entry => <EntryRow entry={entry} onOpen={openDay} />}
+        renderItem={entry => <EntryRow entry={entry} searchText={searchText} onOpen={openDay} />}
         ListHeaderComponent={isSearching ? null : <TodayPanel today={today} onOpen={openToday} />}
         emptyState={
           hasNoEntries ? (

@@ -43,6 +43,7 @@ export function EditorActions({ noteId, note, draft }: EditorActionsProps): Reac
       <IconButton
         icon="share"
         label={t('shareAsText')}
+        isDisabled={note === null && draft.saveError === null}
         onPress={() => shareNote(draft.getDraft())}
       />
       <IconButton

@@ -69,6 +69,7 @@ export function NoteListScreen({ title, tabs, getEditorRoute }: NoteListScreenPr
         renderItem={note => (
           <NoteRow
             note={note}
+            searchText={searchText}
             onOpen={() => openRoute(getEditorRoute(note.id))}
             onOpenMenu={() => setMenuNote(note)}
           />
