@@ -32,7 +32,7 @@ function foldLine(line: string): string {
 
 /** Version 3.0 requires N. The last word of `name` is taken as the family name. */
 function formatStructuredName(name: string): string {
-  const separatorIndex = name.lastIndexOf(' ');
+  const separatorIndex = name.search(/\s\S*$/);
   const family = separatorIndex === -1 ? '' : name.slice(separatorIndex + 1);
   const given = separatorIndex === -1 ? name : name.slice(0, separatorIndex);
   return `N:${escapeText(family)};${escapeText(given)};;;`;

@@ -17,6 +17,9 @@ const COMPONENT_SEPARATOR = /;(?<=(?:^|[^\\])(?:\\\\)*;)/;
 const ESCAPE_SEQUENCE = /\\([\\,;:"nN])/g;
 // Version 2.1 does not escape the backslash, so "C:\new" has no line break.
 const LEGACY_ESCAPE_SEQUENCE = /\\([,;])/g;
+const LINE_BREAK = /\r\n?|[\v\f]/g;
+// The format forbids them. A NUL, which fixed-width exports leave, ends a string in SQLite.
+const CONTROL_CHARACTER = /(?![\t\n])\p{Cc}/gu;
 
 export interface VcardProperty {
   /** Upper case. */
@@ -49,7 +52,7 @@ function decodeValue(line: ContentLine, isUtf8: boolean): string {
   const charset = isUtf8 && line.encoding === 'none' ? 'utf-8' : normalizeEncoding(declaredCharset);
   if (charset === null || charset === 'replacement') throw new CardError('unknownCharset');
   const text = legacyHookDecode(decodeTransferEncoding(line), charset);
-  return text.replace(/\r\n?/g, '\n');
+  return text.replace(LINE_BREAK, '\n').replace(CONTROL_CHARACTER, '');
 }
 
 function findStandardLabel(parameterText: string): string {

@@ -27,6 +27,7 @@ it.each([
   [['fn:Ada Love', ' lace\\, FRS'], 'Ada Lovelace, FRS'],
   [['FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:Zo=C3=', '=AB=', ' Roy'], 'Zoë Roy'],
   [['FN;QUOTED-PRINTABLE;CHARSET=SHIFT_JIS:=8E=52=93=63'], '山田'],
+  [['FN:Ada Lovelace \0\0'], 'Ada Lovelace'],
   [['FN;ENCODING=BASE64;CHARSET=UTF-8:Wm/Dqw==', ''], 'Zoë'],
 ])('reads the name of %j', (lines, expectedName) => {
   expect(parseCard(...lines).name).toBe(expectedName);
@@ -88,6 +89,10 @@ it('puts what has no field into the note', () => {
   expect(note).toBe(
     'Likes tea\n\nAddress (Work): 1 Mill St, York YO1\nBirthday: 1815-12-10\nSkype: ada.l',
   );
+});
+
+it('exports the family name after a no-break space', () => {
+  expect(formatVcard({ ...EMPTY_CONTACT, name: 'Ada\u00a0Lovelace' })).toContain('N:Lovelace;Ada;');
 });
 
 it('keeps a backslash in version 2.1', () => {
