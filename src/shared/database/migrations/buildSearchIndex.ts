@@ -11,8 +11,9 @@ export function buildSearchIndex(table: string, rowIdColumn: string): string[] {
   const deleteOldRow = `INSERT INTO ${index} (${index}, rowid, search_text)
     VALUES ('delete', old.${rowIdColumn}, old.search_text);`;
   return [
+    // Without `prefix`, a search for one or two letters merges the rows of thousands of words.
     `CREATE VIRTUAL TABLE ${index} USING fts5 (
-      search_text, content = '${table}', content_rowid = '${rowIdColumn}'
+      search_text, content = '${table}', content_rowid = '${rowIdColumn}', prefix = '1 2'
     )`,
     // Without this option, a deleted row's words stay in the index until its segment is merged.
     `INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 1)`,
