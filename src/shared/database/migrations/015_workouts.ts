@@ -50,4 +50,5 @@ export default [
     is_done INTEGER NOT NULL
   ) STRICT`,
   'CREATE INDEX workout_sets_by_workout ON workout_sets (workout_id, exercise_id)',
+  'CREATE INDEX workout_sets_by_weight ON workout_sets (exercise_id, weight_kg, rep_count)',
 ];
