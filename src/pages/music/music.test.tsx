@@ -9,7 +9,7 @@ import {
   typeText,
 } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
-import { openTestStore } from '../../../dev/testing/testStore';
+import { listMediaPaths, openTestStore } from '../../../dev/testing/testStore';
 import { insertTestTrack } from '../../../dev/testing/testTracks';
 import { musicTool } from '.';
 
@@ -87,6 +87,19 @@ it('stops playing a song that is deleted', async () => {
   await pressButton('Delete');
   await screen.findByText('Add your own music, podcasts and audiobooks.');
   expect(device.audioPlayer.item).toBeNull();
+});
+
+it('continues with a remaining song when the playing folder is deleted with its songs', async () => {
+  await importDirectory(['Act 1.wav', 'Act 2.wav']);
+  await pressButton(/^Act 1, /);
+  await pressControl('tab', 'Folders');
+  await findListText('Road trip');
+  await pressButton('Actions for Road trip');
+  await pressButton('Delete with its songs');
+  await pressButton('Delete');
+  await screen.findByText(/^Group your songs/);
+  expect(device.audioPlayer.item.title).toBe('Lantern');
+  await waitFor(() => expect(listMediaPaths(device)).toEqual([]));
 });
 
 it('resumes from the mini player above the tabs after a restart', async () => {

@@ -8,6 +8,8 @@ export default {
   folders: 'Ordner',
   songCount_one: '{{count}} Titel',
   songCount_other: '{{count}} Titel',
+  folderCount_one: '{{count}} Ordner',
+  folderCount_other: '{{count}} Ordner',
   noSongs: 'Füge eigene Musik, Podcasts und Hörbücher hinzu.',
   noFavorites: 'Titel, denen du ein Herz gibst, erscheinen hier.',
   noFolders: 'Sortiere deine Titel in Ordner. Ein Titel kann in mehreren liegen.',
@@ -17,7 +19,8 @@ export default {
   playAll: 'Abspielen',
   playAllLabel: 'Alle abspielen',
   shuffle: 'Zufällig',
-  minutesLeft: 'noch {{minutes}} min',
+  minutesLeft_one: 'noch {{count}} min',
+  minutesLeft_other: 'noch {{count}} min',
   hoursLeft: 'noch {{hours}} h {{minutes}} min',
   actionsFor: 'Aktionen für {{name}}',
   sortBy: 'Sortieren nach',
@@ -30,6 +33,8 @@ export default {
   importFiles: 'Dateien importieren',
   importFolder: 'Ordner importieren',
   notAudio: 'Sie ist beschädigt oder keine Audiodatei.',
+  unsupportedFormat:
+    'Dieses Handy kann ihr Format nicht abspielen. Wandle sie in MP3, M4A oder FLAC um.',
   noAudioInFolder: 'Der Ordner enthält keine Audiodateien.',
   folderTooLarge: 'Der Ordner enthält zu viele Dateien. Wähle einen kleineren.',
   playNext: 'Als Nächstes spielen',
@@ -45,6 +50,9 @@ export default {
   deleteSongMessage:
     'Der Titel wird aus „Musik“ und allen Ordnern entfernt. Deine Originaldatei bleibt erhalten.',
   deleteFolderMessage: 'Sein Inhalt bleibt unter „Titel“.',
+  deleteWithSongs: 'Samt Titeln löschen',
+  deleteWithSongsMessage:
+    'Alle Titel darin werden aus „Musik“ entfernt, auch aus anderen Ordnern. Deine Originaldateien bleiben erhalten.',
   newFolder: 'Neuer Ordner',
   folderNameTaken: 'Einen Ordner mit diesem Namen gibt es schon',
   chooseSongs: 'Titel wählen',

@@ -5,6 +5,8 @@ export default {
   folders: 'Folders',
   songCount_one: '{{count}} song',
   songCount_other: '{{count}} songs',
+  folderCount_one: '{{count}} folder',
+  folderCount_other: '{{count}} folders',
   noSongs: 'Add your own music, podcasts and audiobooks.',
   noFavorites: 'Songs that you mark with a heart appear here.',
   noFolders: 'Group your songs in folders. A song can be in several.',
@@ -14,7 +16,8 @@ export default {
   playAll: 'Play',
   playAllLabel: 'Play all',
   shuffle: 'Shuffle',
-  minutesLeft: '{{minutes}} min left',
+  minutesLeft_one: '{{count}} min left',
+  minutesLeft_other: '{{count}} min left',
   hoursLeft: '{{hours}} h {{minutes}} min left',
   actionsFor: 'Actions for {{name}}',
 
@@ -29,6 +32,7 @@ export default {
   importFiles: 'Import files',
   importFolder: 'Import a folder',
   notAudio: 'It is damaged, or not an audio file.',
+  unsupportedFormat: 'This phone cannot play its format. Convert it to MP3, M4A or FLAC.',
   noAudioInFolder: 'That folder has no audio files.',
   folderTooLarge: 'That folder holds too many files. Choose a smaller one.',
 
@@ -44,6 +48,9 @@ export default {
   deleteTitle: 'Delete “{{name}}”?',
   deleteSongMessage: 'It is removed from Music and its folders. Your original file is not touched.',
   deleteFolderMessage: 'Its songs stay in Songs.',
+  deleteWithSongs: 'Delete with its songs',
+  deleteWithSongsMessage:
+    'All its songs are removed from Music, also from other folders. Your original files are not touched.',
 
   newFolder: 'New folder',
   folderNameTaken: 'A folder with this name already exists',

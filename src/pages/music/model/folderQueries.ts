@@ -1,8 +1,11 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import sortBy from 'lodash-es/sortBy';
 import { listTrackIds, TRACKS_RESOURCE } from '../../../entities/track';
+import { usePlayer } from '../../../features/play-audio';
 import { useStoreMutation, useStoreQuery } from '../../../shared/storage';
 import {
   deleteFolder,
+  deleteFolderWithTracks,
   ensureFolder,
   getFolder,
   listFolderIds,
@@ -52,6 +55,28 @@ export function useDeleteFolder(onDeleted?: () => void): UseMutationResult<void,
   return useStoreMutation(
     [TRACKS_RESOURCE],
     ({ database }, id: string) => deleteFolder(database, id),
+    { onSuccess: () => onDeleted?.() },
+  );
+}
+
+export function useDeleteFolderWithTracks(
+  onDeleted?: () => void,
+): UseMutationResult<void, Error, string> {
+  const player = usePlayer();
+  return useStoreMutation(
+    [TRACKS_RESOURCE],
+    async ({ database }, id: string) => {
+      await player.restoreQueue();
+      const deletedIds = new Set(
+        await database.runTransaction(transaction => deleteFolderWithTracks(transaction, id)),
+      );
+      const { queue, track } = player.state.getState();
+      const queuedIds = queue.trackIds.filter(trackId => deletedIds.has(trackId));
+      // The current track goes last, so that the track which replaces it is one that remains.
+      for (const trackId of sortBy(queuedIds, queuedId => queuedId === track?.id)) {
+        await player.dequeueTrack(trackId);
+      }
+    },
     { onSuccess: () => onDeleted?.() },
   );
 }

@@ -1,3 +1,4 @@
+import { deleteTrack, listTrackIds } from '../../../entities/track';
 import type { SqlExecutor } from '../../../shared/database';
 import { buildSortKey, generateId } from '../../../shared/lib';
 
@@ -54,6 +55,17 @@ export function renameFolder(database: SqlExecutor, id: string, name: string): P
 /** The folder's tracks are kept. */
 export function deleteFolder(database: SqlExecutor, id: string): Promise<void> {
   return database.execute('DELETE FROM music_folders WHERE id = ?', [id]);
+}
+
+/** Returns the ids of the deleted tracks. */
+export async function deleteFolderWithTracks(
+  transaction: SqlExecutor,
+  folderId: string,
+): Promise<string[]> {
+  const trackIds = await listTrackIds(transaction, { folderId }, 'newest');
+  for (const trackId of trackIds) await deleteTrack(transaction, trackId);
+  await deleteFolder(transaction, folderId);
+  return trackIds;
 }
 
 export function setFolderMembership(

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { buildWavFile, encodeUint32, joinBytes } from '../../../../dev/samples/audio/audioFiles';
 import { createPickedFile } from '../../../../dev/standins/pickedFile';
 import { drawQuadrants } from '../../../../dev/testing/images';
@@ -8,7 +9,7 @@ import { DuplicateFileError } from '../../../features/import-files';
 import { encodeUtf8 } from '../../../shared/lib';
 import { deleteObsoleteMedia, FileTooLargeError } from '../../../shared/storage';
 import { deleteFolder, listFolders } from './folderRepository';
-import { importTrack } from './importTrack';
+import { importTrack, UnsupportedAudioError } from './importTrack';
 import { listAudioFiles } from './listAudioFiles';
 import { InvalidAudioError } from './readAudioFile';
 
@@ -20,6 +21,10 @@ let store;
 async function importBytes(bytes, { name = 'song.wav', folderName } = {}) {
   const file = createPickedFile(device.fileSystem, { name, bytes });
   return getTrack(store.database, await importTrack(device, store, file, { signal, folderName }));
+}
+
+function readSample(name) {
+  return new Uint8Array(readFileSync(`${__dirname}/../../../../dev/samples/audio/${name}`));
 }
 
 beforeEach(async () => {
@@ -34,6 +39,20 @@ it('reads the metadata from the file', async () => {
     durationSec: 1,
     isResumable: false,
   });
+});
+
+it.each(['silence.ogg', 'silence.opus'])('reads the metadata of %s', async name => {
+  expect(await importBytes(readSample(name), { name })).toMatchObject({
+    title: 'Tide',
+    artist: 'Ann Ames',
+    durationSec: 1,
+  });
+});
+
+it('refuses Opus on a phone that cannot play Ogg', async () => {
+  device.audioPlayer.unsupportedExtensions = ['.ogg'];
+  await expect(importBytes(readSample('silence.opus'))).rejects.toThrow(UnsupportedAudioError);
+  expect(listMediaPaths(device)).toEqual([]);
 });
 
 it('uses the file name for a blank title', async () => {

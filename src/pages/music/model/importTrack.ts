@@ -4,12 +4,7 @@ import { computeFileFingerprint, DuplicateFileError } from '../../../features/im
 import type { SqlExecutor } from '../../../shared/database';
 import { throwIfCancelled } from '../../../shared/lib';
 import { ImageDecodeError, type PickedFile, type Services } from '../../../shared/services';
-import {
-  createTemporaryDirectory,
-  FileTooLargeError,
-  runWithMediaRollback,
-  type DataStore,
-} from '../../../shared/storage';
+import { runWithMediaRollback, runWithPickedFile, type DataStore } from '../../../shared/storage';
 import { ensureFolder, setFolderMembership } from './folderRepository';
 import { readAudioFile } from './readAudioFile';
 
@@ -22,10 +17,8 @@ interface ImportOptions {
   folderName?: string;
 }
 
-function checkSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_BYTES)
-    throw new FileTooLargeError(`sizeBytes ${sizeBytes} exceeds ${MAX_FILE_BYTES}`);
-}
+/** The file is valid audio in a container that this phone cannot play. */
+export class UnsupportedAudioError extends Error {}
 
 /** The tracks of an album share one file. Returns null for a damaged image. */
 async function storeCover(
@@ -61,9 +54,8 @@ async function storeTrack(
   { fileName, absolutePath }: { fileName: string; absolutePath: string },
   { signal, folderName }: ImportOptions,
 ): Promise<string> {
-  const { fileSystem } = services;
+  const { audioPlayer, fileSystem } = services;
   const sizeBytes = await fileSystem.getFileSize(absolutePath);
-  checkSize(sizeBytes);
   const fingerprint = await computeFileFingerprint(services, absolutePath);
   const duplicateId = await findTrackId(store.database, fingerprint);
   if (duplicateId !== null) {
@@ -78,6 +70,9 @@ async function storeTrack(
     sizeBytes,
     fileName,
   );
+  if (audioPlayer.listUnsupportedExtensions().includes(extension)) {
+    throw new UnsupportedAudioError(`audioPlayer does not support extension "${extension}"`);
+  }
   throwIfCancelled(signal);
   return runWithMediaRollback(store.media, async media => {
     const cover = coverBytes && (await storeCover(services, { ...store, media }, coverBytes));
@@ -99,19 +94,13 @@ async function storeTrack(
 }
 
 /** Stores a copy of `file`, and returns the new track's id. */
-export async function importTrack(
+export function importTrack(
   services: Services,
   store: DataStore,
   file: PickedFile,
   options: ImportOptions,
 ): Promise<string> {
-  checkSize(file.sizeBytes ?? 0);
-  const directory = await createTemporaryDirectory(services.fileSystem);
-  try {
-    const absolutePath = `${directory}/content`;
-    await file.copyTo(absolutePath);
-    return await storeTrack(services, store, { fileName: file.name, absolutePath }, options);
-  } finally {
-    await services.fileSystem.deletePath(directory);
-  }
+  return runWithPickedFile(services.fileSystem, file, MAX_FILE_BYTES, absolutePath =>
+    storeTrack(services, store, { fileName: file.name, absolutePath }, options),
+  );
 }

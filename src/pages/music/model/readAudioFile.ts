@@ -1,10 +1,8 @@
-import type { IAudioMetadata } from 'music-metadata';
 import type { AudioTags } from '../../../entities/track';
 import { getBaseName, splitExtension } from '../../../shared/lib';
-import { createFileBlob, type ReadRange } from './createFileBlob';
+import type { AudioMetadata, ReadRange } from './parseMetadata';
 
 const MAX_TAG_LENGTH = 200;
-const MAX_CHAPTER_COUNT = 500;
 // Few songs are this long, and many podcasts and audiobooks have no tag that says what they are.
 const MIN_RESUMABLE_DURATION_SEC = 600;
 const SPOKEN_GENRE =
@@ -20,6 +18,8 @@ const EXTENSIONS_BY_CONTAINER: [RegExp, string][] = [
   [/^WAVE/, '.wav'],
   [/^AIFF/, '.aiff'],
   [/^Ogg/, '.ogg'],
+  [/^EBML/, '.mka'],
+  [/^ASF/, '.wma'],
   [/M4A|M4B|mp4|iso|dash/, '.m4a'],
 ];
 
@@ -37,7 +37,7 @@ function cleanTag(text: string | undefined): string | null {
   return printableText ? Array.from(printableText).slice(0, MAX_TAG_LENGTH).join('') : null;
 }
 
-function isSpokenAudio({ common }: IAudioMetadata, extension: string): boolean {
+function isSpokenAudio({ common }: AudioMetadata, extension: string): boolean {
   return (
     extension.toLowerCase() === '.m4b' ||
     Boolean(common.podcast) ||
@@ -46,32 +46,17 @@ function isSpokenAudio({ common }: IAudioMetadata, extension: string): boolean {
   );
 }
 
-async function parseMetadata(readRange: ReadRange, sizeBytes: number): Promise<IAudioMetadata> {
-  const { parseBlob } = await import('music-metadata');
-  // `parseBlob` is declared with the whole of `Blob`, and uses only the members of `FileBlob`.
-  const blob = createFileBlob(readRange, sizeBytes) as unknown as Blob;
-  try {
-    return await parseBlob(blob, {
-      duration: true,
-      // Without it, an MP3 that has no Xing header is read to its end.
-      estimateDuration: true,
-      includeChapters: true,
-      maxChapterCount: MAX_CHAPTER_COUNT,
-    });
-  } catch (error) {
-    throw new InvalidAudioError(`parseBlob rejected the file: ${String(error)}`);
-  }
-}
-
-/** Reads only the ranges that hold metadata. Rejects with `InvalidAudioError`. */
+/** Rejects with `InvalidAudioError`. */
 export async function readAudioFile(
   readRange: ReadRange,
   sizeBytes: number,
   fileName: string,
 ): Promise<AudioFile> {
-  const { getCover } = await import('music-metadata');
-  const metadata = await parseMetadata(readRange, sizeBytes);
-  const { common, format } = metadata;
+  const { parseMetadata } = await import('./parseMetadata');
+  const metadata = await parseMetadata(readRange, sizeBytes).catch(error => {
+    throw new InvalidAudioError(`parseMetadata rejected the file: ${String(error)}`);
+  });
+  const { common, format, coverBytes } = metadata;
   const { container = '', duration: durationSec = 0, chapters = [] } = format;
   if (format.hasAudio === false || !Number.isFinite(durationSec) || durationSec <= 0) {
     throw new InvalidAudioError(`hasAudio is ${format.hasAudio} and durationSec is ${durationSec}`);
@@ -96,6 +81,6 @@ export async function readAudioFile(
     },
     extension:
       EXTENSIONS_BY_CONTAINER.find(([pattern]) => pattern.test(container))?.[1] ?? extension,
-    coverBytes: getCover(metadata)?.data ?? null,
+    coverBytes,
   };
 }

@@ -62,8 +62,10 @@ export function useTrack(id: string): UseQueryResult<Track | null> {
 }
 
 export function useChapters(trackId: string): UseQueryResult<Chapter[]> {
-  return useStoreQuery(['trackChapters', trackId], ({ database }) =>
-    listChapters(database, trackId),
+  return useStoreQuery(
+    ['trackChapters', trackId],
+    ({ database }) => listChapters(database, trackId),
+    { placeholderData: keepPreviousData },
   );
 }
 

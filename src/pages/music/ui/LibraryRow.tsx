@@ -3,18 +3,18 @@ import { View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { createStyleHook, radii, spacing } from '../../../shared/theme';
 import {
+  ActionRow,
   AdaptiveRow,
   ClampedText,
   Icon,
   IconButton,
   MediaImage,
   Text,
-  Touchable,
   type IconName,
 } from '../../../shared/ui';
 import { musicLocales } from '../locales';
 
-const TILE_SIZE = 46;
+const TILE_SIZE = 48;
 
 interface LibraryRowProps {
   title: string;
@@ -58,65 +58,50 @@ export function LibraryRow({
   const t = useTranslate(musicLocales);
   const styles = useStyles();
   return (
-    <View style={styles.root}>
-      <Touchable
-        label={[title, subtitle, detail, status].filter(Boolean).join(', ')}
-        aria-selected={tileProps.isCurrent}
-        onPress={onPress}
-        onLongPress={onOpenMenu}
-        style={styles.content}
+    <ActionRow
+      label={[title, subtitle, detail, status].filter(Boolean).join(', ')}
+      aria-selected={tileProps.isCurrent}
+      onPress={onPress}
+      onLongPress={onOpenMenu}
+      action={
+        <IconButton
+          icon="more-vertical"
+          color="secondaryText"
+          label={t('actionsFor', { name: title })}
+          onPress={onOpenMenu}
+        />
+      }
+    >
+      <RowTile {...tileProps} />
+      <AdaptiveRow
+        style={styles.labels}
+        trailingContent={
+          detail !== undefined && (
+            <Text variant="metadata" color="secondaryText">
+              {detail}
+            </Text>
+          )
+        }
       >
-        <RowTile {...tileProps} />
-        <AdaptiveRow
-          style={styles.labels}
-          trailingContent={
-            detail !== undefined && (
-              <Text variant="metadata" color="secondaryText">
-                {detail}
-              </Text>
-            )
-          }
-        >
-          <ClampedText variant="rowTitle" numberOfLines={2}>
-            {title}
-          </ClampedText>
-          <ClampedText variant="metadata" color="secondaryText" numberOfLines={1}>
-            {subtitle}
-          </ClampedText>
-          {status !== undefined && <Text variant="caption">{status}</Text>}
-        </AdaptiveRow>
-      </Touchable>
-      <IconButton
-        icon="more-vertical"
-        color="secondaryText"
-        label={t('actionsFor', { name: title })}
-        onPress={onOpenMenu}
-      />
-    </View>
+        <ClampedText variant="rowTitle" numberOfLines={2}>
+          {title}
+        </ClampedText>
+        <ClampedText variant="metadata" color="secondaryText" numberOfLines={2}>
+          {subtitle}
+        </ClampedText>
+        {status !== undefined && <Text variant="caption">{status}</Text>}
+      </AdaptiveRow>
+    </ActionRow>
   );
 }
 
 /** Holds a row's height while its record loads. */
 export function LibraryRowPlaceholder(): ReactNode {
   const styles = useStyles();
-  return (
-    <View style={styles.root}>
-      <View style={styles.content}>
-        <View style={styles.tile} />
-      </View>
-    </View>
-  );
+  return <View style={[styles.tile, styles.placeholder]} />;
 }
 
 const useStyles = createStyleHook(colors => ({
-  root: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm + 1,
-  },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,
@@ -126,5 +111,6 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.strongFill,
   },
   currentTile: { backgroundColor: colors.text },
+  placeholder: { marginVertical: spacing.sm },
   labels: { flex: 1 },
 }));

@@ -10,6 +10,7 @@ import {
   Screen,
   SearchField,
   SegmentedControl,
+  useBackHandler,
 } from '../../../shared/ui';
 import { MiniPlayer } from '../../../widgets/mini-player';
 import { musicLocales } from '../locales';
@@ -38,6 +39,7 @@ export default function MusicScreen({ navigation, route }: ScreenProps<'Music'>)
   const tab = trackIds ? 'songs' : selectedTab;
   const searchText = trackIds ? null : typedText;
   const closeSheet = (): void => setOpenSheet(null);
+  useBackHandler(searchText !== null, () => setTypedText(null));
 
   function showTab(newTab: Tab, newSearchText: string | null = searchText): void {
     navigation.setParams({ trackIds: undefined });

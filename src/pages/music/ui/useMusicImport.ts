@@ -10,7 +10,7 @@ import {
 } from '../../../shared/services';
 import { useToast, type SheetAction } from '../../../shared/ui';
 import { musicLocales } from '../locales';
-import { importTrack } from '../model/importTrack';
+import { importTrack, UnsupportedAudioError } from '../model/importTrack';
 import { listAudioFiles } from '../model/listAudioFiles';
 import { InvalidAudioError } from '../model/readAudioFile';
 
@@ -31,9 +31,14 @@ export function useMusicImport(folderName?: string): MusicImport {
     resourceNames: [TRACKS_RESOURCE],
     importFile: (store, file, signal) =>
       importTrack(services, store, file, { signal, folderName: destinationName.current }),
-    getFailureReason: error => (error instanceof InvalidAudioError ? t('notAudio') : undefined),
+    getFailureReason,
     onImported: trackIds => showSavedToast(t('title'), { name: 'Music', params: { trackIds } }),
   });
+
+  function getFailureReason(error: unknown): string | undefined {
+    if (error instanceof UnsupportedAudioError) return t('unsupportedFormat');
+    return error instanceof InvalidAudioError ? t('notAudio') : undefined;
+  }
 
   function pickFiles(): Promise<PickedFile[]> {
     destinationName.current = folderName;

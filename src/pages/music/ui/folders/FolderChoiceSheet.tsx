@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
-import { Button, ListRow, Notice, Sheet } from '../../../../shared/ui';
+import { Button, ListRow, ListSheet, Notice, Sheet } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
 import { useFolderIds, useFolders, useSetFolderMembership } from '../../model/folderQueries';
 import { FolderNameSheet } from './FolderNameSheet';
@@ -29,29 +28,40 @@ export function FolderChoiceSheet({ trackId, onClose }: FolderChoiceSheetProps):
       />
     );
   }
+  if (folders.isError || folderIds.isError) {
+    return (
+      <Sheet title={t('folders')} onClose={onClose}>
+        <Notice isError message={tCommon('loadFailed')} />
+      </Sheet>
+    );
+  }
+  // The sheet takes its height from its rows, so it opens once they have loaded.
+  if (folders.isPending || folderIds.isPending) return null;
   return (
-    <Sheet title={t('folders')} onClose={onClose}>
-      {(folders.isError || folderIds.isError) && <Notice isError message={tCommon('loadFailed')} />}
-      <View>
-        <ListRow
-          icon="folder-plus"
-          title={t('newFolder')}
-          accessory={null}
-          onPress={() => setIsCreating(true)}
-        />
-        {folderIds.data &&
-          folders.data?.map(({ id, name }) => (
-            <MembershipRow
-              key={id}
-              icon="folder"
-              title={name}
-              folderId={id}
-              trackId={trackId}
-              isMember={folderIds.data.includes(id)}
-            />
-          ))}
-      </View>
-      <Button label={tCommon('done')} onPress={onClose} />
-    </Sheet>
+    <ListSheet
+      role="group"
+      title={t('folders')}
+      items={[null, ...folders.data]}
+      renderItem={folder =>
+        folder === null ? (
+          <ListRow
+            icon="folder-plus"
+            title={t('newFolder')}
+            accessory={null}
+            onPress={() => setIsCreating(true)}
+          />
+        ) : (
+          <MembershipRow
+            icon="folder"
+            title={folder.name}
+            folderId={folder.id}
+            trackId={trackId}
+            isMember={folderIds.data.includes(folder.id)}
+          />
+        )
+      }
+      footer={<Button label={tCommon('done')} onPress={onClose} />}
+      onClose={onClose}
+    />
   );
 }

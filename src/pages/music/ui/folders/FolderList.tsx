@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
 import { normalizeSearchText, splitSearchTerms } from '../../../../shared/lib';
 import { useAppNavigation } from '../../../../shared/navigation';
-import { spacing } from '../../../../shared/theme';
 import { Chip, EmptyState, NoResultsState, QueryContent, VirtualList } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
 import { useFolders } from '../../model/folderQueries';
 import type { MusicFolder } from '../../model/folderRepository';
 import { LibraryRow } from '../LibraryRow';
+import { ListHeader } from '../ListHeader';
 import { useFolderMenu } from './useFolderMenu';
 
 interface FolderListProps {
@@ -39,9 +38,9 @@ export function FolderList({ searchText, onAdd }: FolderListProps): ReactNode {
         items={folders}
         getKey={({ id }) => id}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <ListHeader countText={t('folderCount', { count: folders.length })}>
             <Chip icon="folder-plus" label={t('newFolder')} onPress={onAdd} />
-          </View>
+          </ListHeader>
         }
         renderItem={folder => (
           <LibraryRow
@@ -63,7 +62,3 @@ export function FolderList({ searchText, onAdd }: FolderListProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { alignItems: 'flex-end', paddingTop: spacing.xs },
-});

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { ActionSheet } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
-import { useDeleteFolder } from '../../model/folderQueries';
+import { useDeleteFolder, useDeleteFolderWithTracks } from '../../model/folderQueries';
 import type { MusicFolder } from '../../model/folderRepository';
 import { useDeleteAction } from '../useDeleteAction';
 import { FolderNameSheet } from './FolderNameSheet';
@@ -25,11 +25,19 @@ export function useFolderMenu(onDeleted?: () => void): FolderMenu {
     t('deleteFolderMessage'),
     useDeleteFolder(onDeleted).mutate,
   );
+  const buildDeleteAllAction = useDeleteAction(
+    t('deleteWithSongsMessage'),
+    useDeleteFolderWithTracks(onDeleted).mutate,
+  );
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
 
   function renderSheet({ kind, folder }: OpenSheet): ReactNode {
     if (kind === 'rename') return <FolderNameSheet folder={folder} onClose={closeSheet} />;
+    const deleteAllAction = {
+      ...buildDeleteAllAction(folder.id, folder.name),
+      label: t('deleteWithSongs'),
+    };
     return (
       <ActionSheet
         title={folder.name}
@@ -41,6 +49,7 @@ export function useFolderMenu(onDeleted?: () => void): FolderMenu {
             onPress: () => setSheet({ kind: 'rename', folder }),
           },
           buildDeleteAction(folder.id, folder.name),
+          ...(folder.trackCount > 0 ? [deleteAllAction] : []),
         ]}
         onClose={closeSheet}
       />

@@ -1,22 +1,21 @@
 import findLastIndex from 'lodash-es/findLastIndex';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Chapter } from '../../../../entities/track';
 import { usePlaybackState, usePlayer } from '../../../../features/play-audio';
 import { useTranslate } from '../../../../shared/i18n';
 import { formatDuration } from '../../../../shared/lib';
 import { spacing } from '../../../../shared/theme';
 import { Chip, ListSheet, RadioRow } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
-import { useChapters } from '../../model/trackQueries';
 
 // A player can land slightly before the position that it was asked to seek to.
 const SEEK_TOLERANCE_SEC = 0.25;
 
 /** Names the current chapter, and opens the list of chapters. Renders nothing without chapters. */
-export function ChapterButton({ trackId }: { trackId: string }): ReactNode {
+export function ChapterButton({ chapters }: { chapters: Chapter[] }): ReactNode {
   const t = useTranslate(musicLocales);
   const player = usePlayer();
-  const { data: chapters } = useChapters(trackId);
   const [isOpen, setIsOpen] = useState(false);
   const currentIndex = usePlaybackState(({ positionSec }) =>
     Math.max(
@@ -24,7 +23,7 @@ export function ChapterButton({ trackId }: { trackId: string }): ReactNode {
       findLastIndex(chapters, ({ startSec }) => startSec <= positionSec + SEEK_TOLERANCE_SEC),
     ),
   );
-  if (!chapters || chapters.length < 2) return null;
+  if (chapters.length < 2) return null;
 
   const titles = chapters.map(
     ({ title }, index) => title || t('chapterNumber', { number: index + 1 }),

@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   root: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-around',
+    justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
 });

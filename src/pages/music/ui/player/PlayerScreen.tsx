@@ -5,9 +5,9 @@ import { playbackLocales, usePlaybackState } from '../../../../features/play-aud
 import { useTranslate } from '../../../../shared/i18n';
 import type { ScreenProps } from '../../../../shared/navigation';
 import { spacing } from '../../../../shared/theme';
-import { ClampedText, IconButton, Screen } from '../../../../shared/ui';
+import { ClampedText, IconButton, QueryContent, Screen } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
-import { useUpdateTrack } from '../../model/trackQueries';
+import { useChapters, useUpdateTrack } from '../../model/trackQueries';
 import { ChapterButton } from './ChapterButton';
 import { CoverPanel } from './CoverPanel';
 import { EmptyQueueScreen } from './EmptyQueueScreen';
@@ -41,11 +41,30 @@ function TrackHeading({ track }: { track: Track }): ReactNode {
   );
 }
 
+function PlayerContent({ track }: { track: Track }): ReactNode {
+  const gap =
+    useWindowDimensions().height < MIN_SPACIOUS_WINDOW_HEIGHT ? spacing.sm : spacing.gutter;
+  return (
+    <QueryContent query={useChapters(track.id)}>
+      {chapters => (
+        <View style={[styles.content, { gap }]}>
+          <CoverPanel coverPath={track.coverPath} />
+          <View>
+            <TrackHeading track={track} />
+            <ChapterButton chapters={chapters} />
+            <SeekBar durationSec={track.durationSec} />
+          </View>
+          <TransportButtons />
+          <PlaybackOptions />
+        </View>
+      )}
+    </QueryContent>
+  );
+}
+
 export default function PlayerScreen({ navigation }: ScreenProps<'MusicPlayer'>): ReactNode {
   const t = useTranslate(musicLocales);
   const track = usePlaybackState(state => state.track);
-  const gap =
-    useWindowDimensions().height < MIN_SPACIOUS_WINDOW_HEIGHT ? spacing.sm : spacing.gutter;
   if (!track) return <EmptyQueueScreen title={t('playing')} />;
   return (
     <Screen
@@ -58,16 +77,7 @@ export default function PlayerScreen({ navigation }: ScreenProps<'MusicPlayer'>)
         />
       }
     >
-      <View style={[styles.content, { gap }]}>
-        <CoverPanel coverPath={track.coverPath} />
-        <View>
-          <TrackHeading track={track} />
-          <ChapterButton trackId={track.id} />
-          <SeekBar durationSec={track.durationSec} />
-        </View>
-        <TransportButtons />
-        <PlaybackOptions />
-      </View>
+      <PlayerContent track={track} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { Track } from '../../../../entities/track';
-import { usePlaybackState, usePlayer } from '../../../../features/play-audio';
+import { usePlaybackQueue, usePlaybackState, usePlayer } from '../../../../features/play-audio';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import {
   ActionSheet,
@@ -48,7 +48,7 @@ function QueueMenu({
 }): ReactNode {
   const t = useTranslate(musicLocales);
   const player = usePlayer();
-  const trackIds = usePlaybackState(state => state.queue.trackIds);
+  const { trackIds } = usePlaybackQueue();
   const isCurrent = usePlaybackState(state => state.track?.id === id);
 
   const actions: SheetAction[] = [];
@@ -82,7 +82,7 @@ export default function QueueScreen(): ReactNode {
   const t = useTranslate(musicLocales);
   const confirm = useConfirm();
   const player = usePlayer();
-  const trackIds = usePlaybackState(state => state.queue.trackIds);
+  const { trackIds } = usePlaybackQueue();
   const currentId = usePlaybackState(state => state.track?.id);
   const [initialIndex] = useState(() =>
     Math.max(

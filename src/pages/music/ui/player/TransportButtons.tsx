@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { playbackLocales, usePlaybackState, usePlayer } from '../../../../features/play-audio';
+import {
+  playbackLocales,
+  usePlaybackQueue,
+  usePlaybackState,
+  usePlayer,
+} from '../../../../features/play-audio';
 import { useTranslate } from '../../../../shared/i18n';
 import { createStyleHook, radii, spacing } from '../../../../shared/theme';
 import { Icon, IconButton, Touchable } from '../../../../shared/ui';
@@ -15,7 +20,7 @@ export function TransportButtons(): ReactNode {
   const styles = useStyles();
   const player = usePlayer();
   const playAction = usePlaybackState(state => (state.isPlaying ? 'pause' : 'play'));
-  const isShuffled = usePlaybackState(state => state.queue.unshuffledIds !== null);
+  const isShuffled = usePlaybackQueue().unshuffledIds !== null;
   const repeatMode = usePlaybackState(state => state.repeatMode);
   return (
     <View style={styles.root}>

@@ -1,21 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Track, TrackFilter, TrackSortOrder } from '../../../../entities/track';
 import { usePlaybackState } from '../../../../features/play-audio';
 import { useTranslate } from '../../../../shared/i18n';
 import { useOpenRoute } from '../../../../shared/navigation';
 import { useSetting, type SettingDefinition } from '../../../../shared/storage';
-import { spacing } from '../../../../shared/theme';
-import {
-  Chip,
-  ChipGroup,
-  NoResultsState,
-  PagedList,
-  Text,
-  TextButton,
-} from '../../../../shared/ui';
+import { Chip, LoadingState, NoResultsState, PagedList } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
 import { usePlayTracks, useTrackCount, useTracks } from '../../model/trackQueries';
+import { ListHeader } from '../ListHeader';
 import { TrackRow } from './TrackRow';
 import { useTrackMenu } from './useTrackMenu';
 
@@ -24,7 +16,6 @@ interface TrackListProps {
   sortSetting: SettingDefinition<TrackSortOrder>;
   /** Shown if the list is empty without a search. */
   emptyState: ReactNode;
-  /** Given while the list is limited to the songs that a toast or a search result opened. */
   onShowAll?: () => void;
 }
 
@@ -38,7 +29,7 @@ export function TrackList({
   const openRoute = useOpenRoute();
   const [sortOrder] = useSetting(sortSetting);
   const tracks = useTracks(filter, sortOrder);
-  const { data: count } = useTrackCount(filter);
+  const { data: count, isPending: isCounting } = useTrackCount(filter);
   const { mutate: playTracks } = usePlayTracks(filter, sortOrder);
   const playingId = usePlaybackState(state => (state.isPlaying ? state.track?.id : undefined));
   const { openMenu, menuSheets } = useTrackMenu(filter.folderId);
@@ -48,28 +39,22 @@ export function TrackList({
     else playTracks({ startId: id });
   }
 
+  // A count that arrived later could wrap the header, and move its chips.
+  if (isCounting) return <LoadingState />;
+
   const header = (
-    <View style={styles.header}>
-      <View style={styles.caption}>
-        <Text variant="metadata" color="secondaryText">
-          {count !== undefined && t('songCount', { count })}
-        </Text>
-        {onShowAll && <TextButton label={t('showAll')} onPress={onShowAll} />}
-      </View>
-      <ChipGroup>
-        <Chip
-          icon="play"
-          label={t('playAll')}
-          accessibilityLabel={t('playAllLabel')}
-          onPress={() => playTracks({ isShuffled: false })}
-        />
-        <Chip
-          icon="shuffle"
-          label={t('shuffle')}
-          onPress={() => playTracks({ isShuffled: true })}
-        />
-      </ChipGroup>
-    </View>
+    <ListHeader
+      countText={count === undefined ? '' : t('songCount', { count })}
+      onShowAll={onShowAll}
+    >
+      <Chip
+        icon="play"
+        label={t('playAll')}
+        accessibilityLabel={t('playAllLabel')}
+        onPress={() => playTracks({ isShuffled: false })}
+      />
+      <Chip icon="shuffle" label={t('shuffle')} onPress={() => playTracks({ isShuffled: true })} />
+    </ListHeader>
   );
 
   return (
@@ -97,20 +82,3 @@ export function TrackList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: spacing.xs,
-  },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-});

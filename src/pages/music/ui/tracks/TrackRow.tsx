@@ -23,7 +23,7 @@ function getRemainingMinutes(
 }
 
 function formatTimeLeft(t: TranslateFor<typeof musicLocales>, minutes: number): string {
-  if (minutes < 60) return t('minutesLeft', { minutes });
+  if (minutes < 60) return t('minutesLeft', { count: minutes });
   return t('hoursLeft', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
