@@ -6,6 +6,8 @@ import { useIsLargeText } from '../useFontScale';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+// At a large text size, this many segments form two even rows.
+const GRID_SEGMENT_COUNT = 4;
 
 interface SegmentedControlProps<Value> {
   /** Names the whole group for screen readers. */
@@ -28,6 +30,8 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const largeTextStyle =
+    values.length === GRID_SEGMENT_COUNT ? styles.gridSegment : styles.largeTextSegment;
   const isTabList = role === 'tab';
   return (
     <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -44,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(value)}
             style={[
               styles.segment,
-              isLargeText && styles.largeTextSegment,
+              isLargeText && largeTextStyle,
               isSelected && styles.selectedSegment,
             ]}
           >
@@ -75,5 +79,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.control,
   },
   largeTextSegment: { paddingHorizontal: spacing.md },
+  gridSegment: { minWidth: '50%' },
   selectedSegment: { backgroundColor: colors.text },
 }));
