@@ -1,4 +1,4 @@
-import { openApp, pressButton, pressControl, test } from '../support/app';
+import { getButton, openApp, pressButton, pressControl, test } from '../support/app';
 import { takeScreenshot } from '../support/screenshots';
 
 test.beforeEach(({ page }) => page.clock.setFixedTime('2027-01-08T09:41:00Z'));
@@ -7,6 +7,8 @@ test('no history', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Period');
   await takeScreenshot(page, 'period-empty');
+  await pressButton(page, 'Log an earlier period');
+  await takeScreenshot(page, 'period-calendar-empty');
   await pressControl(page, 'tab', 'Pattern');
   await takeScreenshot(page, 'period-pattern-locked');
 });
@@ -28,6 +30,9 @@ test('history', async ({ page }) => {
   await pressButton(page, 'Mood');
   await takeScreenshot(page, 'period-mood');
   await pressControl(page, 'radio', 'Good');
+  await pressButton(page, 'Pregnancy test');
+  await takeScreenshot(page, 'period-test');
+  await pressControl(page, 'radio', 'Negative');
   await pressButton(page, 'Temperature');
   await page.getByRole('textbox').fill('63.6');
   await pressButton(page, 'Save');
@@ -41,12 +46,21 @@ test('history', async ({ page }) => {
   await takeScreenshot(page, 'period-day');
 });
 
+test('denied reminders', async ({ page }) => {
+  await openApp(page, { samples: ['period'], notificationPermission: 'denied' });
+  await pressButton(page, 'Period');
+  await pressButton(page, 'Period settings');
+  await getButton(page, 'Delete all logged days').scrollIntoViewIfNeeded();
+  await takeScreenshot(page, 'period-reminders-denied');
+});
+
 for (const [state, instant] of [
+  ['fertile', '2027-01-03T09:41:00Z'],
   ['late', '2027-01-21T09:41:00Z'],
   ['paused', '2027-06-01T09:41:00Z'],
 ]) {
   test(`${state} prediction`, async ({ page }) => {
-    await openApp(page, { samples: ['period'], notificationPermission: 'denied' });
+    await openApp(page, { samples: ['period'] });
     await page.clock.setFixedTime(instant);
     await pressButton(page, 'Period');
     await takeScreenshot(page, `period-${state}`);

@@ -63,6 +63,7 @@ export default {
   'phase.predicted': 'Predicted',
   'phase.fertile': 'Fertile',
   logged: 'Logged',
+  calendarHint: 'Tap the first day of your last period.',
   goToToday: 'Go to today',
   patternLocked: 'Pattern needs 3 cycles. Then it shows which symptoms come on which days.',
   patternProgress: '{{completed}} of 3 complete',

@@ -66,6 +66,7 @@ export default {
   'phase.predicted': 'Prévision',
   'phase.fertile': 'Fertile',
   logged: 'Noté',
+  calendarHint: 'Touchez le premier jour de vos dernières règles.',
   goToToday: 'Aller à aujourd’hui',
   patternLocked:
     'Tendance a besoin de 3 cycles pour montrer quels symptômes reviennent, et quels jours.',

@@ -14,7 +14,7 @@ export default {
   dueToday: 'Menstruação prevista para hoje',
   late_one: '{{count}} dia de atraso',
   late_other: '{{count}} dias de atraso',
-  around: 'por volta de {{date}}',
+  around: 'aprox. {{date}}',
   wasExpected: 'prevista para {{date}}',
   paused: 'Previsões pausadas',
   pausedHint: 'Elas voltam quando você registrar a próxima menstruação.',
@@ -66,6 +66,7 @@ export default {
   'phase.predicted': 'Previsão',
   'phase.fertile': 'Fértil',
   logged: 'Registrado',
+  calendarHint: 'Toque no primeiro dia da sua última menstruação.',
   goToToday: 'Ir para hoje',
   patternLocked:
     'O Padrão precisa de 3 ciclos. Depois, mostra quais sintomas surgem em quais dias.',

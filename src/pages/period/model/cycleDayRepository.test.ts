@@ -1,5 +1,13 @@
+import { addCycleHistory } from '../../../../dev/samples/cycleHistory';
 import { openTestStore } from '../../../../dev/testing/testStore';
-import { listCycleDays, readCycleDay, readHistory, updateCycleDay } from './cycleDayRepository';
+import {
+  listCycleDays,
+  readCycleDay,
+  readHistory,
+  readRecentCycles,
+  updateCycleDay,
+} from './cycleDayRepository';
+import { predictNextStart } from './cycles';
 
 const DATE = '2027-01-08';
 
@@ -44,4 +52,14 @@ it.each([
   const { database } = await openTestStore();
   await updateCycleDay(database, date, update);
   expect((await readHistory(database, DATE)).cycles).toEqual([]);
+});
+
+it.each([
+  ['three cycles', [24, 33, 33]],
+  ['thirty cycles', [...Array(24).fill(21), ...Array(6).fill(30)]],
+  ['cycles before ten long gaps', [...Array(6).fill(30), ...Array(10).fill(100)]],
+])('predicts a length of 30 days from the recent rows of %s', async (_name, lengthsDays) => {
+  const { database } = await openTestStore();
+  await addCycleHistory(database, DATE, [...lengthsDays, 1]);
+  expect(predictNextStart(await readRecentCycles(database, DATE))).toBe('2027-02-07');
 });

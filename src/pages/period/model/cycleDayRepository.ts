@@ -1,8 +1,12 @@
 import intersection from 'lodash-es/intersection';
-import type { Database, SqlExecutor } from '../../../shared/database';
+import { ALL_ROWS, type Database, type SqlExecutor } from '../../../shared/database';
 import { createEmptyDay, isDayEmpty, SYMPTOMS, type CycleDay, type DayUpdate } from './cycleDay';
+import { AVERAGED_CYCLE_COUNT, deriveCycles, isCycleComplete, type Cycle } from './cycles';
 import { buildPattern, selectPatternCycles, type Pattern } from './pattern';
 import { buildHistory, type CycleHistory } from './phases';
+
+// Seven periods of up to 9 days each, and the end of an eighth.
+const RECENT_FLOW_DAY_COUNT = 64;
 
 interface CycleDayRow extends Omit<CycleDay, 'symptoms' | 'pill'> {
   symptomsJson: string;
@@ -66,14 +70,32 @@ export function deleteAllCycleDays(database: SqlExecutor): Promise<void> {
 }
 
 /** Days after `today`, which a change of clock or zone can leave, do not count yet. */
-export async function readHistory(database: SqlExecutor, today: string): Promise<CycleHistory> {
+async function listLatestFlowDates(
+  database: SqlExecutor,
+  today: string,
+  limit: number,
+): Promise<string[]> {
   // One aggregated row, because converting each row costs more than the index scan.
   const [{ datesJson }] = await database.query<{ datesJson: string }>(
-    `SELECT json_group_array(date ORDER BY date) AS datesJson
-     FROM cycle_days WHERE flow <> 'none' AND date <= ?`,
-    [today],
+    `SELECT json_group_array(date ORDER BY date) AS datesJson FROM (
+       SELECT date FROM cycle_days WHERE flow <> 'none' AND date <= ? ORDER BY date DESC LIMIT ?
+     )`,
+    [today, limit],
   );
-  return buildHistory(JSON.parse(datesJson), today);
+  return JSON.parse(datesJson);
+}
+
+export async function readHistory(database: SqlExecutor, today: string): Promise<CycleHistory> {
+  return buildHistory(await listLatestFlowDates(database, today, ALL_ROWS.limit), today);
+}
+
+/** Gives the same prediction as `readHistory`, usually from only the latest rows. */
+export async function readRecentCycles(database: SqlExecutor, today: string): Promise<Cycle[]> {
+  const flowDates = await listLatestFlowDates(database, today, RECENT_FLOW_DAY_COUNT);
+  // The limit can cut off the start of the first cycle.
+  const cycles = deriveCycles(flowDates, today).slice(1);
+  const hasEnoughCycles = cycles.filter(isCycleComplete).length >= AVERAGED_CYCLE_COUNT;
+  return hasEnoughCycles ? cycles : (await readHistory(database, today)).cycles;
 }
 
 export async function readPattern(database: SqlExecutor, today: string): Promise<Pattern> {

@@ -5,7 +5,7 @@ import { addCalendarDays, countDaysBetween } from '../../../shared/lib';
 const MIN_DAYS_WITHOUT_FLOW = 2;
 /** A longer gap between two starts is a pregnancy or a break in logging. */
 export const MAX_CYCLE_DAYS = 99;
-const AVERAGED_CYCLE_COUNT = 6;
+export const AVERAGED_CYCLE_COUNT = 6;
 const DEFAULT_LENGTHS: CycleLengths = { lengthDays: 28, periodDays: 5 };
 
 export interface CycleLengths {

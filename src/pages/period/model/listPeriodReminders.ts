@@ -5,7 +5,7 @@ import { addCalendarDays, formatLocalDate } from '../../../shared/lib';
 import type { Reminder, ToolContext } from '../../../shared/navigation';
 import { readSetting } from '../../../shared/storage';
 import { periodLocales } from '../locales';
-import { readHistory } from './cycleDayRepository';
+import { readRecentCycles } from './cycleDayRepository';
 import { predictNextStart } from './cycles';
 import { ADVANCE_REMINDER_TIME, getReminderInstant, periodSetting } from './periodSettings';
 
@@ -27,7 +27,7 @@ function buildReminder(type: 'daily' | 'advance', date: string, reminderTime: st
 }
 
 async function listAdvanceReminders(database: SqlExecutor, today: string): Promise<Reminder[]> {
-  const nextStart = predictNextStart((await readHistory(database, today)).cycles);
+  const nextStart = predictNextStart(await readRecentCycles(database, today));
   if (nextStart === null) return [];
   const date = addCalendarDays(nextStart, -ADVANCE_REMINDER_DAYS);
   return [buildReminder('advance', date, ADVANCE_REMINDER_TIME)];

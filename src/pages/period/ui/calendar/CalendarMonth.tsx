@@ -1,3 +1,4 @@
+import upperFirst from 'lodash-es/upperFirst';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonLocales, useFormatter, useTranslate } from '../../../../shared/i18n';
@@ -15,8 +16,8 @@ import { MONTH_TITLE_HEIGHT, WEEK_HEIGHT } from './monthLayouts';
 import { usePhaseStyles } from './usePhaseStyles';
 
 const MARK_SIZE = 41;
-// Two digits must fit inside the mark.
-const MAX_DAY_FONT_SCALE = 1.5;
+// Two digits must fit inside the mark, and a month's title on one line.
+const MAX_CALENDAR_FONT_SCALE = 1.5;
 
 interface CalendarMonthProps {
   month: Date;
@@ -69,7 +70,7 @@ export const CalendarMonth = memo(function CalendarMonth({
           <Text
             variant={isToday ? 'smallStrong' : 'small'}
             color={phase === 'period' ? 'background' : unfilledColor}
-            maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
             style={isToday && styles.todayNumber}
           >
             {day.getDate()}
@@ -83,8 +84,13 @@ export const CalendarMonth = memo(function CalendarMonth({
   return (
     <View style={styles.root}>
       <View style={styles.title}>
-        <Text variant="button" role="heading" numberOfLines={1}>
-          {formatDate(month, 'monthYear')}
+        <Text
+          variant="button"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+        >
+          {upperFirst(formatDate(month, 'monthYear'))}
         </Text>
       </View>
       <MonthGrid month={month} renderDay={renderDay} />

@@ -4,7 +4,7 @@ import { useTranslate } from '../../../../shared/i18n';
 import { getFirstWeekday, parseLocalDate } from '../../../../shared/lib';
 import { useServices } from '../../../../shared/services';
 import { spacing } from '../../../../shared/theme';
-import { IconButton, WeekdayHeader } from '../../../../shared/ui';
+import { IconButton, Text, useIsLargeText, WeekdayHeader } from '../../../../shared/ui';
 import { periodLocales } from '../../locales';
 import { createPhaseLookup, type CycleHistory } from '../../model/phases';
 import { CalendarMonth } from './CalendarMonth';
@@ -26,8 +26,10 @@ export function CalendarTab({ history }: { history: CycleHistory }): ReactNode {
     () => listMonthLayouts(today, getFirstWeekday(region.getSettings().countryCode)),
     [region, today],
   );
+  const isLargeText = useIsLargeText();
   const fitsTwoMonths =
     useWindowDimensions().height >= TWO_MONTH_WINDOW_HEIGHT &&
+    !isLargeText &&
     parseLocalDate(today).getDate() <= LAST_TWO_MONTH_DAY;
   const initialIndex = fitsTwoMonths ? CURRENT_MONTH_INDEX - 1 : CURRENT_MONTH_INDEX;
 
@@ -52,7 +54,13 @@ export function CalendarTab({ history }: { history: CycleHistory }): ReactNode {
         )}
       />
       <View style={styles.footer}>
-        <PhaseLegend />
+        {history.cycles.length === 0 ? (
+          <Text variant="small" style={styles.hint}>
+            {t('calendarHint')}
+          </Text>
+        ) : (
+          <PhaseLegend />
+        )}
         <IconButton
           variant="filled"
           icon="calendar"
@@ -71,6 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
+  hint: { flex: 1 },
 });

@@ -50,7 +50,6 @@ export function ReminderSection(): ReactNode {
       <Text variant="metadata" color="secondaryText">
         {t('remindersHint')}
       </Text>
-      {(hasAdvanceReminder || reminderTimes.length > 0) && <ReminderPermissionNotice />}
       <SwitchRow
         title={t('advanceReminder')}
         subtitle={t('advanceReminderHint', { time: formatReminderTime(ADVANCE_REMINDER_TIME) })}
@@ -82,6 +81,7 @@ export function ReminderSection(): ReactNode {
           <TextButton variant="add" label={t('addReminder')} onPress={() => setPicker({})} />
         </View>
       )}
+      {(hasAdvanceReminder || reminderTimes.length > 0) && <ReminderPermissionNotice />}
       {picker && (
         <TimePicker
           title={t('dailyReminder')}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter, useTranslate } from '../../../../shared/i18n';
 import { countDaysBetween, parseLocalDate } from '../../../../shared/lib';
+import { sizes, spacing } from '../../../../shared/theme';
 import { Text, TextButton } from '../../../../shared/ui';
 import { periodLocales } from '../../locales';
 import { predictNextStart } from '../../model/cycles';
@@ -42,15 +43,22 @@ export function TodayTab({ history, onOpenCalendar }: TodayTabProps): ReactNode 
         <Text variant="metadata" color="secondaryText" align="center">
           {detail}
         </Text>
-        {history.cycles.length === 0 ? (
-          <TextButton label={t('logEarlier')} onPress={onOpenCalendar} />
-        ) : (
-          <Text variant="metadata" color="secondaryText" align="center">
-            {t('disclaimer')}
-          </Text>
-        )}
+        <View style={styles.footnote}>
+          {history.cycles.length === 0 ? (
+            <TextButton label={t('logEarlier')} onPress={onOpenCalendar} />
+          ) : (
+            <Text variant="metadata" color="secondaryText" align="center">
+              {t('disclaimer')}
+            </Text>
+          )}
+        </View>
       </View>
       <DayLog date={history.today} isToday />
     </TabScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // One height for the button and the disclaimer, so that the first logged flow moves no control.
+  footnote: { minHeight: sizes.touchTarget, justifyContent: 'center', marginBottom: -spacing.md },
+});
