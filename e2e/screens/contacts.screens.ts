@@ -35,17 +35,26 @@ test('contacts', async ({ page }) => {
   await pressButton(page, 'Edit');
   await takeScreenshot(page, 'contacts-editor');
   await pressButton(page, 'Label of Phone 2: Work');
-  await takeScreenshot(page, 'contacts-label');
   await pressControl(page, 'radio', 'Fax');
   await pressButton(page, 'Save');
   await expect(page.getByRole('button', { name: 'Call 0117 496 0388, Fax' })).toBeVisible();
   await pressButton(page, 'Delete contact');
   await takeScreenshot(page, 'contacts-delete');
   await pressButton(page, 'Delete');
+  await page.getByRole('searchbox').fill('07700');
+  await takeScreenshot(page, 'contacts-search');
   await page.getByRole('searchbox').fill('amara');
   await expect(page.getByText('Nothing matches “amara”.')).toBeVisible();
   await takeScreenshot(page, 'contacts-no-results');
   await pressButton(page, 'Clear search');
   await pressButton(page, 'More');
   await takeScreenshot(page, 'contacts-menu');
+});
+
+test('labels', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Contacts');
+  await pressButton(page, 'Add');
+  await pressButton(page, 'Label of Phone: No label');
+  await takeScreenshot(page, 'contacts-label');
 });

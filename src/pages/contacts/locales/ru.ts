@@ -48,7 +48,7 @@ export default {
   deleteTitle: 'Удалить контакт «{{name}}»?',
   deleteMessage: 'Это нельзя отменить.',
   notVcard: 'Это не vCard. Экспортируйте контакты в файл .vcf.',
-  tooManyCards: 'В нём больше {{limit}} контактов. Разделите его на несколько файлов.',
+  tooManyCards: 'Максимум контактов в файле: {{limit}}. Разделите его на части.',
   addedCount_one: 'Добавлен {{count}} контакт',
   addedCount_few: 'Добавлено {{count}} контакта',
   addedCount_many: 'Добавлено {{count}} контактов',

@@ -60,6 +60,7 @@ export default function ContactsScreen({ navigation }: ScreenProps<'Contacts'>):
           <PersonRow
             name={name}
             detail={detail}
+            searchText={searchText}
             onPress={() => navigation.navigate('ContactDetail', { contactId: id })}
           />
         )}

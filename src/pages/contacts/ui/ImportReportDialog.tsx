@@ -2,6 +2,7 @@ import sumBy from 'lodash-es/sumBy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
+import { createStyleHook, radii, spacing } from '../../../shared/theme';
 import { Button, Dialog, Text } from '../../../shared/ui';
 import { contactsLocales } from '../locales';
 import type { ContactImportReport } from '../model/importContacts';
@@ -10,12 +11,13 @@ const MAX_LISTED_FAILURE_COUNT = 100;
 
 function FailureList({ reports }: { reports: ContactImportReport[] }): ReactNode {
   const t = useTranslate(contactsLocales);
+  const styles = useStyles();
   const failures = reports.flatMap(report =>
     report.failures.map(failure => ({ ...failure, fileName: report.fileName })),
   );
   if (failures.length === 0) return null;
   return (
-    <>
+    <View style={styles.failures}>
       <Text variant="smallStrong" color="danger">
         {t('skippedCount', { count: failures.length })}
       </Text>
@@ -29,7 +31,7 @@ function FailureList({ reports }: { reports: ContactImportReport[] }): ReactNode
             </Text>
           </View>
         ))}
-    </>
+    </View>
   );
 }
 
@@ -53,3 +55,12 @@ export function ImportReportDialog({ reports, onClose }: ImportReportDialogProps
     </Dialog>
   );
 }
+
+const useStyles = createStyleHook(colors => ({
+  failures: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.fill,
+  },
+}));

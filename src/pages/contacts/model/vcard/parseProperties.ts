@@ -1,8 +1,9 @@
 import { isomorphicEncode, legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { toByteArray } from 'base64-js';
+import startCase from 'lodash-es/startCase';
 import { decode as decodeQuotedPrintable } from 'quoted-printable';
 import { z } from 'zod';
-import { MAX_FIELD_LENGTH } from '../contact';
+import { MAX_FIELD_LENGTH, STANDARD_LABELS } from '../contact';
 import { readContentLines, type ContentLine } from './readContentLines';
 import { LABEL_TYPES } from './labelTypes';
 import { CardError } from './vcardErrors';
@@ -10,8 +11,8 @@ import { CardError } from './vcardErrors';
 const BINARY_PROPERTY_NAMES = ['PHOTO', 'LOGO', 'SOUND', 'KEY'];
 const CHARSET_PARAMETER = /;CHARSET="?([^;"]+)/i;
 const GROUP_LABEL_NAME = 'X-ABLABEL';
-// Apple wraps its built-in labels: _$!<Spouse>!$_.
-const APPLE_LABEL_WRAPPER = /^_\$!<|>!\$_$/g;
+// Apple wraps its built-in labels: _$!<HomeFAX>!$_.
+const APPLE_LABEL = /^_\$!<(.*)>!\$_$/;
 // A semicolon that an even number of backslashes precedes.
 const COMPONENT_SEPARATOR = /;(?<=(?:^|[^\\])(?:\\\\)*;)/;
 const ESCAPE_SEQUENCE = /\\([\\,;:"nN])/g;
@@ -60,6 +61,13 @@ function findStandardLabel(parameterText: string): string {
   return LABEL_TYPES.find(({ type }) => types.includes(type))?.label ?? '';
 }
 
+function parseGroupLabel(text: string): string {
+  const builtInName = APPLE_LABEL.exec(text)?.[1];
+  if (builtInName === undefined) return text;
+  const standardLabel = STANDARD_LABELS.find(label => builtInName.toLowerCase().endsWith(label));
+  return standardLabel ?? startCase(builtInName);
+}
+
 /**
  * Returns the text properties of one card. `cardText` holds one character a byte. `isUtf8` means
  * that the file's byte-order mark overrides the charset of each unencoded value.
@@ -80,7 +88,7 @@ export function parseProperties(cardText: string, isUtf8: boolean): VcardPropert
   function getLabel({ group, parameterText }: ContentLine): string {
     const labelLine = lines.find(line => line.name === GROUP_LABEL_NAME && line.group === group);
     const groupLabel = group && labelLine ? unescapeText(decodeValue(labelLine, isUtf8)) : '';
-    return groupLabel.replace(APPLE_LABEL_WRAPPER, '') || findStandardLabel(parameterText);
+    return parseGroupLabel(groupLabel) || findStandardLabel(parameterText);
   }
 
   return lines

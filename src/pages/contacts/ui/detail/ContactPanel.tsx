@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
 import { createStyleHook, radii, spacing } from '../../../../shared/theme';
-import { Avatar, Icon, Panel, Text, Touchable, type IconName } from '../../../../shared/ui';
+import {
+  Avatar,
+  Icon,
+  Panel,
+  Text,
+  Touchable,
+  useIsLargeText,
+  type IconName,
+} from '../../../../shared/ui';
 import { contactsLocales } from '../../locales';
 import type { Contact } from '../../model/contact';
 import { buildCallUrl, buildEmailUrl, buildMessageUrl } from '../../model/contactUrls';
@@ -18,13 +26,14 @@ interface ActionTileProps {
 function ActionTile({ icon, label, url }: ActionTileProps): ReactNode {
   const styles = useStyles();
   const openUrl = useOpenContactUrl();
+  const isLargeText = useIsLargeText();
   const color = url ? 'text' : 'decoration';
   return (
     <Touchable
       label={label}
       isDisabled={!url}
       onPress={() => url && openUrl(url)}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.largeTextTile]}
     >
       <Icon name={icon} color={color} />
       <Text variant="caption" color={color}>
@@ -77,4 +86,5 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.fill,
   },
+  largeTextTile: { width: '100%', flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
 }));

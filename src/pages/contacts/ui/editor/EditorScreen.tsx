@@ -25,7 +25,12 @@ function ContactFormScreen({ contact }: { contact?: Contact }): ReactNode {
     >
       <FormProvider {...form}>
         <View style={styles.fields}>
-          <ContactTextField name="name" label={tCommon('name')} autoFocus={!contact} />
+          <ContactTextField
+            name="name"
+            nextName="phones.0.value"
+            label={tCommon('name')}
+            autoFocus={!contact}
+          />
           <PhoneAndEmailFields />
           <AddressFields isStreetMultiline={contact?.street.includes('\n') ?? false} />
           <ContactTextField

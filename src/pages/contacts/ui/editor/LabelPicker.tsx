@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
 import { sizes } from '../../../../shared/theme';
-import { OptionSheet, Text, Touchable } from '../../../../shared/ui';
+import { OptionSheet, Text, Touchable, useIsLargeText } from '../../../../shared/ui';
 import { contactsLocales } from '../../locales';
 import { formatLabel, type ContactFields } from '../../model/contact';
 
@@ -20,6 +20,7 @@ interface LabelPickerProps {
 export function LabelPicker({ name, fieldTitle, standardLabels }: LabelPickerProps): ReactNode {
   const t = useTranslate(contactsLocales);
   const { field } = useController<ContactFields, LabelFieldName>({ name });
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const getLabelText = (label: string): string => formatLabel(label) || t('noLabel');
   return (
@@ -27,7 +28,7 @@ export function LabelPicker({ name, fieldTitle, standardLabels }: LabelPickerPro
       <Touchable
         label={t('labelOf', { field: fieldTitle, label: getLabelText(field.value) })}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.button}
+        style={[styles.button, !isLargeText && styles.inlineButton]}
       >
         <Text
           variant="caption"
@@ -55,10 +56,11 @@ export function LabelPicker({ name, fieldTitle, standardLabels }: LabelPickerPro
 
 const styles = StyleSheet.create({
   button: {
+    flexShrink: 1,
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '30%',
     minHeight: sizes.touchTarget,
   },
+  inlineButton: { maxWidth: '30%' },
   text: { textDecorationLine: 'underline' },
 });

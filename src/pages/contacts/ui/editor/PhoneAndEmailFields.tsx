@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.gutter,
-    marginVertical: -spacing.sm,
+    marginTop: -spacing.sm,
   },
 });
