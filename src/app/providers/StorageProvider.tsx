@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { deleteInactiveGenerations } from '../../pages/backup';
 import { NewerSchemaError } from '../../shared/database';
-import { getErrorMessage, getTranslate } from '../../shared/i18n';
+import { getErrorMessage, useTranslate } from '../../shared/i18n';
 import { DiskFullError, useServices, type Services } from '../../shared/services';
 import {
   AppStorageContext,
@@ -33,10 +33,17 @@ async function prepareStorage(services: Services): Promise<AppStorage> {
   return storage;
 }
 
-function getFailureMessage(error: unknown): string {
-  if (error instanceof DiskFullError) return getErrorMessage(error);
-  const t = getTranslate(appLocales);
-  return t(error instanceof NewerSchemaError ? 'newerDataMessage' : 'storageMessage');
+function StorageErrorScreen({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactNode {
+  const t = useTranslate(appLocales);
+  const messageKey = error instanceof NewerSchemaError ? 'newerDataMessage' : 'storageMessage';
+  const message = error instanceof DiskFullError ? getErrorMessage(error) : t(messageKey);
+  return <ErrorScreen message={message} onRetry={onRetry} />;
 }
 
 export function StorageProvider({ children }: PropsWithChildren): ReactNode {
@@ -59,7 +66,7 @@ export function StorageProvider({ children }: PropsWithChildren): ReactNode {
 
   if (state.status === 'opening') return <LoadingScreen />;
   if (state.status === 'failed') {
-    return <ErrorScreen message={getFailureMessage(state.error)} onRetry={openStorage} />;
+    return <StorageErrorScreen error={state.error} onRetry={openStorage} />;
   }
   return (
     <ReplaceStorageContext value={replaceStorage}>
