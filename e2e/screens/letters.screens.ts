@@ -66,6 +66,8 @@ test('cards', async ({ page }) => {
   await setCameraSource(page, await buildCodeCameraSource(JSON.stringify(CARD)));
   await waitForText(page, CARD.label);
   await takeScreenshot(page, 'letters-card-saved');
+  await pressButton(page, `Rename ${CARD.label}`);
+  await takeScreenshot(page, 'letters-rename');
 });
 
 test('a card without its secret key', async ({ page }) => {

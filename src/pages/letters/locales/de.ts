@@ -49,6 +49,7 @@ export default {
   removeTitle: '{{name}} entfernen?',
   removeMessage: 'Eure Briefe bleiben. Für neue musst du die Karte noch einmal scannen.',
   compose: 'Schreiben',
+  recipient: 'Empfänger',
   chooseRecipient: 'Person wählen',
   recipientRequired: 'Wähle, für wen der Brief ist.',
   noPeople: 'Scanne eine Karte, bevor du einen Brief versiegelst.',

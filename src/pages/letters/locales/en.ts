@@ -48,6 +48,7 @@ export default {
   removeMessage: 'Your letters stay. To exchange new ones, you will have to scan their card again.',
 
   compose: 'Compose',
+  recipient: 'Recipient',
   chooseRecipient: 'Choose a person',
   recipientRequired: 'Choose who this letter is for.',
   noPeople: 'Scan someone’s card before you seal a letter.',

@@ -50,6 +50,7 @@ export default {
   removeMessage:
     'Tus cartas se conservan. Para intercambiar más, tendrás que escanear su tarjeta otra vez.',
   compose: 'Redactar',
+  recipient: 'Destinatario',
   chooseRecipient: 'Elegir persona',
   recipientRequired: 'Elige para quién es la carta.',
   noPeople: 'Escanea la tarjeta de alguien antes de sellar una carta.',

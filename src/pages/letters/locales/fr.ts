@@ -51,6 +51,7 @@ export default {
   removeMessage:
     'Vos lettres sont conservées. Pour en échanger d’autres, il faudra scanner à nouveau sa carte.',
   compose: 'Écrire',
+  recipient: 'Destinataire',
   chooseRecipient: 'Choisir une personne',
   recipientRequired: 'Choisissez à qui s’adresse cette lettre.',
   noPeople: 'Scannez la carte de quelqu’un avant de sceller une lettre.',

@@ -49,6 +49,7 @@ export default {
   removeTitle: 'Remover {{name}}?',
   removeMessage: 'Suas cartas ficam. Para trocar outras, você terá que escanear o cartão de novo.',
   compose: 'Escrever',
+  recipient: 'Destinatário',
   chooseRecipient: 'Escolher pessoa',
   recipientRequired: 'Escolha para quem é a carta.',
   noPeople: 'Escaneie o cartão de alguém antes de lacrar uma carta.',

@@ -1,6 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import type { SqlExecutor } from '../../../shared/database';
-import { buildSortKey, generateId } from '../../../shared/lib';
+import { buildSortKey, generateId, splitSearchTerms } from '../../../shared/lib';
 import type { Card, Correspondent } from './letter';
 
 const SELECT_CORRESPONDENTS = `
@@ -10,6 +10,22 @@ const SELECT_CORRESPONDENTS = `
 export async function listCorrespondents(database: SqlExecutor): Promise<Correspondent[]> {
   const correspondents = await database.query<Correspondent>(SELECT_CORRESPONDENTS);
   return sortBy(correspondents, ({ label }) => buildSortKey(label));
+}
+
+/** Each term of `searchText` must start a word of the label. Removed correspondents count too. */
+export async function searchCorrespondentIds(
+  database: SqlExecutor,
+  searchText: string,
+): Promise<string[]> {
+  const terms = splitSearchTerms(searchText);
+  const rows = await database.query<{ id: string; label: string }>(
+    'SELECT id, label FROM correspondents',
+  );
+  return rows
+    .filter(({ label }) =>
+      terms.every(term => splitSearchTerms(label).some(word => word.startsWith(term))),
+    )
+    .map(({ id }) => id);
 }
 
 export function findCorrespondentByKey(

@@ -83,9 +83,12 @@ describe('from a known sender', () => {
     await expect(importFile(bo, file)).rejects.toThrow('notForThisPhone');
   });
 
-  it('finds a letter by a prefix without accents', async () => {
+  it.each([
+    ['prefixes without accents', 'CAFE mee'],
+    ['the label of its sender', 'ad'],
+  ])('finds a letter by %s', async (_name, searchText) => {
     const letterId = await importFile(bo, await sendDraft());
-    expect(await searchLetterRecords(bo.database, 'CAFE mee', 5)).toMatchObject([
+    expect(await searchLetterRecords(bo.database, searchText, 5)).toMatchObject([
       { title: 'Ada', target: { name: 'LetterReader', params: { letterId } } },
     ]);
   });

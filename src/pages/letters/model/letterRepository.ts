@@ -5,7 +5,10 @@ import {
   type SqlExecutor,
 } from '../../../shared/database';
 import { generateId } from '../../../shared/lib';
-import { deleteUnreferencedCorrespondents } from './correspondentRepository';
+import {
+  deleteUnreferencedCorrespondents,
+  searchCorrespondentIds,
+} from './correspondentRepository';
 import type { Letter, LetterDirection, LetterDraft, LetterMessage } from './letter';
 
 const BODY_PREVIEW_LENGTH = 200;
@@ -29,15 +32,18 @@ export function listLetters(
   );
 }
 
-export function searchLetters(
+/** Matches a letter's text, or its correspondent's label. */
+export async function searchLetters(
   database: SqlExecutor,
   searchText: string,
   limit: number,
 ): Promise<Letter[]> {
   const { sql, parameters } = buildSearchCondition('letters', searchText);
+  const correspondentIds = await searchCorrespondentIds(database, searchText);
   return database.query(
-    `${buildSelect('body')} WHERE ${sql} AND state <> 'failed' ORDER BY sent_at DESC LIMIT ?`,
-    [...parameters, limit],
+    `${buildSelect('body')} WHERE (${sql} OR correspondent_id IN (SELECT value FROM json_each(?)))
+     AND state <> 'failed' ORDER BY sent_at DESC LIMIT ?`,
+    [...parameters, JSON.stringify(correspondentIds), limit],
   );
 }
 

@@ -1,16 +1,18 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
+import { buildExcerpt } from '../../../shared/lib';
 import { useOpenRoute } from '../../../shared/navigation';
-import { createStyleHook, radii, sizes, spacing } from '../../../shared/theme';
+import { spacing } from '../../../shared/theme';
 import {
   AdaptiveRow,
+  Avatar,
   ClampedText,
-  Icon,
   MessageState,
   PagedList,
+  PendingAvatar,
   Text,
-  Touchable,
+  TouchableRow,
 } from '../../../shared/ui';
 import { lettersLocales } from '../locales';
 import type { Letter, LetterDirection } from '../model/letter';
@@ -18,27 +20,27 @@ import { useCorrespondents, useLetters } from '../model/letterQueries';
 import { getLetterRoute } from '../model/letterRoutes';
 import { ScanCardButton } from './ScanCardButton';
 
-const ICON_BY_STATE = { draft: 'pencil', sealed: 'send', opened: 'mail', failed: 'lock' } as const;
+function LetterAvatar({ letter }: { letter: Letter }): ReactNode {
+  if (letter.state === 'failed') return <PendingAvatar icon="lock" color="danger" />;
+  if (letter.state === 'draft') return <PendingAvatar icon="pencil" />;
+  return <Avatar name={letter.correspondentLabel ?? ''} />;
+}
 
-function LetterRow({ letter }: { letter: Letter }): ReactNode {
+const LetterRow = memo(function LetterRow({ letter }: { letter: Letter }): ReactNode {
   const t = useTranslate(lettersLocales);
   const { formatTimestamp } = useFormatter();
-  const styles = useStyles();
   const openRoute = useOpenRoute();
   const isFailed = letter.state === 'failed';
   const title = letter.correspondentLabel ?? t(isFailed ? 'notOpened' : 'noRecipient');
-  const preview = isFailed ? t('refusal.notForThisPhone') : letter.body.trim().replace(/\s+/g, ' ');
+  const preview = isFailed ? t('refusal.notForThisPhone') : buildExcerpt(letter.body, '');
   const timestamp = formatTimestamp(letter.sentAt);
 
   return (
-    <Touchable
+    <TouchableRow
       label={[title, timestamp, preview].join(', ')}
       onPress={() => openRoute(getLetterRoute(letter))}
-      style={styles.row}
     >
-      <View style={[styles.tile, (isFailed || letter.state === 'draft') && styles.pendingTile]}>
-        <Icon name={ICON_BY_STATE[letter.state]} color={isFailed ? 'danger' : 'text'} />
-      </View>
+      <LetterAvatar letter={letter} />
       <View style={styles.content}>
         <AdaptiveRow
           columnGap={spacing.sm}
@@ -56,17 +58,21 @@ function LetterRow({ letter }: { letter: Letter }): ReactNode {
           {preview}
         </ClampedText>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
-}
+});
 
 function NoLettersState({ direction }: { direction: LetterDirection }): ReactNode {
   const t = useTranslate(lettersLocales);
   const { data: correspondents, isPending } = useCorrespondents();
   if (isPending) return null;
+  const hasNoPeople = correspondents?.length === 0;
   return (
-    <MessageState icon="email-envelope-close" message={t(`empty.${direction}`)}>
-      {correspondents?.length === 0 && <ScanCardButton variant="secondary" />}
+    <MessageState
+      icon="email-envelope-close"
+      message={t(hasNoPeople ? 'emptyPeople' : `empty.${direction}`)}
+    >
+      {hasNoPeople && <ScanCardButton variant="secondary" />}
     </MessageState>
   );
 }
@@ -87,21 +93,4 @@ export function LetterList({ direction }: { direction: LetterDirection }): React
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
-  tile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.strongFill,
-  },
-  pendingTile: {
-    borderWidth: sizes.border,
-    borderStyle: 'dashed',
-    borderColor: colors.decoration,
-    backgroundColor: colors.background,
-  },
-  content: { flex: 1 },
-}));
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -22,6 +22,8 @@ const MAX_CODE_SIZE = 222;
 // At these shares of the window, the whole card shows without scrolling on a small phone.
 const CODE_HEIGHT_FRACTION = 0.27;
 const CODE_WIDTH_FRACTION = 0.6;
+// Below this window height, the hint fits under the card only with less spacing.
+const COMPACT_WINDOW_HEIGHT = 660;
 // A QR code needs a quiet zone of 4 modules, and a card's code is at least 37 modules wide.
 const QUIET_ZONE_FRACTION = 4 / 37;
 
@@ -30,11 +32,12 @@ function MyCardView({ card }: { card: Card }): ReactNode {
   const { width, height } = useWindowDimensions();
   const fittingSize = Math.min(height * CODE_HEIGHT_FRACTION, width * CODE_WIDTH_FRACTION);
   const codeSize = clamp(Math.round(fittingSize), MIN_CODE_SIZE, MAX_CODE_SIZE);
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
   useWakeLock(true);
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Panel style={styles.panel}>
+    <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
+      <Panel style={[styles.panel, isCompact && styles.compactPanel]}>
         <View
           accessible
           role="img"
@@ -103,6 +106,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.gutter,
   },
+  compactContent: { gap: spacing.md, paddingVertical: spacing.sm },
+  compactPanel: { gap: 0, padding: spacing.md },
   quietZone: { borderRadius: radii.thumbnail, backgroundColor: FIXED_COLORS.paper },
   hint: { maxWidth: CARD_WIDTH },
 });

@@ -1,12 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
-import { SaveErrorNotice, useAutosavedDraft } from '../../../../features/autosave-draft';
+import { StyleSheet, View } from 'react-native';
+import {
+  DraftTextInput,
+  SaveErrorNotice,
+  SaveStatus,
+  useAutosavedDraft,
+} from '../../../../features/autosave-draft';
 import { useFormatter, useTranslate } from '../../../../shared/i18n';
 import type { ScreenProps } from '../../../../shared/navigation';
 import { useServices } from '../../../../shared/services';
 import { useStoreQuery } from '../../../../shared/storage';
-import { createStyleHook, spacing, typography } from '../../../../shared/theme';
-import { Notice, QueryScreen, Screen, useInputAppearance } from '../../../../shared/ui';
+import { spacing } from '../../../../shared/theme';
+import { Notice, QueryScreen, Screen } from '../../../../shared/ui';
 import { lettersLocales } from '../../locales';
 import { listCorrespondents } from '../../model/correspondentRepository';
 import {
@@ -22,14 +27,14 @@ import { SealButton } from './SealButton';
 
 interface DraftScreenProps {
   initialDraft: LetterDraft;
+  /** Null while the draft is not stored. */
+  savedAt: number | null;
   correspondents: Correspondent[];
 }
 
-function DraftScreen({ initialDraft, correspondents }: DraftScreenProps): ReactNode {
+function DraftScreen({ initialDraft, savedAt, correspondents }: DraftScreenProps): ReactNode {
   const t = useTranslate(lettersLocales);
   const { formatNumber } = useFormatter();
-  const styles = useStyles();
-  const inputAppearance = useInputAppearance();
   const { clock } = useServices();
   const [draft, setDraft] = useState(initialDraft);
   const autosave = useAutosavedDraft(LETTERS_RESOURCE, draft, ({ database }, changedDraft) =>
@@ -42,39 +47,42 @@ function DraftScreen({ initialDraft, correspondents }: DraftScreenProps): ReactN
     setDraft(autosave.getDraft());
   }
 
-  return (
-    <Screen
-      title={t('compose')}
-      layout="fixed"
-      actions={
-        draft.body !== '' && (
-          <DeleteLetterButton letterId={draft.id} onDeleted={autosave.closeDraft} />
-        )
-      }
-      subheader={
-        <RecipientField
-          correspondents={correspondents}
-          recipient={recipient}
-          onChange={correspondentId => updateDraft({ correspondentId })}
-        />
-      }
-      footer={<SealButton draft={draft} recipient={recipient} onSealed={autosave.closeDraft} />}
-    >
+  const footer = (
+    <>
       {autosave.saveError && (
         <SaveErrorNotice error={autosave.saveError} onRetry={autosave.flushDraft} />
       )}
       {draft.body.length > MAX_BODY_LENGTH && (
         <Notice isError message={t('bodyTooLong', { limit: formatNumber(MAX_BODY_LENGTH) })} />
       )}
-      <TextInput
-        {...inputAppearance}
-        multiline
+      <SealButton draft={draft} recipient={recipient} onSealed={autosave.closeDraft} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('compose')}
+      actions={
+        draft.body !== '' && (
+          <DeleteLetterButton letterId={draft.id} onDeleted={autosave.closeDraft} />
+        )
+      }
+      footer={footer}
+    >
+      <View style={styles.header}>
+        <RecipientField
+          correspondents={correspondents}
+          recipient={recipient}
+          onChange={correspondentId => updateDraft({ correspondentId })}
+        />
+        <SaveStatus savedAt={savedAt} hasError={autosave.saveError !== null} />
+      </View>
+      <DraftTextInput
         autoFocus={recipient !== undefined && draft.body === ''}
         aria-label={t('body')}
         placeholder={t('bodyPlaceholder')}
         value={draft.body}
         onChangeText={body => updateDraft({ body })}
-        style={styles.body}
       />
     </Screen>
   );
@@ -86,12 +94,13 @@ export default function ComposeScreen({ route }: ScreenProps<'LetterCompose'>): 
   const query = useStoreQuery([LETTERS_RESOURCE, 'draft', letterId], async ({ database }) => {
     const correspondents = await listCorrespondents(database);
     const onlyCorrespondentId = correspondents.length === 1 ? correspondents[0].id : null;
-    const initialDraft = (await findLetter(database, letterId)) ?? {
+    const storedDraft = await findLetter(database, letterId);
+    const initialDraft = storedDraft ?? {
       id: letterId,
       correspondentId: correspondentId ?? onlyCorrespondentId,
       body: '',
     };
-    return { initialDraft, correspondents };
+    return { initialDraft, savedAt: storedDraft?.sentAt ?? null, correspondents };
   });
   return (
     <QueryScreen title={t('compose')} query={query}>
@@ -100,13 +109,4 @@ export default function ComposeScreen({ route }: ScreenProps<'LetterCompose'>): 
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  body: {
-    ...typography.editor,
-    flex: 1,
-    paddingHorizontal: 0,
-    paddingVertical: spacing.xs,
-    color: colors.text,
-    textAlignVertical: 'top',
-  },
-}));
+const styles = StyleSheet.create({ header: { gap: spacing.sm, marginTop: -spacing.sm } });

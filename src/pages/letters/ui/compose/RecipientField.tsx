@@ -31,7 +31,7 @@ function RecipientSheet({
   const t = useTranslate(lettersLocales);
   return (
     <ListSheet
-      title={t('direction.out')}
+      title={t('recipient')}
       onClose={onClose}
       items={correspondents}
       renderItem={({ id, label, publicKey }) => (
