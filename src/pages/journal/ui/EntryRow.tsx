@@ -1,5 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
@@ -15,7 +15,11 @@ interface EntryRowProps {
   onOpen: (date: string) => void;
 }
 
-export function EntryRow({ entry, searchText, onOpen }: EntryRowProps): ReactNode {
+export const EntryRow = memo(function EntryRow({
+  entry,
+  searchText,
+  onOpen,
+}: EntryRowProps): ReactNode {
   const t = useTranslate(journalLocales);
   const tCommon = useTranslate(commonLocales);
   const { formatDate } = useFormatter();
@@ -52,7 +56,7 @@ export function EntryRow({ entry, searchText, onOpen }: EntryRowProps): ReactNod
       </View>
     </TouchableRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   date: { minWidth: 40 },

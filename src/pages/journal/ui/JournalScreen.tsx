@@ -1,5 +1,5 @@
 import { isSameYear } from 'date-fns/isSameYear';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
 import type { ScreenProps } from '../../../shared/navigation';
@@ -28,7 +28,10 @@ export default function JournalScreen({ navigation }: ScreenProps<'Journal'>): R
   const entries = useEntries(searchText);
   const hasNoEntries =
     searchText === '' && entries.data?.length === 0 && !entries.isPlaceholderData;
-  const openDay = (date: string): void => navigation.navigate('JournalEntry', { date });
+  const openDay = useCallback(
+    (date: string) => navigation.navigate('JournalEntry', { date }),
+    [navigation],
+  );
   const openToday = (): void => openDay(today);
 
   function toggleSearch(): void {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useNotes, type NoteSummary } from '../../../entities/note';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { generateId } from '../../../shared/lib';
@@ -37,7 +37,11 @@ export function NoteListScreen({ title, tabs, getEditorRoute }: NoteListScreenPr
   const { togglePin, shareNote, deleteWithUndo } = useNoteActions();
 
   const hasNoNotes = searchText === '' && notes.data?.length === 0 && !notes.isPlaceholderData;
-  const addNote = (): void => openRoute(getEditorRoute(generateId()));
+  const openNote = useCallback(
+    (noteId: string) => openRoute(getEditorRoute(noteId)),
+    [getEditorRoute, openRoute],
+  );
+  const addNote = (): void => openNote(generateId());
   const getMenuActions = (note: NoteSummary): SheetAction[] => [
     { icon: 'bookmark', label: t(note.isPinned ? 'unpin' : 'pin'), onPress: () => togglePin(note) },
     { icon: 'share', label: t('shareAsText'), onPress: () => shareNote(note.id) },
@@ -67,12 +71,7 @@ export function NoteListScreen({ title, tabs, getEditorRoute }: NoteListScreenPr
         getKey={note => note.id}
         getGroupTitle={note => (note.isPinned ? t('pinned') : formatDateGroup(note.updatedAt))}
         renderItem={note => (
-          <NoteRow
-            note={note}
-            searchText={searchText}
-            onOpen={() => openRoute(getEditorRoute(note.id))}
-            onOpenMenu={() => setMenuNote(note)}
-          />
+          <NoteRow note={note} searchText={searchText} onOpen={openNote} onOpenMenu={setMenuNote} />
         )}
         emptyState={
           hasNoNotes ? (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NoteSummary } from '../../../entities/note';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
@@ -9,20 +9,25 @@ import { noteBrowserLocales } from '../locales';
 interface NoteRowProps {
   note: NoteSummary;
   searchText: string;
-  onOpen: () => void;
+  onOpen: (noteId: string) => void;
   /** A shortcut: the editor offers the same actions. */
-  onOpenMenu: () => void;
+  onOpenMenu: (note: NoteSummary) => void;
 }
 
-export function NoteRow({ note, searchText, onOpen, onOpenMenu }: NoteRowProps): ReactNode {
+export const NoteRow = memo(function NoteRow({
+  note,
+  searchText,
+  onOpen,
+  onOpenMenu,
+}: NoteRowProps): ReactNode {
   const t = useTranslate(noteBrowserLocales);
   const timestamp = useFormatter().formatTimestamp(note.updatedAt);
   const title = note.title || t('photoNote');
   return (
     <TouchableRow
       label={[title, note.excerpt, timestamp].filter(Boolean).join(', ')}
-      onPress={onOpen}
-      onLongPress={onOpenMenu}
+      onPress={() => onOpen(note.id)}
+      onLongPress={() => onOpenMenu(note)}
     >
       <View style={styles.labels}>
         <ClampedText variant="button" numberOfLines={note.excerpt === '' ? 2 : 1}>
@@ -40,7 +45,7 @@ export function NoteRow({ note, searchText, onOpen, onOpenMenu }: NoteRowProps):
       )}
     </TouchableRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   labels: { flex: 1, gap: 1 },
