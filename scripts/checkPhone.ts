@@ -1,36 +1,22 @@
 // Runs every step of a phone build that needs neither Xcode nor the Android SDK.
-import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { dependencies } from '../package.json';
-import { printBundleContent, readBundleSources, type BundleSource } from './bundleContent';
-
-const PLATFORMS = ['android', 'ios'] as const;
-type Platform = (typeof PLATFORMS)[number];
+import {
+  buildReleaseBundle,
+  compileBytecode,
+  PLATFORMS,
+  runReactNative,
+  type Platform,
+} from './releaseBundle';
 
 const OUTPUT_DIRECTORY = path.resolve('build/phone');
 const DEV_DIRECTORIES = ['dev', 'bench', 'e2e', 'scripts'];
-const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
-const BYTES_PER_MEGABYTE = 1_000_000;
-const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
 
 const autolinkingSchema = z.object({
   dependencies: z.record(z.string(), z.object({ platforms: z.record(z.string(), z.unknown()) })),
 });
-
-/** Returns the command's standard output. Throws if it exits with a non-zero status. */
-function runCommand(executablePath: string, args: string[]): string {
-  return execFileSync(executablePath, args, { encoding: 'utf8', maxBuffer: MAX_OUTPUT_BYTES });
-}
-
-function runReactNative(...args: string[]): string {
-  return runCommand(process.execPath, ['node_modules/react-native/cli.js', ...args]);
-}
 
 function hasNativeCode(packageName: string): boolean {
   return readdirSync(path.join('node_modules', packageName)).some(name =>
@@ -61,10 +47,9 @@ function checkCodegen(platform: Platform): void {
   console.log(`${platform}: codegen passed`);
 }
 
-function checkBundleSources(sources: BundleSource[]): void {
-  const sourcePaths = sources.map(source => source.path);
+function checkBundleSources(sourcePaths: string[]): void {
   // Guards against a path format in which the search below would match nothing.
-  if (!sourcePaths.includes('index.js')) throw new Error('sources lacks index.js');
+  if (!sourcePaths.includes('index.js')) throw new Error('sourcePaths lacks index.js');
   const devPaths = sourcePaths.filter(source =>
     DEV_DIRECTORIES.includes(source.split(path.sep)[0]),
   );
@@ -73,39 +58,12 @@ function checkBundleSources(sources: BundleSource[]): void {
   }
 }
 
-function compileBytecode(bundlePath: string): void {
-  const hermescPath = HERMESC_PATHS[process.platform];
-  if (!hermescPath) throw new Error(`hermesc has no build for platform ${process.platform}`);
-  // -O0 reports the same syntax errors as an optimised build, in a fraction of the time.
-  const args = ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath];
-  runCommand(path.resolve('node_modules/hermes-compiler/hermesc', hermescPath), args);
-}
-
-function formatFileSize(filePath: string): string {
-  return `${(statSync(filePath).size / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
-}
-
 function checkReleaseBundle(platform: Platform): void {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
-  const sourceMapPath = `${bundlePath}.map`;
-  runReactNative(
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    // The native builds also pass unminified code to Hermes.
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-    `--assets-dest=${path.join(OUTPUT_DIRECTORY, `assets-${platform}`)}`,
-  );
-  const sources = readBundleSources(bundlePath, sourceMapPath);
-  checkBundleSources(sources);
-  compileBytecode(bundlePath);
+  const { bundlePath, sourcePaths } = buildReleaseBundle(platform, OUTPUT_DIRECTORY);
+  checkBundleSources(sourcePaths);
+  // -O0 reports the same syntax errors as an optimised build, in a fraction of the time.
+  compileBytecode(bundlePath, ['-O0']);
   console.log(`${platform}: the release bundle compiles and has no dev tooling`);
-  console.log(`${platform}: ${formatFileSize(`${bundlePath}.hbc`)} of unoptimised bytecode`);
-  console.log(`${platform}: ${formatFileSize(bundlePath)} of JavaScript, made up of`);
-  printBundleContent(sources);
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });

@@ -1,23 +1,16 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import { App, registerNotificationHandler, registerPlaybackHandler } from '../../src/app';
 import { setLanguage } from '../../src/shared/i18n';
 import { addSampleData } from '../samples/sampleData';
+import { installWorkarounds } from './installWorkarounds';
 import { createPreviewServices } from './previewServices';
+import { BrowserFileSystem } from './standins/browserFileSystem';
 import { clearBrowserStores } from './standins/browserStores';
 
-// The bottom sheet's text input calls this method, which react-native-web lacks.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+installWorkarounds();
 
 // Screenshots switch the language without leaving the state that they show.
 Object.assign(window, { setLanguage });
-
-// A browser scrolls even a clipping view to show a focused field, which displaces an opening sheet.
-function undoClippedScroll({ target }: Event): void {
-  if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden')
-    target.scrollTop = 0;
-}
-document.addEventListener('scroll', undoClippedScroll, { capture: true });
 
 /** `?reinstall` first erases the app's data, and `?samples=files,notes` or `=all` adds samples. */
 async function startApp(): Promise<void> {
@@ -25,7 +18,7 @@ async function startApp(): Promise<void> {
   history.replaceState(null, '', location.pathname);
   if (query.has('reinstall')) await clearBrowserStores();
 
-  const services = await createPreviewServices();
+  const services = createPreviewServices(await BrowserFileSystem.load());
   const sampleNames = query.get('samples')?.split(',').filter(Boolean);
   if (sampleNames) await addSampleData(services, sampleNames);
   registerNotificationHandler(services);

@@ -11,7 +11,7 @@ import { browserCrypto } from './standins/browserCrypto';
 import { appLifecycle, haptics, links, permissions, secureStorage } from './standins/browserDevice';
 import { biometricKeyStore } from './standins/browserBiometrics';
 import { createDirectoryPicker } from './standins/browserDirectoryPicker';
-import { BrowserFileSystem } from './standins/browserFileSystem';
+import type { BrowserFileSystem } from './standins/browserFileSystem';
 import { createIncomingFiles } from './standins/browserIncomingFiles';
 import { createFilePicker, createPhotoPicker } from './standins/browserPickers';
 import { publicKeyBox } from './standins/browserPublicKeyBox';
@@ -26,9 +26,8 @@ import { PhoneSafeArea } from './standins/PhoneSafeArea';
 import { storeAccount } from './standins/storeAccount';
 import { createWorkerImageProcessor } from './standins/workerImageProcessor';
 
-export async function createPreviewServices(): Promise<Services> {
+export function createPreviewServices(fileSystem: BrowserFileSystem): Services {
   const clock = { getTime: () => Date.now(), getMonotonicTime: () => performance.now() };
-  const fileSystem = await BrowserFileSystem.load();
   return {
     appLifecycle,
     audioPlayer: createBrowserAudioPlayer(),

@@ -10,7 +10,7 @@ import type {
 const READ_ONLY_STATEMENT = /^\s*(SELECT|WITH|PRAGMA)\b/i;
 const PHONE_PAGE_BYTES = 4096;
 
-function runStatement(database: Database, sql: string, parameters: SqlValue[]): SqlRow[] {
+export function runStatement(database: Database, sql: string, parameters: SqlValue[]): SqlRow[] {
   const bind = parameters.length > 0 ? parameters : undefined;
   // The library's row type also covers BigInt, which only integers above 2^53 produce.
   return database.selectObjects(sql, bind) as SqlRow[];
