@@ -16,13 +16,15 @@ const PREVIEW_MEDIA: SampleMedia = {
 };
 
 const LOADERS_BY_PATH = import.meta.glob<AddSampleSet>('./sets/*.ts', { import: 'default' });
+// It tests a limit, and does not resemble a user's data.
+const PATHS_EXCLUDED_FROM_ALL = ['./sets/fullBudgetMonth.ts'];
 
 /** Completes the first launch, and adds the sets in `setNames`, or every set for 'all'. */
 export async function addSampleData(services: Services, setNames: string[]): Promise<void> {
   const { mainStore } = await getStorage(services);
   await writeSetting(mainStore.database, isSetUpSetting, true);
   const paths = setNames.includes('all')
-    ? Object.keys(LOADERS_BY_PATH)
+    ? Object.keys(LOADERS_BY_PATH).filter(path => !PATHS_EXCLUDED_FROM_ALL.includes(path))
     : setNames.map(name => `./sets/${name}.ts`);
   for (const path of paths) {
     const addSampleSet = await LOADERS_BY_PATH[path]();

@@ -14,6 +14,8 @@ test('no budget', async ({ page }) => {
   await page.getByLabel(/^Amount for/).fill('12500000');
   await page.keyboard.press('Enter');
   await takeScreenshot(page, 'budget-long-row');
+  await pressButton(page, /^Actions for/);
+  await takeScreenshot(page, 'budget-category-menu');
 });
 
 test('budget', async ({ page }) => {
@@ -35,6 +37,7 @@ test('budget', async ({ page }) => {
   await pressButton(page, 'Year overview');
   await pressButton(page, 'Previous year');
   await takeScreenshot(page, 'budget-year');
+  await page.getByText('December').scrollIntoViewIfNeeded();
   await page.getByText('Coffee').scrollIntoViewIfNeeded();
   await takeScreenshot(page, 'budget-year-categories');
 });

@@ -62,7 +62,7 @@ it('saves the amount being typed when the app goes to the background', async () 
 it('starts the next month from an amount that was still being typed', async () => {
   await typeText(FIELD_LABEL, '7');
   await pressButton('Next month');
-  await pressButton('Start from January 2027');
+  await pressButton('Start from January');
   await pressButton('Copy categories and amounts');
   await screen.findByText('-£7.00');
   await pressButton('Year overview');

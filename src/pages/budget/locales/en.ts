@@ -34,7 +34,6 @@ export default {
   yearEmpty: 'Nothing is entered for {{year}}.',
   chartSummary: 'Chart of income and expenses by month. The amounts are listed below.',
   months: 'Months',
-  monthTotals: 'In {{income}} · Out {{expense}}',
   monthSummary: '{{month}}: in {{income}}, out {{expense}}, balance {{balance}}',
   currency: 'Currency',
   currencySetting: 'Currency: {{code}}',

@@ -37,7 +37,6 @@ export default {
   yearEmpty: 'No hay nada anotado en {{year}}.',
   chartSummary: 'Gráfico de ingresos y gastos por mes. Los importes aparecen debajo.',
   months: 'Meses',
-  monthTotals: 'Entra {{income}} · Sale {{expense}}',
   monthSummary: '{{month}}: ingresos {{income}}, gastos {{expense}}, saldo {{balance}}',
   currency: 'Moneda',
   currencySetting: 'Moneda: {{code}}',

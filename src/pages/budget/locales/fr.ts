@@ -37,7 +37,6 @@ export default {
   yearEmpty: 'Rien n’est saisi pour {{year}}.',
   chartSummary: 'Graphique des revenus et dépenses par mois. Les montants figurent ci-dessous.',
   months: 'Mois',
-  monthTotals: 'Entrées {{income}} · Sorties {{expense}}',
   monthSummary: '{{month}} : entrées {{income}}, sorties {{expense}}, solde {{balance}}',
   currency: 'Devise',
   currencySetting: 'Devise : {{code}}',

@@ -37,7 +37,6 @@ export default {
   yearEmpty: 'Nada lançado em {{year}}.',
   chartSummary: 'Gráfico de receitas e despesas por mês. Os valores estão abaixo.',
   months: 'Meses',
-  monthTotals: 'Entrou {{income}} · Saiu {{expense}}',
   monthSummary: '{{month}}: entradas {{income}}, saídas {{expense}}, saldo {{balance}}',
   currency: 'Moeda',
   currencySetting: 'Moeda: {{code}}',

@@ -38,8 +38,8 @@ export function useAddCategory(): Mutation<NewCategory> {
   );
 }
 
-export function useSaveAmount(id: string): Mutation<number> {
-  return useStoreMutation([BUDGET_RESOURCE], ({ database }, amount) =>
+export function useSaveAmount(): Mutation<Pick<BudgetEntry, 'id' | 'amount'>> {
+  return useStoreMutation([BUDGET_RESOURCE], ({ database }, { id, amount }) =>
     saveAmount(database, id, amount),
   );
 }

@@ -35,10 +35,6 @@ export async function loadMonth(database: SqlExecutor, month: string): Promise<B
   return { entries, previousMonth: previousRow?.month ?? null };
 }
 
-export async function hasEntry(database: SqlExecutor, id: string): Promise<boolean> {
-  return (await database.queryFirst('SELECT 1 FROM budget_entries WHERE id = ?', [id])) !== null;
-}
-
 export function insertEntry(database: SqlExecutor, entry: BudgetEntry): Promise<void> {
   return database.execute(
     `INSERT INTO budget_entries (id, month, type, category, amount, position)

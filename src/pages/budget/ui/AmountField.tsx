@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { createStyleHook, radii, sizes, spacing, typography } from '../../../shared/theme';
 import { Text, useFontScale, useInputAppearance } from '../../../shared/ui';
@@ -21,6 +21,15 @@ export function AmountField({ label, draft }: { label: string; draft: AmountDraf
   const isInvalid = draft.errorMessage !== null;
   const characterCount = Math.max((draft.savedText ?? draft.text).length, MIN_CHARACTER_COUNT);
   const width = characterCount * CHARACTER_WIDTH * fontScale + FRAME_WIDTH;
+
+  // A focused input that unmounts sends no blur event.
+  const saveDraft = useEffectEvent(draft.saveDraft);
+  useEffect(
+    () => () => {
+      saveDraft();
+    },
+    [],
+  );
 
   return (
     <View

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { useSetting } from '../../../shared/storage';
+import { spacing } from '../../../shared/theme';
 import {
   NoResultsState,
   RadioRow,
@@ -34,16 +36,11 @@ export default function CurrencyScreen({ navigation }: ScreenProps<'BudgetCurren
       title={t('currency')}
       layout="fullBleed"
       subheader={
-        <>
-          <SearchField
-            label={t('searchCurrencies')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-          <Text variant="metadata" color="secondaryText">
-            {t('currencyHint')}
-          </Text>
-        </>
+        <SearchField
+          label={t('searchCurrencies')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       }
     >
       {codes.length === 0 ? (
@@ -52,6 +49,11 @@ export default function CurrencyScreen({ navigation }: ScreenProps<'BudgetCurren
         <VirtualList
           items={codes}
           getKey={code => code}
+          ListHeaderComponent={
+            <Text variant="metadata" color="secondaryText" style={styles.hint}>
+              {t('currencyHint')}
+            </Text>
+          }
           renderItem={code => (
             <RadioRow
               title={code}
@@ -65,3 +67,5 @@ export default function CurrencyScreen({ navigation }: ScreenProps<'BudgetCurren
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingVertical: spacing.sm } });

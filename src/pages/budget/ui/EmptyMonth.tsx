@@ -12,7 +12,7 @@ function CopyMonthButton(months: Omit<MonthCopy, 'includesAmounts'>): ReactNode 
   const { formatDate } = useFormatter();
   const { mutate } = useCopyMonth();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const month = formatDate(parseMonthKey(months.sourceMonth), 'monthYear');
+  const month = formatDate(parseMonthKey(months.sourceMonth), 'month');
   const copyMonth = (includesAmounts: boolean): void => mutate({ ...months, includesAmounts });
 
   return (

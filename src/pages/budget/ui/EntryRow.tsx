@@ -7,19 +7,26 @@ import { budgetLocales } from '../locales';
 import { computeShare, type BudgetEntry } from '../model/budgetEntry';
 import { AmountField } from './AmountField';
 import { useAmountDraft } from './useAmountDraft';
+import type { MonthDrafts } from './useMonthDrafts';
 
 const MIN_CATEGORY_WIDTH = 110;
 const MAX_METER_WIDTH = 150;
 
 interface EntryRowProps {
   entry: BudgetEntry;
+  drafts: MonthDrafts;
   expenseTotal: number;
   onCategoryPress: () => void;
 }
 
-export function EntryRow({ entry, expenseTotal, onCategoryPress }: EntryRowProps): ReactNode {
+export function EntryRow({
+  entry,
+  drafts,
+  expenseTotal,
+  onCategoryPress,
+}: EntryRowProps): ReactNode {
   const t = useTranslate(budgetLocales);
-  const draft = useAmountDraft(entry);
+  const draft = useAmountDraft(entry, drafts);
   const fontScale = useFontScale();
   const { category, type, amount } = entry;
   const isInvalid = draft.errorMessage !== null;
@@ -44,7 +51,8 @@ export function EntryRow({ entry, expenseTotal, onCategoryPress }: EntryRowProps
             />
           )}
         </Touchable>
-        <AmountField label={t('amountLabel', { category })} draft={draft} />
+        {/* The key keeps a recycled row from inheriting the focus. */}
+        <AmountField key={entry.id} label={t('amountLabel', { category })} draft={draft} />
       </View>
       {isInvalid && (
         <Text variant="metadata" color="danger" align="right" role="alert" aria-live="polite">
@@ -63,6 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.md,
+    rowGap: spacing.sm,
   },
   category: {
     flex: 1,

@@ -1,44 +1,62 @@
 import type { ReactNode } from 'react';
 import { useTranslate } from '../../../shared/i18n';
-import { Section, TextButton } from '../../../shared/ui';
+import { FormList, TextButton } from '../../../shared/ui';
 import { budgetLocales } from '../locales';
-import { computeTotals, ENTRY_TYPES, type EntryType } from '../model/budgetEntry';
+import { computeTotals, ENTRY_TYPES, type BudgetEntry, type EntryType } from '../model/budgetEntry';
 import type { BudgetMonth } from '../model/budgetRepository';
 import { EmptyMonth } from './EmptyMonth';
 import { EntryRow } from './EntryRow';
+import { SectionHeader } from './SectionHeader';
 import { TotalsPanel } from './TotalsPanel';
 import { useCategorySheets } from './useCategorySheets';
+import { useMonthDrafts } from './useMonthDrafts';
+
+type ListItem =
+  { kind: 'header' | 'addButton'; type: EntryType } | { kind: 'entry'; entry: BudgetEntry };
 
 interface MonthContentProps extends BudgetMonth {
   month: string;
 }
 
+function buildListItems(entries: BudgetEntry[]): ListItem[] {
+  return ENTRY_TYPES.flatMap(type => [
+    { kind: 'header', type },
+    ...entries
+      .filter(entry => entry.type === type)
+      .map((entry): ListItem => ({ kind: 'entry', entry })),
+    { kind: 'addButton', type },
+  ]);
+}
+
 export function MonthContent({ month, entries, previousMonth }: MonthContentProps): ReactNode {
   const t = useTranslate(budgetLocales);
   const { openNewCategory, openCategoryMenu, sheets } = useCategorySheets(month, entries);
+  const drafts = useMonthDrafts(entries);
   const totals = computeTotals(entries);
 
-  function renderSection(type: EntryType): ReactNode {
-    return (
-      <Section key={type} title={t(`section.${type}`)}>
-        {entries
-          .filter(entry => entry.type === type)
-          .map(entry => (
-            <EntryRow
-              key={entry.id}
-              entry={entry}
-              expenseTotal={totals.out}
-              onCategoryPress={() => openCategoryMenu(entry)}
-            />
-          ))}
-        <TextButton
-          variant="add"
-          label={t('category')}
-          accessibilityLabel={t(`addCategory.${type}`)}
-          onPress={() => openNewCategory(type)}
-        />
-      </Section>
-    );
+  function renderItem(item: ListItem): ReactNode {
+    switch (item.kind) {
+      case 'header':
+        return <SectionHeader title={t(`section.${item.type}`)} />;
+      case 'entry':
+        return (
+          <EntryRow
+            entry={item.entry}
+            drafts={drafts}
+            expenseTotal={totals.out}
+            onCategoryPress={() => openCategoryMenu(item.entry)}
+          />
+        );
+      case 'addButton':
+        return (
+          <TextButton
+            variant="add"
+            label={t('category')}
+            accessibilityLabel={t(`addCategory.${item.type}`)}
+            onPress={() => openNewCategory(item.type)}
+          />
+        );
+    }
   }
 
   return (
@@ -46,10 +64,13 @@ export function MonthContent({ month, entries, previousMonth }: MonthContentProp
       {entries.length === 0 ? (
         <EmptyMonth month={month} previousMonth={previousMonth} onAdd={openNewCategory} />
       ) : (
-        <>
-          <TotalsPanel totals={totals} />
-          {ENTRY_TYPES.map(renderSection)}
-        </>
+        <FormList
+          items={buildListItems(entries)}
+          getKey={item => (item.kind === 'entry' ? item.entry.id : `${item.kind}:${item.type}`)}
+          getItemType={item => item.kind}
+          ListHeaderComponent={<TotalsPanel totals={totals} />}
+          renderItem={renderItem}
+        />
       )}
       {sheets}
     </>

@@ -65,6 +65,7 @@ export default function MonthScreen({ navigation, route }: ScreenProps<'Budget'>
   return (
     <Screen
       title={t('title')}
+      layout="formList"
       actions={
         <>
           <IconButton icon="chart-bar" label={t('yearOverview')} onPress={openYear} />

@@ -68,7 +68,7 @@ export function YearChart({ months }: { months: MonthTotals[] }): ReactNode {
 }
 
 const useStyles = createStyleHook(colors => ({
-  root: { gap: spacing.sm, paddingTop: spacing.sm },
+  root: { gap: spacing.sm, paddingTop: spacing.xl },
   months: { flexDirection: 'row', gap: spacing.sm },
   month: { flex: 1, gap: spacing.xs },
   columns: { flexDirection: 'row', gap: 2 },

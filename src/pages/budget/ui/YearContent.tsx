@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { sizes, spacing } from '../../../shared/theme';
-import { BlockMeter, Section, Text, Touchable } from '../../../shared/ui';
+import { BlockMeter, Text, Touchable, VirtualList } from '../../../shared/ui';
 import { budgetLocales } from '../locales';
 import {
   computeShare,
@@ -15,7 +15,9 @@ import {
   type MonthTotals,
 } from '../model/budgetEntry';
 import { listYearMonths, parseMonthKey } from '../model/months';
+import { SectionHeader } from './SectionHeader';
 import { TotalsPanel } from './TotalsPanel';
+import { TypeTotals } from './TypeTotals';
 import { useMoneyFormatter } from './useMoneyFormatter';
 import { YearChart } from './YearChart';
 
@@ -50,9 +52,7 @@ function MonthRow({ totals }: { totals: MonthTotals }): ReactNode {
       style={styles.row}
     >
       <AmountLine title={values.month} amountText={values.balance} />
-      <Text variant="metadata" color="secondaryText">
-        {t('monthTotals', values)}
-      </Text>
+      <TypeTotals totals={totals} isCompact />
     </Touchable>
   );
 }
@@ -69,27 +69,34 @@ export function YearContent({
   const totals = computeTotals(entries);
   const months = sumByMonth(entries, listYearMonths(year));
   const usedMonths = months.filter(({ month }) => entries.some(entry => entry.month === month));
+  const categories = ENTRY_TYPES.filter(type => totals[type] > 0).flatMap(type =>
+    sumByCategory(entries, type).map((total, index) => ({ ...total, type, isFirst: index === 0 })),
+  );
 
   return (
-    <>
-      <TotalsPanel totals={totals} />
-      <YearChart months={months} />
-      <Section title={t('months')}>
-        {usedMonths.map(monthTotals => (
-          <MonthRow key={monthTotals.month} totals={monthTotals} />
-        ))}
-      </Section>
-      {ENTRY_TYPES.filter(type => totals[type] > 0).map(type => (
-        <Section key={type} title={t(`section.${type}`)}>
-          {sumByCategory(entries, type).map(({ category, amount }) => (
-            <View key={category} accessible style={styles.row}>
-              <AmountLine title={category} amountText={formatAmount(amount)} />
-              <BlockMeter fraction={computeShare(amount, totals[type])} blockHeight={5} />
-            </View>
+    <VirtualList
+      items={categories}
+      getKey={({ type, category }) => `${type}:${category}`}
+      ListHeaderComponent={
+        <>
+          <TotalsPanel totals={totals} />
+          <YearChart months={months} />
+          <SectionHeader title={t('months')} />
+          {usedMonths.map(monthTotals => (
+            <MonthRow key={monthTotals.month} totals={monthTotals} />
           ))}
-        </Section>
-      ))}
-    </>
+        </>
+      }
+      renderItem={({ type, category, amount, isFirst }) => (
+        <>
+          {isFirst && <SectionHeader title={t(`section.${type}`)} />}
+          <View accessible style={styles.row}>
+            <AmountLine title={category} amountText={formatAmount(amount)} />
+            <BlockMeter fraction={computeShare(amount, totals[type])} blockHeight={5} />
+          </View>
+        </>
+      )}
+    />
   );
 }
 
