@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { commonLocales, useTranslate } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { Text } from '../Text';
-import { useIsLargeText } from '../useFontScale';
+import { useFontScale, useIsLargeText } from '../useFontScale';
 import { IconButton } from './IconButton';
+
+// At the default text size. With less room, the controls move under the title.
+const MIN_TITLE_WIDTH = 100;
 
 interface StepperRowProps {
   title: string;
@@ -30,7 +33,10 @@ export function StepperRow({
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.root}>
-      <Text variant="rowTitle" style={styles.title}>
+      <Text
+        variant="rowTitle"
+        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * useFontScale() }]}
+      >
         {title}
       </Text>
       <View style={[styles.controls, isLargeText && styles.largeTextControls]}>

@@ -41,6 +41,11 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  root: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  root: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   link: { fontSize: 14, textAlign: 'center', textDecorationLine: 'underline' },
 });
