@@ -1,4 +1,4 @@
-export { ActivityPanel } from './ui/ActivityPanel';
+export { ActivityPanel, ActivityPlaceholder } from './ui/ActivityPanel';
 export { PauseButton, ResetButton, SkipButton, StartButton } from './ui/TimerButtons';
 export { TimerDisplay } from './ui/TimerDisplay';
 export { TimerPanel } from './ui/TimerPanel';

@@ -17,10 +17,20 @@ import {
   VirtualList,
 } from '../../../shared/ui';
 import { agendaLocales } from '../locales';
-import { selectListedReminders, useAgenda, type Agenda } from '../model/agenda';
+import {
+  selectListedReminders,
+  useActivities,
+  useSchedule,
+  type Schedule,
+  type ToolActivity,
+} from '../model/agenda';
 import { ReminderRow } from './ReminderRow';
 
 const REFRESH_INTERVAL_MS = 15_000;
+
+interface Agenda extends Schedule {
+  activities: ToolActivity[];
+}
 
 function EmptyAgenda(): ReactNode {
   const t = useTranslate(agendaLocales);
@@ -43,9 +53,7 @@ function AgendaHeader({ agenda }: { agenda: Agenda }): ReactNode {
       {agenda.isIncomplete && <Notice isError message={t('incomplete')} />}
       {agenda.reminders.length > 0 && <ReminderPermissionNotice />}
       {agenda.activities.map(({ toolId, id, Panel }) => (
-        <Suspense key={`${toolId}/${id}`}>
-          <Panel activityId={id} />
-        </Suspense>
+        <Panel key={`${toolId}/${id}`} activityId={id} />
       ))}
     </View>
   );
@@ -85,10 +93,21 @@ function AgendaList({ agenda }: { agenda: Agenda }): ReactNode {
 
 export function AgendaScreen(): ReactNode {
   const t = useTranslate(agendaLocales);
-  const query = useAgenda(useTools(), useIsFocused());
+  const tools = useTools();
+  const isVisible = useIsFocused();
+  const scheduleQuery = useSchedule(tools, isVisible);
+  const activitiesQuery = useActivities(tools, isVisible);
   return (
     <Screen title={t('title')} backButton="none" layout="fullBleed">
-      <QueryContent query={query}>{agenda => <AgendaList agenda={agenda} />}</QueryContent>
+      <Suspense>
+        <QueryContent query={activitiesQuery}>
+          {activities => (
+            <QueryContent query={scheduleQuery}>
+              {schedule => <AgendaList agenda={{ ...schedule, activities }} />}
+            </QueryContent>
+          )}
+        </QueryContent>
+      </Suspense>
     </Screen>
   );
 }

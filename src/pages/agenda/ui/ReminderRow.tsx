@@ -1,18 +1,17 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatTimeUntil } from '../../../entities/reminder';
 import { useFormatter } from '../../../shared/i18n';
 import { useOpenRoute, type Reminder } from '../../../shared/navigation';
-import { createStyleHook, sizes, spacing } from '../../../shared/theme';
-import { Icon, Text, Touchable, useIsLargeText } from '../../../shared/ui';
+import { spacing } from '../../../shared/theme';
+import { Icon, Text, TouchableRow, useIsLargeText } from '../../../shared/ui';
 
 // 22:22 has as many digits as a time can have, in both hour cycles.
 const LONGEST_TIME = Date.UTC(2024, 0, 1, 22, 22);
 const NO_BREAK_SPACE = '\u00a0';
 
 export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number }): ReactNode {
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { formatTime } = useFormatter();
   const openRoute = useOpenRoute();
@@ -20,11 +19,10 @@ export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number
   const detail = reminder.detail ?? (isSameDay(time, now) ? formatTimeUntil(time, now) : body);
   const timeColumnLength = `[${formatTime(LONGEST_TIME, 'UTC')}]`.length;
   return (
-    <Touchable
+    <TouchableRow
       label={`${formatTime(time)}, ${title}, ${detail}`}
       onPress={() => openRoute(target)}
-      style={styles.root}
-      pressedStyle={styles.pressed}
+      style={[styles.root, isLargeText && styles.largeTextRoot]}
     >
       <Text variant="metadata" color="secondaryText" style={styles.time}>
         {`[${formatTime(time)}]`.padEnd(timeColumnLength, NO_BREAK_SPACE)}
@@ -36,22 +34,14 @@ export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number
           {detail}
         </Text>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  root: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-    minHeight: sizes.row,
-    marginHorizontal: -spacing.gutter,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
-  pressed: { backgroundColor: colors.fill },
+const styles = StyleSheet.create({
+  root: { flexWrap: 'wrap', paddingVertical: spacing.sm },
+  largeTextRoot: { alignItems: 'center' },
   time: { paddingTop: 3 },
   labels: { flexGrow: 1, flexBasis: 140 },
   largeTextLabels: { flexBasis: '100%' },
-}));
+});

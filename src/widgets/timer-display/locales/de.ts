@@ -6,7 +6,7 @@ export default {
   pause: 'Pause',
   resume: 'Weiter',
   skip: 'Nächste',
-  reset: 'Von vorn',
+  reset: 'Reset',
   wasReset: 'Zurückgesetzt',
   paused: 'Pausiert',
   pausedLabel: '{{label}} · pausiert',

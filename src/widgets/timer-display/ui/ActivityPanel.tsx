@@ -4,6 +4,8 @@ import { useOpenRoute, type RouteTarget } from '../../../shared/navigation';
 import { spacing } from '../../../shared/theme';
 import { BlockMeter, IconButton, Panel, PixelText, Text, Touchable } from '../../../shared/ui';
 
+const VALUE_FONT_SIZE = 24;
+
 interface ActivityPanelProps {
   label: string;
   value: string;
@@ -28,12 +30,12 @@ export function ActivityPanel({
         <Touchable
           label={`${label}, ${value}`}
           onPress={() => openRoute(target)}
-          style={styles.link}
+          style={[styles.labels, styles.link]}
         >
           <Text variant="sectionLabel" color="secondaryText">
             {label}
           </Text>
-          <PixelText size={24}>{value}</PixelText>
+          <PixelText size={VALUE_FONT_SIZE}>{value}</PixelText>
         </Touchable>
         <IconButton {...action} variant="filled" />
       </View>
@@ -42,8 +44,23 @@ export function ActivityPanel({
   );
 }
 
+/** Takes the height of a panel whose data is loading, so that the rows under it do not move. */
+export function ActivityPlaceholder({ hasProgress = false }: { hasProgress?: boolean }): ReactNode {
+  return (
+    <Panel aria-hidden style={[styles.root, styles.placeholder]}>
+      <View style={styles.labels}>
+        <Text variant="sectionLabel">0</Text>
+        <PixelText size={VALUE_FONT_SIZE}>0</PixelText>
+      </View>
+      {hasProgress && <BlockMeter fraction={0} blockCount={1} />}
+    </Panel>
+  );
+}
+
 const styles = StyleSheet.create({
   root: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  link: { flex: 1, gap: spacing.xs },
+  labels: { gap: spacing.xs },
+  link: { flex: 1 },
+  placeholder: { opacity: 0 },
 });

@@ -9,7 +9,7 @@ import {
 } from '../../../entities/timer';
 import { useTranslate } from '../../../shared/i18n';
 import { spacing } from '../../../shared/theme';
-import { Button, TextButton, type IconName } from '../../../shared/ui';
+import { Button, IconButton, TextButton, useIsLargeText, type IconName } from '../../../shared/ui';
 import { timerDisplayLocales } from '../locales';
 import { useTimerActions } from './useTimerActions';
 
@@ -47,13 +47,16 @@ export function SkipButton({ kind }: { kind: TimerKind }): ReactNode {
   return <Button variant="secondary" label={t('skip')} onPress={() => changeTimer(skipPhase)} />;
 }
 
-/** For a screen's header. */
+/** For a screen's header, where a large label would leave the title no room. */
 export function ResetButton({ kind, timer }: TimerButtonProps): ReactNode {
   const t = useTranslate(timerDisplayLocales);
   const { resetTimer } = useTimerActions(kind);
+  const isLargeText = useIsLargeText();
+  const action = { label: t('reset'), onPress: () => resetTimer(timer) };
+  if (isLargeText) return <IconButton icon="undo" {...action} />;
   return (
     <View style={styles.headerAction}>
-      <TextButton label={t('reset')} onPress={() => resetTimer(timer)} />
+      <TextButton {...action} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslate } from '../../../shared/i18n';
 import { formatDuration } from '../../../shared/lib';
 import type { RouteTarget } from '../../../shared/navigation';
 import { timerDisplayLocales } from '../locales';
-import { ActivityPanel } from './ActivityPanel';
+import { ActivityPanel, ActivityPlaceholder } from './ActivityPanel';
 import { usePauseControl } from './TimerButtons';
 import { usePhaseIndex, useReadout } from './useClockSelector';
 
@@ -40,6 +40,8 @@ function LoadedPanel({
 }
 
 export function TimerPanel(props: TimerPanelProps): ReactNode {
-  const timer = useTimers().data?.[props.kind];
+  const { data: timers, isPending } = useTimers();
+  if (isPending) return <ActivityPlaceholder hasProgress={props.kind !== 'stopwatch'} />;
+  const timer = timers?.[props.kind];
   return timer && <LoadedPanel {...props} timer={timer} />;
 }

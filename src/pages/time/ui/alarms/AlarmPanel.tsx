@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslate } from '../../../../shared/i18n';
-import { ActivityPanel } from '../../../../widgets/timer-display';
+import { ActivityPanel, ActivityPlaceholder } from '../../../../widgets/timer-display';
 import { timeLocales } from '../../locales';
 import { getAlarmTitle, type Alarm } from '../../model/alarm';
 import { useAlarm, useSilenceAlarm } from '../../model/alarmQueries';
@@ -21,6 +21,7 @@ function LoadedPanel({ alarm }: { alarm: Alarm }): ReactNode {
 
 /** A ringing alarm in the Agenda. `activityId` is the alarm's id. */
 export default function AlarmPanel({ activityId }: { activityId: string }): ReactNode {
-  const { data: alarm } = useAlarm(activityId);
+  const { data: alarm, isPending } = useAlarm(activityId);
+  if (isPending) return <ActivityPlaceholder />;
   return alarm && <LoadedPanel alarm={alarm} />;
 }

@@ -4,17 +4,18 @@ import { useTranslate } from '../../../../shared/i18n';
 import { formatDuration } from '../../../../shared/lib';
 import { useOpenRoute, type RouteTarget } from '../../../../shared/navigation';
 import { useCurrentTime } from '../../../../shared/services';
-import { ActivityPanel } from '../../../../widgets/timer-display';
+import { ActivityPanel, ActivityPlaceholder } from '../../../../widgets/timer-display';
 import { workoutLocales } from '../../locales';
 import { useWorkoutWrite } from '../../model/queries';
 import { getRest, skipRest } from '../../model/session';
 
 export default function SessionPanel({ activityId }: { activityId: string }): ReactNode {
   const t = useTranslate(workoutLocales);
-  const { data: workout } = useWorkout(activityId);
+  const { data: workout, isPending } = useWorkout(activityId);
   const now = useCurrentTime(1000);
   const openRoute = useOpenRoute();
   const runWrite = useWorkoutWrite();
+  if (isPending) return <ActivityPlaceholder />;
   if (!workout) return null;
 
   const target: RouteTarget = { name: 'WorkoutSession', params: { workoutId: workout.id } };
