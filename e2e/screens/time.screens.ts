@@ -48,4 +48,9 @@ test('laps and alarms', async ({ page }) => {
   await takeScreenshot(page, 'time-alarm-ringing');
   await pressButton(page, 'Snooze 10 min');
   await takeScreenshot(page, 'time-alarm-snoozed');
+  for (const time of ['06:45', '07:15', '19:30']) {
+    await pressControl(page, 'switch', `Alarm at ${time}`);
+  }
+  await page.getByText('All are off').waitFor();
+  await takeScreenshot(page, 'time-alarms-off');
 });

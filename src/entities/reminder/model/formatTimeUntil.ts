@@ -9,6 +9,7 @@ export function formatTimeUntil(time: number, now: number): string {
   const days = Math.floor(totalMinutes / minutesInDay);
   const hours = Math.floor((totalMinutes % minutesInDay) / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
-  if (days > 0) return t('inDays', { days, hours });
-  return hours > 0 ? t('inHours', { hours, minutes }) : t('inMinutes', { minutes });
+  if (days > 0) return t(hours > 0 ? 'inDays' : 'inWholeDays', { days, hours });
+  if (hours > 0) return t(minutes > 0 ? 'inHours' : 'inWholeHours', { hours, minutes });
+  return t('inMinutes', { minutes });
 }

@@ -6,6 +6,7 @@ import {
   getEndTime,
   listPhaseEnds,
   useTimers,
+  type Phase,
   type Timer,
 } from '../../../entities/timer';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
@@ -30,21 +31,27 @@ function hasEndedBefore(timer: Timer | undefined, time: number): boolean {
   return timer !== undefined && (getEndTime(timer) ?? Infinity) < time;
 }
 
+function getMinutes({ durationMs }: Phase): number {
+  return durationMs / millisecondsInMinute;
+}
+
 function useCaption(timer: Timer, phaseIndex: number): string {
   const t = useTranslate(pomodoroLocales);
   const { formatTime } = useFormatter();
-  const [session] = useSetting(sessionSetting);
   if (phaseIndex === timer.phases.length) return t('finishedHint');
 
   const phaseEnd = listPhaseEnds(timer).find(end => end.phaseIndex === phaseIndex);
-  if (!phaseEnd) return t('plan', { work: session.workMinutes, rest: session.breakMinutes });
+  const nextPhase = timer.phases.at(phaseIndex + 1);
+  if (!phaseEnd) {
+    const work = getMinutes(timer.phases[phaseIndex]);
+    return nextPhase ? t('plan', { work, rest: getMinutes(nextPhase) }) : '';
+  }
 
   const time = formatTime(phaseEnd.time);
-  const nextPhase = timer.phases.at(phaseIndex + 1);
   if (!nextPhase) return t('endsAt', { time });
   return nextPhase.type === 'work'
     ? t('roundAt', { round: nextPhase.roundNumber, time })
-    : t('breakAt', { minutes: nextPhase.durationMs / millisecondsInMinute, time });
+    : t('breakAt', { minutes: getMinutes(nextPhase), time });
 }
 
 function SessionScreen({ storedTimer }: { storedTimer: Timer | undefined }): ReactNode {

@@ -37,6 +37,8 @@ export default {
   newAlarm: 'New alarm',
   noAlarms: 'Wake up on time, once or on the days you choose.',
   nextAlarm: 'Next alarm',
+  noNextAlarm: 'None',
+  allAlarmsOff: 'All are off',
   alarmSet: 'Alarm rings {{timeUntil}}',
   alarmSwitch: 'Alarm at {{time}}',
   alarmDetail: 'alarm · {{days}}',
@@ -60,9 +62,11 @@ export default {
   snoozed: 'snoozed',
   snoozedUntil: 'Snoozed until {{time}}',
   dismiss: 'Dismiss',
-  iosLimitsTitle: 'Alarms on iPhone',
-  iosLimits:
-    'An alarm sounds once, for under 30 seconds, and stays quiet in Silent mode. A Focus can hold it back. Open Holdall every few days to keep repeating alarms set. For anything you must not miss, also use the Clock app.',
+  iosLimitsTitle: 'On iPhone',
+  'iosLimit.sound': 'An alarm sounds once, for under 30 seconds, and stays quiet in Silent mode.',
+  'iosLimit.focus': 'A Focus can hold it back.',
+  'iosLimit.repeats': 'Open Holdall every few days to keep repeating alarms set.',
+  'iosLimit.clock': 'For anything you must not miss, also use the Clock app.',
   iosLimitsSummary: 'On iPhone, alarms sound for under 30 seconds, and not in Silent mode.',
   learnMore: 'Learn more',
 };

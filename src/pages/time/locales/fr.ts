@@ -37,6 +37,8 @@ export default {
   newAlarm: 'Nouvelle alarme',
   noAlarms: 'Réveillez-vous à l’heure, une fois ou les jours de votre choix.',
   nextAlarm: 'Prochaine alarme',
+  noNextAlarm: 'Aucune',
+  allAlarmsOff: 'Toutes sont désactivées',
   alarmSet: 'L’alarme sonnera {{timeUntil}}',
   alarmSwitch: 'Alarme à {{time}}',
   alarmDetail: 'alarme · {{days}}',
@@ -60,9 +62,13 @@ export default {
   snoozed: 'reportée',
   snoozedUntil: 'Reportée à {{time}}',
   dismiss: 'Arrêter',
-  iosLimitsTitle: 'Alarmes sur iPhone',
-  iosLimits:
-    'Une alarme sonne une fois, moins de 30 secondes, et reste muette en mode silencieux. Un mode de concentration peut la retenir. Ouvrez Holdall tous les deux ou trois jours pour maintenir les alarmes répétées. Pour l’essentiel, utilisez aussi l’app Horloge de l’iPhone.',
+  iosLimitsTitle: 'Sur iPhone',
+  'iosLimit.sound':
+    'Une alarme sonne une fois, moins de 30 secondes, et reste muette en mode silencieux.',
+  'iosLimit.focus': 'Un mode de concentration peut la retenir.',
+  'iosLimit.repeats':
+    'Ouvrez Holdall tous les deux ou trois jours pour maintenir les alarmes répétées.',
+  'iosLimit.clock': 'Pour l’essentiel, utilisez aussi l’app Horloge de l’iPhone.',
   iosLimitsSummary:
     'Sur iPhone, les alarmes sonnent moins de 30 secondes, et pas en mode silencieux.',
   learnMore: 'En savoir plus',

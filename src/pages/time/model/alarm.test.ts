@@ -5,7 +5,13 @@ import { createTestDevice } from '../../../../dev/testing/testDevice';
 import { handleNotificationEvent } from '../../../features/schedule-reminders';
 import { getStorage } from '../../../shared/storage';
 import { timeTool } from '..';
-import { buildEnabledAlarm, isAlarmRinging, listUpcomingOccurrences, WEEKDAYS } from './alarm';
+import {
+  buildEnabledAlarm,
+  getNextRingTime,
+  isAlarmRinging,
+  listUpcomingOccurrences,
+  WEEKDAYS,
+} from './alarm';
 import { saveAlarm } from './alarmRepository';
 
 const DRAFT = { id: 'a', hour: 6, minute: 0, label: '', weekdays: WEEKDAYS, snoozeMinutes: 9 };
@@ -143,4 +149,12 @@ it.each([
 it('does not ring for a time just before it was enabled', () => {
   const now = Date.parse('2027-01-08T06:05Z');
   expect(isAlarmRinging(buildEnabledAlarm(DRAFT, now), now)).toBe(false);
+});
+
+it('finds the next ring of a weekly alarm that has just rung', () => {
+  const now = new Date(2027, 0, 8, 6, 1).getTime();
+  const draft = { id: 'weekly', hour: 6, minute: 0, label: '', weekdays: [5], snoozeMinutes: 10 };
+  expect(getNextRingTime([buildEnabledAlarm(draft, now)], now)).toBe(
+    new Date(2027, 0, 15, 6).getTime(),
+  );
 });

@@ -4,6 +4,7 @@ import { RINGING_TIMEOUT_MS } from '../../../entities/reminder';
 import { getTranslate } from '../../../shared/i18n';
 import {
   addCalendarDays,
+  DAYS_PER_WEEK,
   formatLocalDate,
   getLocalInstant,
   parseLocalDate,
@@ -59,18 +60,23 @@ export function buildEnabledAlarm(draft: AlarmDraft, now: number): Alarm {
 }
 
 /** Starts yesterday, since an alarm from before midnight can still be ringing. */
-function listRingDates({ weekdays, firstDate }: Alarm, now: number): string[] {
+function listRingDates({ weekdays, firstDate }: Alarm, now: number, dayCount: number): string[] {
   if (weekdays.length === 0) return [firstDate];
   const ringWeekdays = new Set<number>(weekdays);
   const today = formatLocalDate(now);
-  return range(-1, SCHEDULED_DAY_COUNT + 1)
+  return range(-1, dayCount + 1)
     .map(dayOffset => addCalendarDays(today, dayOffset))
     .filter(date => ringWeekdays.has(parseLocalDate(date).getDay()));
 }
 
-export function listOccurrences(alarm: Alarm, now: number): Occurrence[] {
+/** A repeating alarm is listed up to `dayCount` days after today. */
+export function listOccurrences(
+  alarm: Alarm,
+  now: number,
+  dayCount = SCHEDULED_DAY_COUNT,
+): Occurrence[] {
   if (!alarm.isEnabled) return [];
-  const occurrences = listRingDates(alarm, now).map(date => ({
+  const occurrences = listRingDates(alarm, now, dayCount).map(date => ({
     id: `${alarm.id}/${alarm.enabledAt}/${date}`,
     time: getLocalInstant(date, alarm),
     isSnooze: false,
@@ -80,21 +86,25 @@ export function listOccurrences(alarm: Alarm, now: number): Occurrence[] {
   return [{ id: `${alarm.id}/${time}`, time, isSnooze: true }, ...occurrences];
 }
 
-export function listUpcomingOccurrences(alarm: Alarm, now: number): Occurrence[] {
-  return listOccurrences(alarm, now).filter(({ time }) => time > now);
+export function listUpcomingOccurrences(
+  alarm: Alarm,
+  now: number,
+  dayCount?: number,
+): Occurrence[] {
+  return listOccurrences(alarm, now, dayCount).filter(({ time }) => time > now);
 }
 
 /** Returns null if none of `alarms` will ring again. */
 export function getNextRingTime(alarms: Alarm[], now: number): number | null {
   const times = alarms.flatMap(alarm =>
-    listUpcomingOccurrences(alarm, now).map(({ time }) => time),
+    listUpcomingOccurrences(alarm, now, DAYS_PER_WEEK).map(({ time }) => time),
   );
   return times.length === 0 ? null : Math.min(...times);
 }
 
 export function isAlarmRinging(alarm: Alarm, now: number): boolean {
   const earliestTime = Math.max(now - RINGING_TIMEOUT_MS, alarm.silencedAt ?? alarm.enabledAt);
-  return listOccurrences(alarm, now).some(({ time }) => time > earliestTime && time <= now);
+  return listOccurrences(alarm, now, 0).some(({ time }) => time > earliestTime && time <= now);
 }
 
 export function getAlarmTitle({ label }: AlarmDraft): string {

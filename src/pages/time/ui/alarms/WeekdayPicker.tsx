@@ -1,7 +1,7 @@
 import xor from 'lodash-es/xor';
 import type { ReactNode } from 'react';
 import { useTranslate } from '../../../../shared/i18n';
-import { Chip, ChipGroup, Section } from '../../../../shared/ui';
+import { Chip, ChipGroup, Section, useIsLargeText } from '../../../../shared/ui';
 import { timeLocales } from '../../locales';
 import { MONDAY_TO_FRIDAY, WEEKDAYS, type Weekday } from '../../model/alarm';
 
@@ -12,6 +12,8 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
   const t = useTranslate(timeLocales);
+  // The working days have a line of their own where they fit on one.
+  const firstLineDays = useIsLargeText() ? [] : MONDAY_TO_FRIDAY;
   const isEveryDay = weekdays.length === WEEKDAYS.length;
   const renderChip = (weekday: Weekday): ReactNode => (
     <Chip
@@ -25,9 +27,9 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 
   return (
     <Section title={t('repeat')}>
-      <ChipGroup>{MONDAY_TO_FRIDAY.map(renderChip)}</ChipGroup>
+      <ChipGroup>{firstLineDays.map(renderChip)}</ChipGroup>
       <ChipGroup>
-        {xor(WEEKDAYS, MONDAY_TO_FRIDAY).map(renderChip)}
+        {xor(WEEKDAYS, firstLineDays).map(renderChip)}
         <Chip
           role="checkbox"
           icon="repeat"

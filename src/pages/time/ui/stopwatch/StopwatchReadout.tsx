@@ -27,7 +27,7 @@ export function StopwatchReadout({ timer, formatTime }: StopwatchReadoutProps): 
   const lapCount = timer.splitTimesMs.length;
   const lapTime = formatTime(centiseconds - convertToCentiseconds(timer.splitTimesMs.at(-1) ?? 0));
   return (
-    <View style={[styles.root, lapCount === 0 && styles.centered]}>
+    <View style={styles.root}>
       <PixelText role="timer" size={40} align="center">
         {formatTime(centiseconds)}
       </PixelText>
@@ -40,11 +40,5 @@ export function StopwatchReadout({ timer, formatTime }: StopwatchReadoutProps): 
 }
 
 const styles = StyleSheet.create({
-  root: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.lg,
-  },
-  centered: { flex: 1, justifyContent: 'center' },
+  root: { gap: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.lg },
 });

@@ -1,9 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { addSplitTime, createTimer, MAX_SPLIT_COUNT, type Timer } from '../../../../entities/timer';
 import { useTranslate } from '../../../../shared/i18n';
 import { useWakeLock } from '../../../../shared/navigation';
 import { useServices } from '../../../../shared/services';
-import { Button, ButtonRow, VirtualList } from '../../../../shared/ui';
+import { spacing } from '../../../../shared/theme';
+import { Button, ButtonRow, useIsLargeText, VirtualList } from '../../../../shared/ui';
 import { PauseButton, StartButton, useTimerActions } from '../../../../widgets/timer-display';
 import { timeLocales } from '../../locales';
 import { formatCentiseconds, listLaps } from '../../model/laps';
@@ -18,16 +20,10 @@ function StopwatchButtons({ timer }: { timer: Timer | undefined }): ReactNode {
   return (
     <ButtonRow isEvenlySized>
       {timer.resumedAt === null ? (
-        <Button
-          variant="secondary"
-          icon="undo"
-          label={t('reset')}
-          onPress={() => resetTimer(timer)}
-        />
+        <Button variant="secondary" label={t('reset')} onPress={() => resetTimer(timer)} />
       ) : (
         <Button
           variant="secondary"
-          icon="flag"
           label={t('lap')}
           isDisabled={timer.splitTimesMs.length >= MAX_SPLIT_COUNT}
           onPress={() => changeTimer(addSplitTime)}
@@ -39,6 +35,7 @@ function StopwatchButtons({ timer }: { timer: Timer | undefined }): ReactNode {
 }
 
 export function StopwatchTab({ storedTimer }: { storedTimer: Timer | undefined }): ReactNode {
+  const isLargeText = useIsLargeText();
   const { region } = useServices();
   const { decimalSeparator } = useMemo(() => region.getSettings(), [region]);
   const timer = storedTimer ?? createTimer([], null);
@@ -47,15 +44,20 @@ export function StopwatchTab({ storedTimer }: { storedTimer: Timer | undefined }
     formatCentiseconds(centiseconds, decimalSeparator);
   useWakeLock(timer.resumedAt !== null);
 
+  const readout = <StopwatchReadout timer={timer} formatTime={formatTime} />;
+  // At a large text size, a fixed readout would leave the laps no room.
   return (
     <TimeTabScreen
       tab="stopwatch"
       layout="fullBleed"
       footer={<StopwatchButtons timer={storedTimer} />}
     >
-      <StopwatchReadout timer={timer} formatTime={formatTime} />
-      {laps.length > 0 && (
+      {!isLargeText && (
+        <View style={[styles.readout, laps.length === 0 && styles.centered]}>{readout}</View>
+      )}
+      {(isLargeText || laps.length > 0) && (
         <VirtualList
+          ListHeaderComponent={isLargeText ? readout : null}
           items={laps}
           getKey={lap => String(lap.lapNumber)}
           renderItem={lap => <LapRow lap={lap} formatTime={formatTime} />}
@@ -64,3 +66,8 @@ export function StopwatchTab({ storedTimer }: { storedTimer: Timer | undefined }
     </TimeTabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  readout: { paddingHorizontal: spacing.gutter },
+  centered: { flex: 1, justifyContent: 'center' },
+});
