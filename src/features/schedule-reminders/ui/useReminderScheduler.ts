@@ -11,7 +11,8 @@ import { schedulerLocales } from '../locales';
 import { reconcileReminders } from '../model/reconcileReminders';
 import { useNotificationResponses } from './useNotificationResponses';
 
-const DEBOUNCE_DELAY_MS = 200;
+// Longer than the autosave interval, so that continuous typing does not reconcile at each save.
+const DEBOUNCE_DELAY_MS = 600;
 
 /** Reconciles at mount, on a language or lifecycle change, and after each successful mutation. */
 export function useReminderScheduler(): void {
