@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUnits } from '../../../entities/settings';
 import { useCoordinatesText } from '../../../features/choose-location';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { METERS_PER_UNIT } from '../../../shared/lib';
 import type { Coordinates } from '../../../shared/services';
-import { spacing } from '../../../shared/theme';
-import { Notice, Panel, PixelText, Text } from '../../../shared/ui';
+import { createStyleHook, sizes, spacing } from '../../../shared/theme';
+import { Notice, Panel, PixelText, Text, useIsLargeText } from '../../../shared/ui';
 import { compassLocales } from '../locales';
 import { computeQibla, getDirection, roundDegrees } from '../model/bearings';
 import type { CompassStore } from '../model/compassState';
@@ -19,7 +19,10 @@ function useDistanceText(distanceMeters: number): string {
   return t(`distance.${unit}`, { distance: formatNumber(distanceMeters / METERS_PER_UNIT[unit]) });
 }
 
-function TurnReadout({ store }: { store: CompassStore }): ReactNode {
+function TurnReadout({
+  store,
+  ...textProps
+}: { store: CompassStore } & ComponentProps<typeof Text>): ReactNode {
   const t = useTranslate(compassLocales);
   const isAligned = useStore(store, state => state.isAligned);
   const degrees = useStore(store, ({ turnDegrees }) =>
@@ -28,7 +31,7 @@ function TurnReadout({ store }: { store: CompassStore }): ReactNode {
   if (degrees === null) return null;
   const turnText = t(degrees < 0 ? 'turnLeft' : 'turnRight', { degrees: Math.abs(degrees) });
   return (
-    <Text variant="button" align="right">
+    <Text {...textProps} variant="button">
       {isAligned ? t('aligned') : turnText}
     </Text>
   );
@@ -43,17 +46,23 @@ export function QiblaPanel({ store, location }: QiblaPanelProps): ReactNode {
   const t = useTranslate(compassLocales);
   const { bearingDegrees, distanceMeters } = computeQibla(location);
   const distanceText = useDistanceText(distanceMeters);
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isAligned = useStore(store, state => state.isAligned);
+  const color = isAligned ? 'background' : 'text';
+  const secondaryColor = isAligned ? 'background' : 'secondaryText';
+  const align = isLargeText ? 'left' : 'right';
   return (
-    <Panel accessible style={styles.panel}>
-      <View style={styles.bearing}>
-        <Text variant="sectionLabel" color="secondaryText">
+    <Panel accessible style={[!isLargeText && styles.row, isAligned && styles.alignedPanel]}>
+      <View style={!isLargeText && styles.bearing}>
+        <Text variant="sectionLabel" color={secondaryColor}>
           {t('qibla')}
         </Text>
-        <PixelText size={20}>{`${roundDegrees(bearingDegrees)}°`}</PixelText>
+        <PixelText size={20} color={color}>{`${roundDegrees(bearingDegrees)}°`}</PixelText>
       </View>
-      <View style={styles.guidance}>
-        <TurnReadout store={store} />
-        <Text variant="metadata" color="secondaryText" align="right">
+      <View style={!isLargeText && styles.guidance}>
+        <TurnReadout store={store} color={color} align={align} />
+        <Text variant="metadata" color={secondaryColor} align={align}>
           {distanceText}
         </Text>
       </View>
@@ -66,6 +75,7 @@ export function QiblaBearing({ location }: { location: Coordinates }): ReactNode
   const t = useTranslate(compassLocales);
   const { bearingDegrees, distanceMeters } = computeQibla(location);
   const distanceText = useDistanceText(distanceMeters);
+  const styles = useStyles();
   const coordinatesText = useCoordinatesText(location);
   return (
     <>
@@ -91,10 +101,14 @@ export function QiblaBearing({ location }: { location: Coordinates }): ReactNode
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center' },
+const useStyles = createStyleHook(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  alignedPanel: {
+    backgroundColor: colors.text,
+    boxShadow: `${sizes.shadowOffset}px ${sizes.shadowOffset}px 0 ${colors.decoration}`,
+  },
   bearing: { width: 88 },
   guidance: { flex: 1 },
   centered: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   largePanel: { gap: spacing.sm, paddingVertical: spacing.xxl },
-});
+}));

@@ -46,7 +46,7 @@ export default {
   'method.Tehran': 'Тегеран',
   ramadanHint: 'По методу Умм аль-Кура в Рамадан прибавляйте 30 минут к намазу Иша.',
   asrSchool: 'Мазхаб для Асра',
-  'asrSchool.standard': 'Обычный',
+  'asrSchool.standard': 'Стандартный',
   'asrSchool.hanafi': 'Ханафитский',
   highLatitudeRule: 'Высокие широты',
   'highLatitudeRule.automatic': 'Авто',

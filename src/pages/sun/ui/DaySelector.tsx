@@ -16,6 +16,9 @@ import {
 } from '../../../shared/ui';
 import { sunLocales } from '../locales';
 
+// Any larger, and the numbers of a week run together.
+const MAX_DAY_FONT_SCALE = 1.5;
+
 interface DaySelectorProps {
   date: string;
   today: string;
@@ -37,20 +40,22 @@ function DayPicker({ date, today, onChange }: DaySelectorProps): ReactNode {
         onPress={() => onChange(cellDate)}
         style={[styles.day, cellDate === today && styles.today, isSelected && styles.selectedDay]}
       >
-        <Text color={isSelected ? 'background' : 'text'}>{day.getDate()}</Text>
+        <Text color={isSelected ? 'background' : 'text'} maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
+          {day.getDate()}
+        </Text>
       </Touchable>
     );
   }
 
   return (
-    <View style={styles.picker}>
+    <View>
       <DateNavigator
         unit="month"
         title={formatDate(month, 'monthYear')}
         onStep={offset => setMonth(addMonths(month, offset))}
       />
       <WeekdayHeader />
-      <MonthGrid month={month} renderDay={renderDay} />
+      <MonthGrid hasFixedHeight month={month} renderDay={renderDay} />
     </View>
   );
 }
@@ -92,8 +97,6 @@ export function DaySelector({ date, today, onChange }: DaySelectorProps): ReactN
 }
 
 const useStyles = createStyleHook(colors => ({
-  // Fits six weeks, so that the month buttons do not move between months.
-  picker: { minHeight: 334 },
   day: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -18,6 +18,8 @@ const BLOCK_COUNT = 34;
 const ICON_SIZE = 32;
 // Blocks within this fraction of the arc would touch the icon.
 const ICON_CLEARANCE = 0.055;
+// The arc does not grow with the text inside it.
+const MAX_CAPTION_FONT_SCALE = 1.3;
 
 /** `fraction` runs from 0 at sunrise to 1 at sunset. */
 function getArcPoint(fraction: number): { x: number; y: number } {
@@ -91,7 +93,12 @@ export function DaylightArc({ daylight, now, timeZone }: DaylightArcProps): Reac
         <PixelText size={18} align="center">
           {t('daylightDuration', { hours, minutes })}
         </PixelText>
-        <Text variant="metadata" color="secondaryText" align="center">
+        <Text
+          variant="metadata"
+          color="secondaryText"
+          align="center"
+          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+        >
           {t('ofDaylight')}
         </Text>
       </View>

@@ -5,7 +5,7 @@ import { formatTimeUntil } from '../../../entities/reminder';
 import { ReminderPermissionNotice } from '../../../features/schedule-reminders';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { createStyleHook, radii, sizes, spacing } from '../../../shared/theme';
-import { Icon, Section, Text, Touchable, useToast } from '../../../shared/ui';
+import { Icon, Section, Text, Touchable, useIsLargeText, useToast } from '../../../shared/ui';
 import { sunLocales } from '../locales';
 import type { PrayerTime, SunDay } from '../model/sunDay';
 import type { Prayer } from '../model/sunSettings';
@@ -23,12 +23,19 @@ interface PrayerRowProps {
 function PrayerRow({ prayer, timeText, timeLeftText }: PrayerRowProps): ReactNode {
   const t = useTranslate(sunLocales);
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { showToast } = useToast();
   const [remindedPrayers, toggleReminder] = usePrayerReminders();
   const hasReminder = remindedPrayers.includes(prayer);
   const isNext = timeLeftText !== undefined;
   const color = isNext ? 'background' : 'text';
   const name = t(`prayer.${prayer}`);
+
+  const timeLeft = isNext && (
+    <Text variant="metadata" color={color}>
+      {timeLeftText}
+    </Text>
+  );
 
   function handlePress(): void {
     toggleReminder(prayer);
@@ -45,19 +52,20 @@ function PrayerRow({ prayer, timeText, timeLeftText }: PrayerRowProps): ReactNod
       onPress={handlePress}
       style={[styles.row, isNext && styles.nextRow]}
     >
-      <View style={styles.labels}>
-        <Text variant="rowTitle" color={color}>
-          {name}
-        </Text>
-        {isNext && (
-          <Text variant="metadata" color={color}>
-            {timeLeftText}
+      <View style={styles.content}>
+        <View style={[styles.line, isLargeText && styles.largeTextLine]}>
+          <View style={styles.labels}>
+            <Text variant="rowTitle" color={color}>
+              {name}
+            </Text>
+            {!isLargeText && timeLeft}
+          </View>
+          <Text variant="button" color={color}>
+            {timeText}
           </Text>
-        )}
+        </View>
+        {isLargeText && timeLeft}
       </View>
-      <Text variant="button" color={color}>
-        {timeText}
-      </Text>
       <Icon name={hasReminder ? 'bell' : 'bell-off'} color={hasReminder ? color : 'decoration'} />
     </Touchable>
   );
@@ -122,8 +130,16 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.control,
   },
   nextRow: { backgroundColor: colors.text },
+  content: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  largeTextLine: { flexWrap: 'wrap' },
   labels: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
