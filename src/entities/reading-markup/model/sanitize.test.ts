@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { decodePercentEscapes } from './encodings';
+import { SLICE_LENGTH } from './parseInSlices';
 import { sanitizeCss } from './sanitizeCss';
 import { sanitizeHtml } from './sanitizeHtml';
 
@@ -54,6 +55,15 @@ describe('sanitizeHtml', () => {
       await sanitize('<p>a</p><svg><path d="M0 0"/></svg>b'),
     );
     expect(atob(base64)).toBe('<svg xmlns="http://www.w3.org/2000/svg"><path d="M0 0"/></svg>');
+  });
+
+  it('keeps a style sheet that spans two slices whole', async () => {
+    const css = `p {${' '.repeat(SLICE_LENGTH)}float: left }`;
+    expect((await sanitizeHtml(`<style>${css}</style>`, {})).styleSources).toEqual([{ css }]);
+  });
+
+  it('decodes an entity that spans two slices', async () => {
+    expect((await sanitize(`${' '.repeat(SLICE_LENGTH - 3)}&eacute;`)).trim()).toBe('é');
   });
 
   it('writes only allowed tags for any malformed markup', async () => {

@@ -8,6 +8,7 @@ import {
   DISCARDED_TAGS,
   VOID_TAGS,
 } from './allowlists';
+import { parseInSlices } from './parseInSlices';
 import { sanitizeDeclarations } from './sanitizeCss';
 
 const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
@@ -19,6 +20,7 @@ interface SanitizeOptions {
   loadImage: (attributes: Attributes) => Promise<string | null>;
   /** Returns the address that the reader receives when the link is tapped. */
   getLinkTarget: (attributes: Attributes) => string | undefined;
+  signal?: AbortSignal;
 }
 
 interface SanitizedHtml {
@@ -67,6 +69,7 @@ class MarkupBuilder {
   readonly styleSources: SanitizedHtml['styleSources'] = [];
   private readonly openElements: OpenElement[] = [];
   private svgImageSource: string | undefined;
+  private styleText = '';
 
   constructor(
     private readonly source: string,
@@ -92,12 +95,16 @@ class MarkupBuilder {
   }
 
   addText(text: string): void {
-    if (this.openElements.at(-1)?.name === 'style') this.styleSources.push({ css: text });
+    if (this.openElements.at(-1)?.name === 'style') this.styleText += text;
     if (!this.isDiscarding()) this.parts.push(escape(text));
   }
 
   closeElement(endIndex: number): void {
     const element = this.openElements.pop();
+    if (element?.name === 'style') {
+      this.styleSources.push({ css: this.styleText });
+      this.styleText = '';
+    }
     if (!element || this.isDiscarding()) return;
     if (element.name === 'svg') this.addSvgImage(element, endIndex);
     const tag = getOutputTag(element.name);
@@ -144,7 +151,7 @@ export async function sanitizeHtml(
     },
     { recognizeSelfClosing: true, recognizeCDATA: true },
   );
-  parser.end(source);
+  await parseInSlices(parser, source, options.signal);
 
   const htmlParts: string[] = [];
   for (const part of builder.parts) {

@@ -2,21 +2,20 @@ import { Readability } from '@mozilla/readability';
 import escape from 'lodash-es/escape';
 import type { ContentsEntry } from '../../../entities/reading-item';
 import { collapseWhitespace, sanitizeHtml } from '../../../entities/reading-markup';
+import { yieldToEventLoop } from '../../../shared/lib';
 import { ArticleError } from './articleErrors';
 import { estimateReadingMinutes } from './estimateReadingMinutes';
 import { chooseExcerpt, indexHeadings } from './articleStructure';
 import {
   findPageUrl,
   IMAGE_ATTRIBUTE,
-  LINK_ATTRIBUTE,
   markImages,
-  markLinks,
-  parsePageDocument,
   removeHeadingControls,
   revealFormulas,
   takeHeadline,
 } from './pageDocument';
-import { getSiteName } from './pageUrls';
+import { getSiteName, resolveLink } from './pageUrls';
+import { LINK_ATTRIBUTE, parsePageDocument } from './parsePageDocument';
 import type { SavedPage } from './readSavedPage';
 
 // A page can show one saved image any number of times, and each use is inlined.
@@ -33,10 +32,18 @@ interface Article {
   contents: ContentsEntry[];
 }
 
-async function sanitizeArticle(source: string, { imageLoaders }: SavedPage): Promise<string> {
+async function sanitizeArticle(
+  source: string,
+  { url, imageLoaders }: SavedPage,
+  signal?: AbortSignal,
+): Promise<string> {
   let imageTextLength = 0;
   const { html } = await sanitizeHtml(source, {
-    getLinkTarget: attributes => attributes[LINK_ATTRIBUTE],
+    signal,
+    getLinkTarget(attributes) {
+      const href = attributes[LINK_ATTRIBUTE]?.trim();
+      return (href && resolveLink(href, url)) ?? undefined;
+    },
     async loadImage(attributes) {
       if (imageTextLength > MAX_IMAGE_TEXT_LENGTH) return null;
       const address = attributes[IMAGE_ATTRIBUTE];
@@ -49,18 +56,24 @@ async function sanitizeArticle(source: string, { imageLoaders }: SavedPage): Pro
 }
 
 /** Reduces `page` to its main text and the images that the file holds. */
-export async function extractArticle(page: SavedPage, fallbackTitle: string): Promise<Article> {
-  const document = parsePageDocument(page.html);
+export async function extractArticle(
+  page: SavedPage,
+  fallbackTitle: string,
+  signal?: AbortSignal,
+): Promise<Article> {
+  const document = await parsePageDocument(page.html, signal);
+  await yieldToEventLoop(signal);
   removeHeadingControls(document);
   const pageUrl = page.url || findPageUrl(document);
   const titleElement = document.querySelector('head > title') ?? document.querySelector('h1');
   const title = collapseWhitespace(titleElement?.textContent ?? '') || fallbackTitle;
   const headline = takeHeadline(document, title) ?? title;
-  markLinks(document, pageUrl);
   markImages(document, pageUrl, page.imageLoaders);
   revealFormulas(document);
 
+  await yieldToEventLoop(signal);
   const result = new Readability(document).parse();
+  await yieldToEventLoop(signal);
   const text = collapseWhitespace(result?.textContent ?? '');
   if (!result || text === '') throw new ArticleError('noText', `page "${title}" has no text`);
 
@@ -71,7 +84,8 @@ export async function extractArticle(page: SavedPage, fallbackTitle: string): Pr
       <p class="holdall-caption">${escape([siteName, author].filter(Boolean).join(' · '))}</p>
       <h1>${escape(headline)}</h1>
     </header>${result.content}</article>`;
-  const html = await sanitizeArticle(source, page);
+  const html = await sanitizeArticle(source, { ...page, url: pageUrl }, signal);
+  await yieldToEventLoop(signal);
   return {
     title,
     author,

@@ -1,28 +1,12 @@
-import { parseHTML } from 'linkedom';
 import { collapseWhitespace } from '../../../entities/reading-markup';
-import { resolveLink, resolveUrl } from './pageUrls';
+import { resolveUrl } from './pageUrls';
+import type { PageDocument } from './parsePageDocument';
 import type { SavedPage } from './readSavedPage';
 
-// Readability rewrites href and src through React Native's non-standard URL class, so the
-// resolved addresses travel in attributes that it leaves alone.
-export const LINK_ATTRIBUTE = 'data-holdall-link';
-export const IMAGE_ATTRIBUTE = 'data-holdall-image';
+/** Holds an image's key in `imageLoaders`, since Readability rewrites src. */
+export const IMAGE_ATTRIBUTE = 'data-image';
 
 const PERMALINK_MARKS = ['#', '¶', '§'];
-const STRUCTURE_TAG = /<(?:!doctype|\/?(?:html|head|body))(?:\s[^<>]*)?>/gi;
-
-export type PageDocument = ReturnType<typeof parseHTML>['document'];
-
-/** HTML lets a page omit its html, head and body tags, but linkedom does not supply them. */
-export function parsePageDocument(html: string): PageDocument {
-  const htmlTag = /<html\s[^<>]*>/i.exec(html)?.[0] ?? '<html>';
-  const bodyTag = /<body\s[^<>]*>/i.exec(html)?.[0] ?? '<body>';
-  const content = html.replace(STRUCTURE_TAG, '');
-  const { document } = parseHTML(`${htmlTag}<head></head>${bodyTag}${content}</body></html>`);
-  const title = document.querySelector('body > title');
-  if (title) document.head.append(title);
-  return document;
-}
 
 export function findPageUrl(document: PageDocument): string {
   return (
@@ -43,13 +27,6 @@ export function takeHeadline(document: PageDocument, title: string): string | nu
     }
   }
   return null;
-}
-
-export function markLinks(document: PageDocument, pageUrl: string): void {
-  for (const link of document.querySelectorAll('a')) {
-    const href = link.getAttribute('href')?.trim();
-    link.setAttribute(LINK_ATTRIBUTE, (href && resolveLink(href, pageUrl)) || '');
-  }
 }
 
 /** Marks the images that the file holds, and removes those that would need the network. */
@@ -81,7 +58,8 @@ export function revealFormulas(document: PageDocument): void {
 /** Removes the "[edit]" and permalink marks that sites add to headings. */
 export function removeHeadingControls(document: PageDocument): void {
   for (const control of document.querySelectorAll('.mw-editsection')) control.remove();
-  for (const link of document.querySelectorAll('h1 a, h2 a, h3 a, h4 a')) {
-    if (PERMALINK_MARKS.includes(link.textContent?.trim() ?? '')) link.remove();
+  for (const link of document.getElementsByTagName('a')) {
+    const isMark = PERMALINK_MARKS.includes(link.textContent?.trim() ?? '');
+    if (isMark && link.closest('h1, h2, h3, h4')) link.remove();
   }
 }

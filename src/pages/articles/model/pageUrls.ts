@@ -21,7 +21,7 @@ export function resolveLink(href: string, pageUrl: string): string | null {
   if (address === '' || address === pageUrl.split('#')[0]) {
     return fragment === '' ? null : `#${decodePercentEscapes(fragment)}`;
   }
-  return hasUrlScheme(url) ? url : null;
+  return hasUrlScheme(url) && !url.startsWith('javascript:') ? url : null;
 }
 
 export function getSiteName(pageUrl: string): string | null {

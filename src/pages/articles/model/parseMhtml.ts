@@ -1,4 +1,5 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { fromByteArray } from 'base64-js';
 import quotedPrintable from 'quoted-printable';
 import { decodeBase64 } from '../../../entities/reading-markup';
 
@@ -13,6 +14,8 @@ export interface MimePart {
   /** The `cid:` address of the part. */
   contentIdUrl: string;
   decodeBody: () => Uint8Array;
+  /** The result can contain line breaks, which a data URI ignores. */
+  getBase64Body: () => string;
 }
 
 /** Returns one character for each byte, with LF in place of CR if CR ends the archive's lines. */
@@ -50,13 +53,17 @@ function decodeBody(body: string, transferEncoding: string): Uint8Array {
 
 function parsePart(text: string): MimePart {
   const { headers, body } = splitEntity(text.endsWith('\r') ? text.slice(0, -1) : text);
+  const transferEncoding = getHeader(headers, 'Content-Transfer-Encoding').toLowerCase();
   return {
     mediaType: getHeader(headers, 'Content-Type').split(';')[0].trim().toLowerCase(),
     charset: getContentTypeParameter(headers, 'charset'),
     location: getHeader(headers, 'Content-Location'),
     contentIdUrl: `cid:${getHeader(headers, 'Content-ID').replace(/[<>]/g, '')}`,
-    decodeBody: () =>
-      decodeBody(body, getHeader(headers, 'Content-Transfer-Encoding').toLowerCase()),
+    decodeBody: () => decodeBody(body, transferEncoding),
+    getBase64Body: () =>
+      transferEncoding === 'base64'
+        ? body.trim()
+        : fromByteArray(decodeBody(body, transferEncoding)),
   };
 }
 

@@ -1,5 +1,4 @@
 import { decodeMarkup, findDeclaredCharset } from '../../../entities/reading-markup';
-import { buildDataUri } from '../../../shared/lib';
 import { FileTooLargeError } from '../../../shared/storage';
 import { ArticleError } from './articleErrors';
 import { MAX_TAG_COUNT } from './articleLimits';
@@ -22,7 +21,7 @@ export interface SavedPage {
 function createImageLoaders(parts: MimePart[]): SavedPage['imageLoaders'] {
   const imageLoaders: SavedPage['imageLoaders'] = new Map();
   for (const part of parts.filter(({ mediaType }) => mediaType.startsWith('image/'))) {
-    const loadImage = (): string => buildDataUri(part.mediaType, part.decodeBody());
+    const loadImage = (): string => `data:${part.mediaType};base64,${part.getBase64Body()}`;
     imageLoaders.set(part.location, loadImage).set(part.contentIdUrl, loadImage);
   }
   return imageLoaders;

@@ -1,5 +1,5 @@
 import { insertOutline, insertReadingItem, type ReadingFile } from '../../../entities/reading-item';
-import { encodeUtf8, splitExtension, throwIfCancelled } from '../../../shared/lib';
+import { encodeUtf8, splitExtension, yieldToEventLoop } from '../../../shared/lib';
 import type { Services } from '../../../shared/services';
 import { runWithMediaRollback, type DataStore } from '../../../shared/storage';
 import { extractArticle } from './extractArticle';
@@ -13,8 +13,9 @@ export async function storeArticle(
   signal: AbortSignal,
 ): Promise<string> {
   const page = readSavedPage(name, await fileSystem.readFile(absolutePath));
-  const { html, contents, ...details } = await extractArticle(page, splitExtension(name).stem);
-  throwIfCancelled(signal);
+  await yieldToEventLoop(signal);
+  const { stem } = splitExtension(name);
+  const { html, contents, ...details } = await extractArticle(page, stem, signal);
 
   return runWithMediaRollback(store.media, async media => {
     const bytes = encodeUtf8(html);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { spacing } from '../../../shared/theme';
-import { ClampedText, Touchable } from '../../../shared/ui';
+import { ActionRow, ClampedText } from '../../../shared/ui';
 import { useReadingStatus, type ReadingCellProps } from '../../../widgets/reading-list';
 import { articlesLocales } from '../locales';
 
@@ -16,13 +16,13 @@ export function ArticleRow({ item, menuButton, onOpen, onOpenMenu }: ReadingCell
   ].filter(Boolean);
 
   return (
-    <View style={styles.root}>
-      <Touchable
-        label={[item.title, ...details].join(', ')}
-        onPress={onOpen}
-        onLongPress={onOpenMenu}
-        style={styles.content}
-      >
+    <ActionRow
+      label={[item.title, ...details].join(', ')}
+      onPress={onOpen}
+      onLongPress={onOpenMenu}
+      action={menuButton}
+    >
+      <View style={styles.labels}>
         <ClampedText variant="button" numberOfLines={3}>
           {item.title}
         </ClampedText>
@@ -32,13 +32,11 @@ export function ArticleRow({ item, menuButton, onOpen, onOpenMenu }: ReadingCell
         <ClampedText variant="caption" numberOfLines={2}>
           {details.join(' · ')}
         </ClampedText>
-      </Touchable>
-      {menuButton}
-    </View>
+      </View>
+    </ActionRow>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.md },
-  content: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
+  labels: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
 });
