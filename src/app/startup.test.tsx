@@ -1,6 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
 import { buildSync } from 'esbuild';
 import { relative, sep } from 'node:path';
 import { findHeading, pressButton, renderApp } from '../../dev/testing/renderApp';
+import { createTestDevice } from '../../dev/testing/testDevice';
 import { dependencies } from '../../package.json';
 import { TOOLS } from './tools';
 
@@ -11,6 +13,16 @@ const LARGE_PACKAGES = [
   'linkedom',
 ];
 const TOOL_DIRECTORIES = [...TOOLS.map(tool => `src/pages/${tool.id}/`), 'src/widgets/'];
+// Their size does not depend on how long the app has been used.
+const BOUNDED_TABLES = [
+  'alarms',
+  'obsolete_media',
+  'scheduled_alarms',
+  'settings',
+  'timers',
+  'uncommitted_media',
+  'vault',
+];
 
 function isToolScreen(path: string) {
   return path.endsWith('Screen.tsx') && TOOL_DIRECTORIES.some(prefix => path.startsWith(prefix));
@@ -41,6 +53,25 @@ function listStaticImports(entryPath: string) {
   return [...paths];
 }
 
+/** Returns a set that receives each table that a query on `device` reads in full. */
+function trackScannedTables(device) {
+  const tableNames = new Set();
+  const { openFile } = device.sqlite;
+  device.sqlite.openFile = async path => {
+    const connection = await openFile(path);
+    async function execute(sql, parameters) {
+      const plan = sql.startsWith('SELECT')
+        ? await connection.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters)
+        : [];
+      for (const { detail } of plan)
+        if (detail.startsWith('SCAN')) tableNames.add(detail.split(' ')[1]);
+      return connection.execute(sql, parameters);
+    }
+    return { ...connection, execute };
+  };
+  return tableNames;
+}
+
 // Jest evaluates every static import. Metro defers most of them further, until their first use.
 describe('reaching Home', () => {
   let modulesAtHome: string[];
@@ -65,6 +96,15 @@ describe('reaching Home', () => {
     expect(Object.keys(dependencies)).toEqual(expect.arrayContaining(LARGE_PACKAGES));
     expect(modulesAtHome.filter(isInLargePackage)).toEqual([]);
   });
+});
+
+it('scans no growing table at launch', async () => {
+  const device = createTestDevice();
+  const scannedTables = trackScannedTables(device);
+  await renderApp(device);
+  // Reconciling the reminders is the last work of a launch, and ends with this table.
+  await waitFor(() => expect(scannedTables).toContain('scheduled_alarms'));
+  expect(BOUNDED_TABLES).toEqual(expect.arrayContaining([...scannedTables]));
 });
 
 it('imports the large packages only lazily from the release entry point', () => {
