@@ -3,11 +3,14 @@ const { auditAccessibility } = require('./auditAccessibility');
 
 // Audits the screen that each test ends on. Hooks run in the order of their definition, so this
 // one must precede the import of Testing Library, whose own hook unmounts the screen.
-afterEach(() => {
+afterEach(async () => {
   // Each render replaces this export.
   const { screen } = testingLibrary;
   if (screen.isDetached) return;
   const violations = auditAccessibility(screen.toJSON());
+  // Testing Library's hook waits for a macrotask before it unmounts. A timer that fired then would
+  // update the screen outside `act`.
+  await testingLibrary.cleanupAsync();
   if (violations.length > 0) throw new Error(`Accessibility violations:\n${violations.join('\n')}`);
 });
 
