@@ -28,7 +28,7 @@ export function listClippedText() {
     const element = node.parentElement;
     if (!element?.checkVisibility({ opacityProperty: true })) continue;
     if (isTruncated(element)) lines.add(`truncated: ${element.textContent}`);
-    for (const word of listWrappedWords(node)) lines.add(`wrapped inside a word: ${word}`);
+    else for (const word of listWrappedWords(node)) lines.add(`wrapped inside a word: ${word}`);
   }
   return [...lines];
 }
