@@ -6,5 +6,4 @@ export { PinGate, VaultGate } from './ui/PinGate';
 export { PinOffer } from './ui/PinOffer';
 export { PinPromptScreen } from './ui/PinPromptScreen';
 export { useRequestVault } from './ui/useRequestVault';
-export { useStoreSession } from './ui/useStoreSession';
-export { useIsPinLocked, useVaultSession, VaultSessionProvider } from './ui/VaultSessionProvider';
+export { useIsPinLocked, useVaultSession, VaultSessionProvider } from '../../entities/vault';

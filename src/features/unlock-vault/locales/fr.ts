@@ -3,7 +3,7 @@ import type en from './en';
 
 export default {
   enterPin: 'Saisissez votre PIN',
-  choosePin: 'Choisissez un nouveau PIN à 6 chiffres',
+  choosePin: 'Choisissez un PIN à 6 chiffres',
   repeatPin: 'Confirmez le PIN',
   pinWarning:
     'Il verrouille Coffre, Fichiers et Images. Un PIN oublié ne peut pas être réinitialisé.',

@@ -3,7 +3,7 @@ import type en from './en';
 
 export default {
   enterPin: 'Digite seu PIN',
-  choosePin: 'Escolha um novo PIN de 6 dígitos',
+  choosePin: 'Escolha um PIN de 6 dígitos',
   repeatPin: 'Repita o PIN',
   pinWarning: 'Ele bloqueia Cofre, Arquivos e Imagens. Um PIN esquecido não pode ser redefinido.',
   pinMismatch: 'Os PINs são diferentes. Comece de novo.',
@@ -21,7 +21,7 @@ export default {
   usePin: 'Usar PIN',
   biometricPrompt: 'Desbloquear Cofre, Arquivos e Imagens',
   'biometric.face': 'Desbloquear com o rosto',
-  'biometric.fingerprint': 'Desbloquear com digital',
+  'biometric.fingerprint': 'Desbloquear com a digital',
   'biometric.iris': 'Desbloquear com a íris',
   biometricDetail: 'Seu PIN continua funcionando.',
   biometricFailed: 'O celular não reconheceu você. Digite seu PIN.',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useVaultSession } from '../../../entities/vault';
 import { useTranslate } from '../../../shared/i18n';
 import { SwitchRow } from '../../../shared/ui';
 import { unlockVaultLocales } from '../locales';
 import { useBiometricSetting } from './useBiometricSetting';
-import { useVaultSession } from './VaultSessionProvider';
 
 /** Renders nothing on a phone without biometrics. */
 export function BiometricSwitchRow(): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useVaultSession } from '../../../entities/vault';
 import { useTranslate } from '../../../shared/i18n';
 import { IconButton } from '../../../shared/ui';
 import { unlockVaultLocales } from '../locales';
-import { useVaultSession } from './VaultSessionProvider';
 
 /** Renders nothing until a PIN exists. */
 export function LockButton(): ReactNode {

@@ -4,12 +4,20 @@ import { useWindowDimensions, View } from 'react-native';
 import { PIN_LENGTH } from '../../../entities/vault';
 import { useTranslate } from '../../../shared/i18n';
 import { createStyleHook, sizes, spacing } from '../../../shared/theme';
-import { Icon, Keypad, Screen, Text, type IconName, type KeypadKey } from '../../../shared/ui';
+import {
+  Icon,
+  Keypad,
+  Screen,
+  Text,
+  useIsLargeText,
+  type IconName,
+  type KeypadKey,
+} from '../../../shared/ui';
 import { unlockVaultLocales } from '../locales';
 
 const DIGIT_ROWS = ['123', '456', '789'];
-// Below this window height, in text-scaled points, the keypad needs the icon's space.
-const MIN_HEIGHT_FOR_ICON = 720;
+// Below this window height, in text-scaled points, the icon and the keys are smaller.
+const MIN_REGULAR_HEIGHT = 720;
 
 export interface PinScreenProps {
   title: string;
@@ -53,13 +61,15 @@ export function PinEntryScreen({
   isDisabled = false,
   extraKey,
   onSubmit,
+  footer,
   ...screenProps
 }: PinEntryScreenProps): ReactNode {
   const t = useTranslate(unlockVaultLocales);
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [digits, setDigits] = useState('');
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_ICON;
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const hasError = errorMessage !== undefined && digits === '' && !isBusy;
   const statusMessage = isBusy ? t('working') : hint;
 
@@ -83,10 +93,24 @@ export function PinEntryScreen({
     onLongPress: () => setDigits(''),
   };
 
+  // In the footer, the keys stay in place while a long message scrolls above them.
+  const controls = (
+    <>
+      <Keypad
+        rows={[
+          ...DIGIT_ROWS.map(row => [...row].map(buildDigitKey)),
+          [extraKey ?? null, buildDigitKey('0'), deleteKey],
+        ]}
+        style={[styles.keypad, isCompact && styles.compactKeypad]}
+      />
+      {footer}
+    </>
+  );
+
   return (
-    <Screen {...screenProps} toastPosition="top">
+    <Screen {...screenProps} footer={controls} toastPosition="top">
       <View style={[styles.summary, isCompact && styles.compactSummary]}>
-        {!isCompact && <Icon name={icon} size={96} />}
+        {!isLargeText && <Icon name={icon} size={isCompact ? 48 : 96} />}
         <Text align="center" aria-live="polite">
           {prompt}
         </Text>
@@ -102,13 +126,6 @@ export function PinEntryScreen({
           </Text>
         </View>
       </View>
-      <Keypad
-        rows={[
-          ...DIGIT_ROWS.map(row => [...row].map(buildDigitKey)),
-          [extraKey ?? null, buildDigitKey('0'), deleteKey],
-        ]}
-        style={[styles.keypad, isCompact && styles.compactKeypad]}
-      />
     </Screen>
   );
 }
@@ -121,7 +138,7 @@ const useStyles = createStyleHook(colors => ({
     gap: spacing.gutter,
     paddingTop: spacing.xxl,
   },
-  compactSummary: { gap: spacing.lg, paddingTop: 0 },
+  compactSummary: { gap: spacing.md, paddingTop: 0 },
   indicator: { flexDirection: 'row', gap: spacing.md },
   digit: { width: 18, height: 18, borderWidth: sizes.border, borderColor: colors.text },
   enteredDigit: { backgroundColor: colors.text },

@@ -1,10 +1,10 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useIsPinLocked, useVaultSession } from '../../../entities/vault';
 import { DataStoreContext } from '../../../shared/storage';
 import { BackgroundCover } from './BackgroundCover';
 import type { PinScreenProps } from './PinEntryScreen';
 import { PinSetupScreen } from './PinSetupScreen';
 import { UnlockScreen } from './UnlockScreen';
-import { useIsPinLocked, useVaultSession } from './VaultSessionProvider';
 
 type GateProps = PropsWithChildren<PinScreenProps>;
 

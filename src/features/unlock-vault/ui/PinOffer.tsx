@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { useVaultSession } from '../../../entities/vault';
 import { useTranslate } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { defineSetting, useSetting } from '../../../shared/storage';
 import { Notice } from '../../../shared/ui';
 import { unlockVaultLocales } from '../locales';
-import { useVaultSession } from './VaultSessionProvider';
 
 const declinedToolsSetting = defineSetting('vault.pinDeclinedToolIds', z.array(z.string()), []);
 

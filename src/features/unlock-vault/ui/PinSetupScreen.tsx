@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { createVault } from '../../../entities/vault';
+import { createVault, useVaultSession } from '../../../entities/vault';
 import { useTranslate } from '../../../shared/i18n';
 import { useServices } from '../../../shared/services';
 import { useAppStorage } from '../../../shared/storage';
@@ -8,7 +8,6 @@ import { unlockVaultLocales } from '../locales';
 import { NewPinScreen } from './NewPinScreen';
 import type { PinScreenProps } from './PinEntryScreen';
 import { useBiometricSetting } from './useBiometricSetting';
-import { useVaultSession } from './VaultSessionProvider';
 
 /** Creates the PIN, offers biometrics, and unlocks. */
 export function PinSetupScreen(screenProps: PinScreenProps): ReactNode {

@@ -1,10 +1,10 @@
 import { StackActions, useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { useVaultSession } from '../../../entities/vault';
 import { useAppNavigation } from '../../../shared/navigation';
 import { PinEntryScreen, type PinScreenProps } from './PinEntryScreen';
 import { useBiometricUnlock } from './useBiometricUnlock';
 import { usePinCheck } from './usePinCheck';
-import { useVaultSession } from './VaultSessionProvider';
 
 const lockedRouteKeys = new Set<string>();
 

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useVaultSession } from '../../../entities/vault';
 import { useTranslate } from '../../../shared/i18n';
 import { useServices, type BiometricKind } from '../../../shared/services';
 import type { IconName, KeypadKey } from '../../../shared/ui';
 import { unlockVaultLocales } from '../locales';
 import { useBiometricSetting } from './useBiometricSetting';
-import { useVaultSession } from './VaultSessionProvider';
 
 const ICON_BY_BIOMETRIC_KIND: Record<BiometricKind, IconName> = {
   face: 'interface-essential-face-id',

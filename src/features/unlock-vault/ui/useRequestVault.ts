@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useVaultSession } from '../../../entities/vault';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { EncryptedStore } from '../../../shared/storage';
-import { useVaultSession } from './VaultSessionProvider';
 
 type VaultAction = (vault: EncryptedStore) => void;
 

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
-import { BackgroundCover, useStoreSession } from '../../../features/unlock-vault';
+import { useStoreSession } from '../../../entities/vault';
+import { BackgroundCover } from '../../../features/unlock-vault';
 import { useServices } from '../../../shared/services';
 import { DataStoreContext, useAppStorage } from '../../../shared/storage';
 import { openLayer, type LayerStore } from '../model/layerStore';

@@ -17,5 +17,5 @@ export default {
   pinChanged: 'PIN geändert',
   lockNow: 'Jetzt sperren',
   recoveryWarning:
-    'Eine vergessene PIN lässt sich nicht zurücksetzen. Für ein wiederhergestelltes Backup gilt die PIN von damals.',
+    'Eine vergessene PIN lässt sich nicht zurücksetzen. Für ein Backup gilt die PIN, mit der du es erstellt hast.',
 } satisfies Translation<typeof en>;

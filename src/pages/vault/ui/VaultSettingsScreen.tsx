@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { BiometricSwitchRow, PinGate, useVaultSession } from '../../../features/unlock-vault';
+import { useVaultSession } from '../../../entities/vault';
+import { BiometricSwitchRow, PinGate } from '../../../features/unlock-vault';
 import { useTranslate } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Button, ListRow, Notice, Screen, Section, SummaryPanel } from '../../../shared/ui';

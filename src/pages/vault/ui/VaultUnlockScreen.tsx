@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { useVaultSession, VaultGate } from '../../../features/unlock-vault';
+import { useVaultSession } from '../../../entities/vault';
+import { VaultGate } from '../../../features/unlock-vault';
 import { useTranslate } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Screen } from '../../../shared/ui';

@@ -1,9 +1,10 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { hasVaultPin, openVault } from '../../../entities/vault';
 import { createRequiredContext } from '../../../shared/lib';
 import { useServices } from '../../../shared/services';
 import { useAppStorage, type EncryptedStore } from '../../../shared/storage';
+import { openVault } from '../model/openVault';
+import { hasVaultPin } from '../model/vaultRepository';
 import { useStoreSession } from './useStoreSession';
 
 export interface VaultSession {
