@@ -6,6 +6,7 @@ import {
   pressButton,
   pressControl,
   startDrag,
+  suspendFileWrites,
   test,
 } from '../support/app';
 import { getSamplePhotoPath } from '../support/scanner';
@@ -15,7 +16,9 @@ test('first import', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Images');
   await takeScreenshot(page, 'images-empty');
-  await pickFiles(page, 'Add', ['receipt', 'id-front'].map(getSamplePhotoPath));
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Add')]);
+  await takeScreenshot(page, 'images-reading');
+  await chooser.setFiles(['receipt', 'id-front'].map(getSamplePhotoPath));
   await expect(page.getByText('Got it')).toBeVisible();
   await takeScreenshot(page, 'images-imported');
 });
@@ -38,7 +41,7 @@ test('images', async ({ page }) => {
   await pressButton(page, 'Not now');
   await takeScreenshot(page, 'images-grid');
   await pressButton(page, /^IMG_2051/);
-  await startDrag(page.getByRole('slider'), { x: 0, y: 300 });
+  await startDrag(page.getByRole('slider'), { x: -100, y: 300 });
   await page.mouse.up();
   await expect(getHeading(page, 'IMG_2050.jpg')).toBeVisible();
   await takeScreenshot(page, 'images-viewer');
@@ -47,4 +50,8 @@ test('images', async ({ page }) => {
   await pressControl(page, 'checkbox', /^IMG_2050/);
   await pressControl(page, 'checkbox', /^IMG_2048/);
   await takeScreenshot(page, 'images-selection');
+  await suspendFileWrites(page);
+  await pressButton(page, 'Share');
+  await expect(getHeading(page, 'Preparing')).toBeVisible();
+  await takeScreenshot(page, 'images-preparing');
 });

@@ -2,7 +2,6 @@ export { copyDocument, copyScan, UnsavedScanError, type InsertRows } from './mod
 export { getDisplayName, getDocumentFormat, type StoredDocument } from './model/document';
 export {
   DOCUMENTS_RESOURCE,
-  useAllDocuments,
   useCollectionTotals,
   useDeleteDocuments,
   useDocument,

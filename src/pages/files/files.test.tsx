@@ -60,6 +60,16 @@ it('exports the bytes that were imported', async () => {
   expect(device.filePicker.exportedFiles).toEqual(device.filePicker.nextFiles);
 });
 
+it('keeps no copy of an exported file', async () => {
+  await importFiles('bill.pdf');
+  await pressButton('Actions for bill.pdf');
+  await pressButton('Export');
+  await screen.findByText('Exported');
+  expect([...device.fileSystem.entries.keys()].filter(path => path.endsWith('/bill.pdf'))).toEqual(
+    [],
+  );
+});
+
 it('shares two files of one name under distinct names', async () => {
   await importFiles('other.txt', 'bill.pdf', 'bill.pdf');
   await pressButton('Actions for other.txt');

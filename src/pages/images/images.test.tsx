@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
+import { addVaultImages } from '../../../dev/samples/vaultImages';
 import { findHeading, openTool, pressButton, pressControl } from '../../../dev/testing/renderApp';
 import { loadHeicPhoto, loadTestPhoto } from '../../../dev/testing/testPhotos';
-import { listMediaPaths } from '../../../dev/testing/testStore';
+import { listMediaPaths, openTestStore } from '../../../dev/testing/testStore';
 import { imagesTool } from '.';
 
 let device;
@@ -23,6 +24,13 @@ async function importPhotos(nextPhotos = photos) {
   await screen.findByText('Saved to Images');
 }
 
+async function showNextPhoto(currentLabel) {
+  const pager = await screen.findByLabelText(currentLabel);
+  await act(async () =>
+    fireEvent(pager, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
+  );
+}
+
 it('says that the originals are still in the gallery', async () => {
   device.photoPicker.nextPhotos = photos;
   await pressButton('Add');
@@ -40,14 +48,22 @@ it('refuses a damaged photo', async () => {
 it('shows the next photo after a deletion in the viewer', async () => {
   await importPhotos();
   await pressButton('Saved to Images, Open');
-  const pager = await screen.findByRole('adjustable', { name: 'receipt.jpg, 1 of 3' });
-  await act(async () =>
-    fireEvent(pager, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
-  );
+  await showNextPhoto('receipt.jpg, 1 of 3');
   await pressButton('Delete');
   await screen.findByText('Delete “invoice.jpg”?');
   await pressButton('Delete');
   expect(await screen.findByRole('adjustable', { name: 'letter.jpg, 2 of 2' })).toBeVisible();
+});
+
+it('continues past the first 60 photos in the viewer', async () => {
+  await addVaultImages(await openTestStore(device), 70, Uint8Array.of(1));
+  await openTool(imagesTool, device);
+  await pressButton(/^Photo 69/);
+  const pager = await screen.findByLabelText('Photo 69.jpg, 1 of 70');
+  await act(async () => fireEvent(pager, 'pageChange', 59));
+  await screen.findByLabelText('Photo 9.jpg');
+  await showNextPhoto('Photo 10.jpg, 60 of 70');
+  expect(await screen.findByLabelText('Photo 9.jpg, 61 of 70')).toBeVisible();
 });
 
 it('shows a HEIC photo through its preview', async () => {

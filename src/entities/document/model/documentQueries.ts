@@ -1,5 +1,4 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { ALL_ROWS } from '../../../shared/database';
 import {
   usePagedStoreQuery,
   useStoreMutation,
@@ -24,12 +23,6 @@ export const DOCUMENTS_RESOURCE = 'documents';
 export function useDocuments(filter: DocumentFilter): PagedQueryResult<StoredDocument> {
   return usePagedStoreQuery([DOCUMENTS_RESOURCE, filter], ({ database }, range) =>
     listDocuments(database, filter, range),
-  );
-}
-
-export function useAllDocuments(filter: DocumentFilter): UseQueryResult<StoredDocument[]> {
-  return useStoreQuery([DOCUMENTS_RESOURCE, 'all', filter], ({ database }) =>
-    listDocuments(database, filter, ALL_ROWS),
   );
 }
 

@@ -1,12 +1,11 @@
 import sharp from 'sharp';
-import { createOriginalPhoto, readNamedFiles } from '../../../../dev/standins/pickedFile';
+import { createOriginalPhoto } from '../../../../dev/standins/pickedFile';
 import { createTestDevice } from '../../../../dev/testing/testDevice';
 import { loadHeicPhoto, loadTestPhoto } from '../../../../dev/testing/testPhotos';
 import { listMediaPaths } from '../../../../dev/testing/testStore';
 import { deleteObsoleteMedia, getStorage } from '../../../shared/storage';
 import { deleteDocuments } from './documentRepository';
 import { importPhoto } from './importDocument';
-import { writeNamedCopies } from './writeNamedCopies';
 
 let device;
 let store;
@@ -28,13 +27,9 @@ async function createLargePhoto() {
   return { ...heicPhoto, name: 'large.jpg', bytes };
 }
 
-it('exports a photo with its original name and bytes', async () => {
-  const paths = await writeNamedCopies(device.fileSystem, store, [
-    await importTestPhoto(heicPhoto),
-  ]);
-  expect(await readNamedFiles(device.fileSystem, paths)).toEqual([
-    { name: heicPhoto.name, bytes: heicPhoto.bytes },
-  ]);
+it('stores the original bytes of a photo', async () => {
+  const { path } = await importTestPhoto(heicPhoto);
+  expect(await store.media.readFile(path)).toEqual(heicPhoto.bytes);
 });
 
 describe.each([

@@ -63,7 +63,7 @@ function countMediaFiles() {
 async function readContent({ database, media }) {
   const rows = await database.query(
     `SELECT name AS label, path FROM documents
-     UNION ALL SELECT 'thumbnail', thumbnail_path FROM documents WHERE thumbnail_path NOT NULL
+     UNION ALL SELECT 'thumbnail ' || name, thumbnail_path FROM documents WHERE thumbnail_path NOT NULL
      UNION ALL SELECT 'reduced copy', preview_path FROM documents WHERE preview_path NOT NULL
      UNION ALL SELECT 'photo ' || corners_json, photo_path FROM scan_pages
      UNION ALL SELECT 'preview', preview_path FROM scan_pages ORDER BY label`,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { StoredDocument } from '../../../entities/document';
 import { useBackHandler } from '../../../shared/ui';
 
@@ -22,14 +22,15 @@ export interface DocumentSelection {
   clearSelection: () => void;
 }
 
-export function useDocumentSelection(): DocumentSelection {
-  const [selection, setSelection] = useState<StoredDocument[] | null>(null);
+function buildSelection(
+  selection: StoredDocument[] | null,
+  setSelection: (documents: StoredDocument[] | null) => void,
+): DocumentSelection {
   const selectedDocuments = selection ?? [];
   const isSelecting = selection !== null;
   const isSelected = (document: StoredDocument): boolean =>
     selectedDocuments.some(({ id }) => id === document.id);
   const clearSelection = (): void => setSelection(null);
-  useBackHandler(isSelecting, clearSelection);
 
   function toggleDocument(document: StoredDocument): void {
     const otherDocuments = selectedDocuments.filter(({ id }) => id !== document.id);
@@ -56,4 +57,12 @@ export function useDocumentSelection(): DocumentSelection {
     selectDocuments: setSelection,
     clearSelection,
   };
+}
+
+/** The result changes only with the selection, so that memoised rows skip other renders. */
+export function useDocumentSelection(): DocumentSelection {
+  const [documents, setDocuments] = useState<StoredDocument[] | null>(null);
+  const selection = useMemo(() => buildSelection(documents, setDocuments), [documents]);
+  useBackHandler(selection.isSelecting, selection.clearSelection);
+  return selection;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import {
   DOCUMENT_ORDERS,
@@ -72,10 +72,14 @@ export function DocumentListScreen({
     onImported: ([document]) => showSavedToast(title, getViewerRoute(document)),
   });
 
+  const openDocument = useCallback(
+    (document: StoredDocument) => openRoute(getViewerRoute(document)),
+    [getViewerRoute, openRoute],
+  );
   const importFiles = (): void =>
     guardImport(() => startImport(() => services.filePicker.pickFiles({ allowsMultiple: true })));
-  const hasNoFiles =
-    searchText === '' && documents.data?.length === 0 && !documents.isPlaceholderData;
+  // Also true while loading, so that an empty list never shows controls and then removes them.
+  const hasNoFiles = searchText === '' && !documents.data?.length && !documents.isPlaceholderData;
   const isOrderedByDate = order === 'newest' || order === 'oldest';
   const listControls = {
     actions: (
@@ -114,8 +118,8 @@ export function DocumentListScreen({
           <DocumentRow
             document={document}
             selection={selection}
-            onOpen={() => openRoute(getViewerRoute(document))}
-            onOpenMenu={() => setMenuDocument(document)}
+            onOpen={openDocument}
+            onOpenMenu={setMenuDocument}
           />
         )}
         emptyState={

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getDisplayName, getDocumentFormat, type StoredDocument } from '../../../entities/document';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { createStyleHook, radii } from '../../../shared/theme';
 import { ActionRow, ClampedText, Icon, IconButton, MediaImage, Text } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
+import { joinDetails } from '../model/joinDetails';
 import type { DocumentSelection } from '../model/useDocumentSelection';
 
 const ICON_BY_FORMAT = { pdf: 'file-text', image: 'image', other: 'file' } as const;
@@ -12,11 +13,11 @@ const ICON_BY_FORMAT = { pdf: 'file-text', image: 'image', other: 'file' } as co
 interface DocumentRowProps {
   document: StoredDocument;
   selection: DocumentSelection;
-  onOpen: () => void;
-  onOpenMenu: () => void;
+  onOpen: (document: StoredDocument) => void;
+  onOpenMenu: (document: StoredDocument) => void;
 }
 
-export function DocumentRow({
+export const DocumentRow = memo(function DocumentRow({
   document,
   selection,
   onOpen,
@@ -36,7 +37,7 @@ export function DocumentRow({
 
   return (
     <ActionRow
-      {...selection.getItemProps(document, onOpen)}
+      {...selection.getItemProps(document, () => onOpen(document))}
       label={[name, ...details].join(', ')}
       action={
         !isSelecting && (
@@ -44,7 +45,7 @@ export function DocumentRow({
             icon="more-vertical"
             color="secondaryText"
             label={t('actionsFor', { name })}
-            onPress={onOpenMenu}
+            onPress={() => onOpenMenu(document)}
           />
         )
       }
@@ -61,7 +62,7 @@ export function DocumentRow({
           {name}
         </ClampedText>
         <Text variant="metadata" color="secondaryText">
-          {details.join(' · ')}
+          {joinDetails(details)}
         </Text>
       </View>
       {isSelecting && (
@@ -72,7 +73,7 @@ export function DocumentRow({
       )}
     </ActionRow>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   thumbnail: { width: 42, height: 58, borderRadius: radii.thumbnail },

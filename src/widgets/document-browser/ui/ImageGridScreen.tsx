@@ -1,12 +1,25 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { DOCUMENTS_RESOURCE, importPhoto, useDocuments } from '../../../entities/document';
+import {
+  DOCUMENTS_RESOURCE,
+  importPhoto,
+  useDocuments,
+  type StoredDocument,
+} from '../../../entities/document';
 import { useFileImport, useSavedToast } from '../../../features/import-files';
 import { useTranslate } from '../../../shared/i18n';
 import { useOpenRoute } from '../../../shared/navigation';
 import { useServices, type OriginalPhoto } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
-import { EmptyState, IconButton, PagedList, Screen, useConfirm } from '../../../shared/ui';
+import {
+  EmptyState,
+  IconButton,
+  MessageState,
+  Notice,
+  PagedList,
+  Screen,
+  useConfirm,
+} from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import { IMAGE_FILTER } from '../model/imageFilter';
 import { useDocumentSelection } from '../model/useDocumentSelection';
@@ -43,7 +56,7 @@ export function ImageGridScreen({
     onRenamed: selection.clearSelection,
   });
   const selectionProps = useSelectionScreenProps(selection, IMAGE_FILTER, getActions);
-  const { startImport, importDialog } = useFileImport({
+  const { startImport, isImporting, importDialog } = useFileImport({
     resourceNames: [DOCUMENTS_RESOURCE],
     importFile: (store, photo: OriginalPhoto) => importPhoto(services, store, photo),
     async onImported(documents) {
@@ -60,9 +73,15 @@ export function ImageGridScreen({
     },
   });
 
+  const openDocument = useCallback(
+    (document: StoredDocument) => openRoute(getViewerRoute(document)),
+    [getViewerRoute, openRoute],
+  );
   const importPhotos = (): void =>
     startImport(() => services.photoPicker.pickOriginalPhotos(PICKER_OPTIONS));
   const hasImages = Boolean(images.data?.length);
+  // The picker copies and reduces every photo before it returns any, and reports no progress.
+  const isPicking = isImporting && !importDialog;
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_TILE_WIDTH));
 
   return (
@@ -78,8 +97,10 @@ export function ImageGridScreen({
         </>
       }
       subheader={subheader}
+      footer={hasImages && isPicking && <Notice icon="image" message={t('readingPhotos')} />}
       floatingAction={
-        hasImages && (
+        hasImages &&
+        !isPicking && (
           <IconButton
             variant="floating"
             icon="plus"
@@ -96,14 +117,18 @@ export function ImageGridScreen({
         grid={{ columnCount, gap: spacing.xs }}
         ListHeaderComponent={ImageTotals}
         renderItem={document => (
-          <ImageTile
-            document={document}
-            selection={selection}
-            onOpen={() => openRoute(getViewerRoute(document))}
-          />
+          <ImageTile document={document} selection={selection} onOpen={openDocument} />
         )}
         emptyState={
-          <EmptyState icon="photography-photo-image" message={emptyMessage} onAdd={importPhotos} />
+          isPicking ? (
+            <MessageState icon="photography-photo-image" message={t('readingPhotos')} />
+          ) : (
+            <EmptyState
+              icon="photography-photo-image"
+              message={emptyMessage}
+              onAdd={importPhotos}
+            />
+          )
         }
       />
       {actionDialog}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getDisplayName, type StoredDocument } from '../../../entities/document';
 import { useFormatter } from '../../../shared/i18n';
@@ -9,16 +9,20 @@ import type { DocumentSelection } from '../model/useDocumentSelection';
 interface ImageTileProps {
   document: StoredDocument;
   selection: DocumentSelection;
-  onOpen: () => void;
+  onOpen: (document: StoredDocument) => void;
 }
 
-export function ImageTile({ document, selection, onOpen }: ImageTileProps): ReactNode {
+export const ImageTile = memo(function ImageTile({
+  document,
+  selection,
+  onOpen,
+}: ImageTileProps): ReactNode {
   const { formatTimestamp } = useFormatter();
   const styles = useStyles();
   const isSelected = selection.isSelected(document);
   return (
     <Touchable
-      {...selection.getItemProps(document, onOpen)}
+      {...selection.getItemProps(document, () => onOpen(document))}
       label={`${getDisplayName(document)}, ${formatTimestamp(document.createdAt)}`}
       style={[styles.root, isSelected && styles.selectedRoot]}
     >
@@ -30,7 +34,7 @@ export function ImageTile({ document, selection, onOpen }: ImageTileProps): Reac
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   root: { aspectRatio: 1, borderRadius: radii.thumbnail },

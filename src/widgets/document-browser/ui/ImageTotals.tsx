@@ -5,17 +5,16 @@ import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { spacing } from '../../../shared/theme';
 import { GroupHeader } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
-
-// A no-break space reserves the line, so that the grid does not move when the totals load.
-const PLACEHOLDER_TITLE = '\u00a0';
+import { NO_BREAK_SPACE } from '../model/joinDetails';
 
 export function ImageTotals(): ReactNode {
   const t = useTranslate(documentBrowserLocales);
   const { formatFileSize } = useFormatter();
   const { data: totals } = useCollectionTotals('images');
+  // The line is reserved, so that the grid does not move when the totals load.
   const title = totals
     ? `${t('imageCount', { count: totals.documentCount })} · ${formatFileSize(totals.sizeBytes)}`
-    : PLACEHOLDER_TITLE;
+    : NO_BREAK_SPACE;
   return (
     <View style={styles.root}>
       <GroupHeader title={title} />

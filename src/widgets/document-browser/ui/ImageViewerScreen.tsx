@@ -1,11 +1,19 @@
-import { useState, type ReactNode } from 'react';
-import { getDisplayName, useAllDocuments, type StoredDocument } from '../../../entities/document';
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  getDisplayName,
+  useCollectionTotals,
+  useDocuments,
+  type StoredDocument,
+} from '../../../entities/document';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { Pager, QueryScreen, Screen, Text, ZoomableImage } from '../../../shared/ui';
 import { IMAGE_FILTER } from '../model/imageFilter';
+import { joinDetails } from '../model/joinDetails';
 import { ActionToolbar } from './ActionToolbar';
 import { useDocumentActions } from './useDocumentActions';
+
+const PREFETCH_IMAGE_COUNT = 10;
 
 interface ImagePagerProps {
   images: StoredDocument[];
@@ -24,7 +32,8 @@ function ImagePager({ images, imageIndex, onIndexChange }: ImagePagerProps): Rea
   });
   const image = images[imageIndex];
   const name = getDisplayName(image);
-  const position = tCommon('progress', { completed: imageIndex + 1, total: images.length });
+  const total = useCollectionTotals('images').data?.documentCount ?? images.length;
+  const position = tCommon('progress', { completed: imageIndex + 1, total });
 
   return (
     <Screen
@@ -34,9 +43,11 @@ function ImagePager({ images, imageIndex, onIndexChange }: ImagePagerProps): Rea
       footer={
         <>
           <Text variant="metadata" color="secondaryText" align="center">
-            {[position, formatFileSize(image.sizeBytes), formatTimestamp(image.createdAt)].join(
-              ' · ',
-            )}
+            {joinDetails([
+              position,
+              formatFileSize(image.sizeBytes),
+              formatTimestamp(image.createdAt),
+            ])}
           </Text>
           <ActionToolbar actions={getActions([image])} />
         </>
@@ -70,13 +81,30 @@ interface ImageViewerScreenProps {
 
 /** Shows the images of the current store one at a time, starting at `documentId`. */
 export function ImageViewerScreen({ title, documentId }: ImageViewerScreenProps): ReactNode {
-  const { data: images, isError, refetch } = useAllDocuments(IMAGE_FILTER);
+  const {
+    data: images,
+    isError,
+    isFetching,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useDocuments(IMAGE_FILTER);
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
   const imageIndex = images
     ? Math.min(chosenIndex ?? images.findIndex(({ id }) => id === documentId), images.length - 1)
     : 0;
+  const isNearEnd =
+    images !== undefined && (imageIndex < 0 || imageIndex >= images.length - PREFETCH_IMAGE_COUNT);
+  useEffect(() => {
+    if (isNearEnd && hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [fetchNextPage, hasNextPage, images, isError, isFetching, isNearEnd]);
+  // An image that was not found can still be on a later page.
+  const missingData = hasNextPage ? undefined : null;
   return (
-    <QueryScreen title={title} query={{ data: imageIndex < 0 ? null : images, isError, refetch }}>
+    <QueryScreen
+      title={title}
+      query={{ data: imageIndex < 0 ? missingData : images, isError, refetch }}
+    >
       {loadedImages => (
         <ImagePager images={loadedImages} imageIndex={imageIndex} onIndexChange={setChosenIndex} />
       )}

@@ -3,24 +3,18 @@ import {
   getDisplayName,
   useDeleteDocuments,
   useRenameDocument,
-  writeNamedCopies,
   type StoredDocument,
 } from '../../../entities/document';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { removeExtension } from '../../../shared/lib';
-import { useServices } from '../../../shared/services';
-import { useStoreMutation } from '../../../shared/storage';
-import { NameSheet, useConfirm, useToast, type SheetAction } from '../../../shared/ui';
+import { NameSheet, useConfirm, type SheetAction } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
+import type { DocumentAction } from './ActionToolbar';
+import { useDocumentDelivery } from './useDocumentDelivery';
 import { useMoveAction } from './useMoveAction';
 
 /** A tool's own entries in a document's menu. */
 export type GetExtraActions = (document: StoredDocument) => SheetAction[];
-
-export interface DocumentAction extends SheetAction {
-  /** A narrow toolbar moves it into a menu. */
-  isSecondary?: boolean;
-}
 
 interface DocumentActions {
   getActions: (documents: StoredDocument[], extraActions?: SheetAction[]) => DocumentAction[];
@@ -40,27 +34,12 @@ export function useDocumentActions({
 }: DocumentActionOptions): DocumentActions {
   const t = useTranslate(documentBrowserLocales);
   const tCommon = useTranslate(commonLocales);
-  const { filePicker, fileSystem, sharing } = useServices();
   const confirm = useConfirm();
-  const { showToast } = useToast();
   const [renamedDocument, setRenamedDocument] = useState<StoredDocument | null>(null);
   const { mutate: renameDocument } = useRenameDocument();
   const { mutate: deleteDocuments } = useDeleteDocuments(onRemoved);
   const { getMoveActions, moveDialog } = useMoveAction(onRemoved);
-
-  const { mutate: shareDocuments } = useStoreMutation(
-    [],
-    async (store, documents: StoredDocument[]) =>
-      sharing.shareFiles(await writeNamedCopies(fileSystem, store, documents)),
-  );
-
-  const { mutate: exportDocuments } = useStoreMutation(
-    [],
-    async (store, documents: StoredDocument[]) => {
-      const paths = await writeNamedCopies(fileSystem, store, documents);
-      if (await filePicker.exportFiles(paths)) showToast({ message: t('exported') });
-    },
-  );
+  const { shareDocuments, exportDocuments, deliveryDialog } = useDocumentDelivery();
 
   async function confirmDeletion(documents: StoredDocument[]): Promise<void> {
     const isConfirmed = await confirm({
@@ -122,5 +101,5 @@ export function useDocumentActions({
       onClose={() => setRenamedDocument(null)}
     />
   );
-  return { getActions, shareDocuments, actionDialog: renameSheet ?? moveDialog };
+  return { getActions, shareDocuments, actionDialog: renameSheet ?? moveDialog ?? deliveryDialog };
 }

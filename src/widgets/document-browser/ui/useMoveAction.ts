@@ -5,7 +5,8 @@ import {
   UnsavedScanError,
   type StoredDocument,
 } from '../../../entities/document';
-import { useRequestVault, useVaultSession } from '../../../features/unlock-vault';
+import { useVaultSession } from '../../../entities/vault';
+import { useRequestVault } from '../../../features/unlock-vault';
 import { commonLocales, getErrorMessage, useTranslate } from '../../../shared/i18n';
 import { CancellationError } from '../../../shared/lib';
 import { useOpenRoute } from '../../../shared/navigation';
@@ -15,9 +16,10 @@ import {
   useStoreMutation,
   type EncryptedStore,
 } from '../../../shared/storage';
-import { useProgressTask, useToast, type SheetAction } from '../../../shared/ui';
+import { useProgressTask, useToast } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import { moveDocuments } from '../model/moveDocuments';
+import type { DocumentAction } from './ActionToolbar';
 
 const DESTINATIONS = {
   intoVault: {
@@ -39,7 +41,7 @@ interface MoveRequest {
 
 interface MoveAction {
   /** Empty in a layer, which exchanges nothing with other stores. */
-  getMoveActions: (documents: StoredDocument[]) => SheetAction[];
+  getMoveActions: (documents: StoredDocument[]) => DocumentAction[];
   moveDialog: ReactNode;
 }
 
@@ -86,12 +88,14 @@ export function useMoveAction(onMoved: () => void): MoveAction {
     { onSuccess: (_result, request) => reportSuccess(request), onError: reportFailure },
   );
 
-  function getMoveActions(documents: StoredDocument[]): SheetAction[] {
+  function getMoveActions(documents: StoredDocument[]): DocumentAction[] {
     if (!isInVault && store !== mainStore) return [];
+    const { toolId } = getDestination(documents);
     return [
       {
         icon: isInVault ? 'unlock' : 'lock',
-        label: t(`moveTo.${getDestination(documents).toolId}`),
+        label: t(`moveTo.${toolId}`),
+        shortLabel: t(`moveToShort.${toolId}`),
         onPress: () => requestVault(vault => move.mutate({ vault, documents })),
       },
     ];

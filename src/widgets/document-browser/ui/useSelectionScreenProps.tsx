@@ -10,8 +10,7 @@ import { useStoreMutation } from '../../../shared/storage';
 import { IconButton, type Screen } from '../../../shared/ui';
 import { documentBrowserLocales } from '../locales';
 import type { DocumentSelection } from '../model/useDocumentSelection';
-import { ActionToolbar } from './ActionToolbar';
-import type { DocumentAction } from './useDocumentActions';
+import { ActionToolbar, type DocumentAction } from './ActionToolbar';
 
 /** Returns the header and footer that replace a list's own while documents are selected. */
 export function useSelectionScreenProps(
