@@ -80,13 +80,3 @@ export function injectFault(
     },
   };
 }
-
-/** Refuses every write on `device`, until the returned function is called. */
-export function fillDisk({ fileSystem }: TestDevice): () => void {
-  fileSystem.onBeforeChange = (change, path) => {
-    if (change === 'write') throw new DiskFullError(`No space for path ${path}`);
-  };
-  return () => {
-    fileSystem.onBeforeChange = undefined;
-  };
-}

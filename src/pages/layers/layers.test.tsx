@@ -7,6 +7,7 @@ import {
   pressControl,
   typeText,
 } from '../../../dev/testing/renderApp';
+import { fillDisk } from '../../../dev/testing/testStore';
 import { TEST_LAYER_KEY } from '../../../dev/testSecrets';
 import { layersTool } from '.';
 
@@ -69,4 +70,31 @@ it('shows no trace of the layer after the user leaves the tool', async () => {
   expect(screen.queryByText('Saved to Layers')).toBeNull();
   await pressButton('Layers');
   expect(await screen.findByText('Guarded Layers')).toBeVisible();
+});
+
+describe('with a note that a full disk has refused', () => {
+  beforeEach(async () => {
+    await submitKey('Open');
+    await pressButton('Add');
+    await submitKey('Continue');
+    fillDisk(device);
+    await typeText('Title', 'Gift ideas');
+    await screen.findByText('Not saved');
+  });
+
+  it('shows the note as unsaved after a lock', async () => {
+    await suspendApp(device, 60_000);
+    await submitKey('Open');
+    await screen.findByText('Gift ideas');
+    expect(screen.getByText(/^Not saved yet/)).toBeVisible();
+  });
+
+  it('drops the note if the user discards it', async () => {
+    await pressButton('Back');
+    await pressButton('Discard');
+    await suspendApp(device, 60_000);
+    await submitKey('Open');
+    await screen.findByRole('button', { name: 'Add' });
+    expect(screen.queryByText('Gift ideas')).toBeNull();
+  });
 });

@@ -3,15 +3,14 @@ import type en from './en';
 
 export default {
   backupTitle: 'Backup',
-  introTitle: 'Eine versiegelte Datei',
+  introTitle: 'Versiegelte Datei',
   intro: 'Alles aus Holdall, geschützt mit einem Schlüssel deiner Wahl.',
   key: 'Backup-Schlüssel',
   keyHint: 'Mindestens {{minLength}} Zeichen',
   repeatKey: 'Schlüssel wiederholen',
   keyTooShort: 'Verwende mindestens {{minLength}} Zeichen',
   keysDiffer: 'Die Schlüssel stimmen nicht überein',
-  keyWarning:
-    'Schreib dir den Schlüssel auf. Ohne ihn kann niemand das Backup öffnen, auch wir nicht.',
+  keyWarning: 'Notiere den Schlüssel. Ohne ihn öffnet niemand das Backup, auch wir nicht.',
   createBackup: 'Backup erstellen',
   sealing: 'Backup wird versiegelt',
   checking: 'Backup wird geprüft',
@@ -35,15 +34,15 @@ export default {
   chooseFile: 'Datei wählen',
   chooseAnotherFile: 'Andere Datei wählen',
   opening: 'Die Datei wird geöffnet. Bei einem großen Backup kann das einige Minuten dauern.',
-  restore: 'Wiederherstellen',
+  restore: 'Backup laden',
   replaceTitle: 'Alles ersetzen?',
   replaceMessage: 'Alles in Holdall auf diesem Handy wird durch das Backup vom {{date}} ersetzt.',
   replacePartialMessage:
     'Alles in Holdall auf diesem Handy wird durch das Backup vom {{date}} ersetzt. Es wurde ohne PIN erstellt, daher sind Tresor, Dateien und Bilder danach leer.',
   replace: 'Ersetzen',
-  partialTitle: 'Backup wiederherstellen?',
-  restoring: 'Wird wiederhergestellt',
-  restored: 'Backup wiederhergestellt',
+  partialTitle: 'Dieses Backup laden?',
+  restoring: 'Backup wird geladen',
+  restored: 'Backup geladen',
   keyIncorrect: 'Schlüssel falsch',
   notBackup: 'Das ist kein Holdall-Backup. Suche eine Datei, deren Name auf .holdall endet.',
   damagedBackup:

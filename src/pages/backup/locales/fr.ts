@@ -3,14 +3,14 @@ import type en from './en';
 
 export default {
   backupTitle: 'Sauvegarde',
-  introTitle: 'Un seul fichier scellé',
+  introTitle: 'Un fichier scellé',
   intro: 'Tout Holdall, protégé par la clé de votre choix.',
   key: 'Clé de sauvegarde',
   keyHint: 'Au moins {{minLength}} caractères',
   repeatKey: 'Confirmez la clé',
   keyTooShort: 'Utilisez au moins {{minLength}} caractères',
   keysDiffer: 'Les deux clés sont différentes',
-  keyWarning: 'Notez la clé. Sans elle, personne ne peut ouvrir cette sauvegarde, pas même nous.',
+  keyWarning: 'Notez la clé. Sans elle, nul ne peut ouvrir le fichier, pas même nous.',
   createBackup: 'Créer la sauvegarde',
   sealing: 'Scellement de la sauvegarde',
   checking: 'Vérification de la sauvegarde',

@@ -6,7 +6,7 @@ export default {
   introTitle: 'Um arquivo lacrado',
   intro: 'Tudo o que há no Holdall, protegido pela chave que você escolher.',
   key: 'Chave do backup',
-  keyHint: 'Pelo menos {{minLength}} caracteres',
+  keyHint: 'Mínimo {{minLength}} caracteres',
   repeatKey: 'Repita a chave',
   keyTooShort: 'Use pelo menos {{minLength}} caracteres',
   keysDiffer: 'As chaves são diferentes',

@@ -18,8 +18,8 @@ import { BackupFileSummary } from './BackupFileSummary';
 import type { CreatedBackup } from './useBackupCreation';
 import { useBackupDelivery } from './useBackupDelivery';
 
-// Below this window height, in text-scaled points, the message needs the icon's space.
-const MIN_HEIGHT_FOR_ICON = 660;
+// In text-scaled points.
+const MIN_HEIGHT_FOR_LARGE_ICON = 660;
 
 function DeliveryStatus({ isDelivered }: { isDelivered: boolean }): ReactNode {
   const t = useTranslate(backupLocales);
@@ -27,7 +27,7 @@ function DeliveryStatus({ isDelivered }: { isDelivered: boolean }): ReactNode {
   const icon = isDelivered ? 'interface-essential-lock-shield' : 'interface-essential-floppy-disk';
   return (
     <View aria-live="polite" style={styles.status}>
-      {height / fontScale >= MIN_HEIGHT_FOR_ICON && <Icon name={icon} size={96} />}
+      <Icon name={icon} size={height / fontScale < MIN_HEIGHT_FOR_LARGE_ICON ? 48 : 96} />
       <Text variant="subheading" align="center" role="heading">
         {t(isDelivered ? 'deliveredTitle' : 'readyTitle')}
       </Text>
@@ -72,11 +72,11 @@ export function BackupReadyScreen({ backup }: { backup: CreatedBackup }): ReactN
 
   return (
     <Screen title={t('backupTitle')} footer={footer}>
+      {isPending ? <LoadingState /> : <DeliveryStatus isDelivered={isDelivered} />}
       <Panel>
         <BackupFileSummary file={backup.file} />
       </Panel>
       {!backup.summary.includesProtectedData && <Notice message={t('partialBackup')} />}
-      {isPending ? <LoadingState /> : <DeliveryStatus isDelivered={isDelivered} />}
     </Screen>
   );
 }

@@ -5,13 +5,12 @@ import { useWakeLock } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { discardBackupFile, importBackupFile } from '../model/backupFiles';
 import type { BackupFile } from '../model/backupFormat';
-import { useFailureMessage } from './useFailureMessage';
 
 interface BackupPicker {
   file: BackupFile | null;
   pickFile: () => void;
   isImporting: boolean;
-  failureMessage: string | undefined;
+  error: Error | null;
 }
 
 /** Opens the file picker on mount, and deletes each imported copy once it is no longer shown. */
@@ -56,6 +55,6 @@ export function useBackupPicker(): BackupPicker {
     file,
     pickFile: () => pickFile(),
     isImporting,
-    failureMessage: useFailureMessage('restore', error),
+    error,
   };
 }

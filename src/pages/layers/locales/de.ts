@@ -14,8 +14,7 @@ export default {
   'tab.notes': 'Notizen',
   'tab.files': 'Dateien',
   noFiles: 'Dateien hier öffnen sich nur mit deinem Schlüssel.',
-  unsavedChanges:
-    'Der Speicher ist voll. Schaffe Platz, sonst gehen deine letzten Änderungen verloren, wenn Holdall beendet wird.',
+  unsavedChanges: 'Noch nicht gespeichert. Schaffe Platz, bevor du Holdall beendest.',
   confirmTitle: 'Schlüssel wiederholen',
   confirmMessage: 'Gib ihn noch einmal ein, damit dich kein Tippfehler aussperrt.',
   keyMismatch:

@@ -9,8 +9,7 @@ export default {
   'tab.notes': 'Notes',
   'tab.files': 'Files',
   noFiles: 'Files kept here open only with your key.',
-  unsavedChanges:
-    'This phone is full. Free some space, or your latest changes are lost when Holdall closes.',
+  unsavedChanges: 'Not saved yet. Free some space before you close Holdall.',
   confirmTitle: 'Repeat your key',
   confirmMessage: 'Type it once more, so that a typo cannot lock away what you add.',
   keyMismatch:

@@ -13,8 +13,7 @@ export default {
   'tab.notes': 'Notas',
   'tab.files': 'Archivos',
   noFiles: 'Estos archivos solo se abren con tu clave.',
-  unsavedChanges:
-    'El teléfono está lleno. Libera espacio o perderás tus últimos cambios cuando Holdall se cierre.',
+  unsavedChanges: 'Aún sin guardar. Libera espacio antes de cerrar Holdall.',
   confirmTitle: 'Repite tu clave',
   confirmMessage: 'Escríbela otra vez para que una errata no te deje sin acceso a lo que añadas.',
   keyMismatch:

@@ -13,8 +13,7 @@ export default {
   'tab.notes': 'Notes',
   'tab.files': 'Fichiers',
   noFiles: 'Les fichiers gardés ici ne s’ouvrent qu’avec votre clé.',
-  unsavedChanges:
-    'Ce téléphone est plein. Libérez de l’espace, sinon vos dernières modifications seront perdues à la fermeture de Holdall.',
+  unsavedChanges: 'Pas encore enregistré. Libérez de l’espace avant de fermer Holdall.',
   confirmTitle: 'Confirmez votre clé',
   confirmMessage:
     'Saisissez-la à nouveau, pour qu’une faute de frappe ne vous prive pas de vos ajouts.',

@@ -6,14 +6,13 @@ export default {
   heading: 'Camadas protegidas',
   introduction: 'Um espaço à parte para notas e arquivos, com uma chave que só você conhece.',
   key: 'Chave',
-  keyPlaceholder: 'Pelo menos {{length}} caracteres',
+  keyPlaceholder: 'Mínimo {{length}} caracteres',
   keyTooShort: 'Use pelo menos {{length}} caracteres.',
   recoveryWarning: 'Uma chave perdida não pode ser recuperada. Maiúsculas e espaços contam.',
   'tab.notes': 'Notas',
   'tab.files': 'Arquivos',
   noFiles: 'Os arquivos daqui só abrem com a sua chave.',
-  unsavedChanges:
-    'O celular está cheio. Libere espaço, ou suas últimas alterações serão perdidas quando o Holdall fechar.',
+  unsavedChanges: 'Ainda não foi salvo. Libere espaço antes de fechar o Holdall.',
   confirmTitle: 'Repita sua chave',
   confirmMessage:
     'Digite mais uma vez, para que um erro de digitação não tranque o que você adicionar.',

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { fillDisk } from '../../../../dev/testing/faultInjection';
 import { createTestDevice } from '../../../../dev/testing/testDevice';
+import { fillDisk } from '../../../../dev/testing/testStore';
 import {
   findPathsContaining,
   importTextFile,
@@ -78,8 +78,8 @@ it('derives another id from the same key on another installation', async () => {
 
 describe('after a write-behind change on a full disk', () => {
   let storage;
-  let freeDisk;
 
+  const freeDisk = () => delete device.fileSystem.onBeforeChange;
   const reopenLayer = (passphrase = TEST_LAYER_KEY) => openLayer(device, storage, passphrase);
   const saveTitle = (database, title) => saveNoteText(database, 'note', { title, bodyHtml: '' }, 1);
   const readTitle = async ({ database }) => (await listNotes(database, '', ALL_ROWS))[0].title;
@@ -88,7 +88,7 @@ describe('after a write-behind change on a full disk', () => {
   beforeEach(async () => {
     storage = await getStorage(device);
     const layer = await reopenLayer();
-    freeDisk = fillDisk(device);
+    fillDisk(device);
     await saveTitle(layer.writeBehindDatabase, 'buffered');
     await layer.release();
   });

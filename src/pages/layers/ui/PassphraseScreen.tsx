@@ -5,12 +5,36 @@ import { getPassphraseLength } from '../../../shared/crypto';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useServices } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
-import { Button, Icon, Notice, Screen, SecretField, Text } from '../../../shared/ui';
+import {
+  Button,
+  Icon,
+  Notice,
+  Screen,
+  SecretField,
+  Text,
+  useIsLargeText,
+} from '../../../shared/ui';
 import { layersLocales } from '../locales';
 import { MIN_PASSPHRASE_LENGTH } from '../model/layerStore';
 
 const MIN_HEIGHT_FOR_LARGE_ICON = 700;
 const LENGTH_VALUES = { length: MIN_PASSPHRASE_LENGTH };
+
+function Introduction(): ReactNode {
+  const t = useTranslate(layersLocales);
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.introduction}>
+      <Icon name="design-layer" size={height < MIN_HEIGHT_FOR_LARGE_ICON ? 48 : 96} />
+      <Text variant="subheading" align="center">
+        {t('heading')}
+      </Text>
+      <Text variant="small" color="secondaryText" align="center">
+        {t('introduction')}
+      </Text>
+    </View>
+  );
+}
 
 interface PassphraseScreenProps {
   unlockLayer: (passphrase: string) => Promise<void>;
@@ -20,7 +44,8 @@ export function PassphraseScreen({ unlockLayer }: PassphraseScreenProps): ReactN
   const t = useTranslate(layersLocales);
   const tCommon = useTranslate(commonLocales);
   const { appLifecycle } = useServices();
-  const { height } = useWindowDimensions();
+  // Large text would push the field off the screen, so the introduction then follows it.
+  const isLargeText = useIsLargeText();
   const [passphrase, setPassphrase] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const unlock = useMutation({ mutationFn: unlockLayer });
@@ -52,15 +77,7 @@ export function PassphraseScreen({ unlockLayer }: PassphraseScreenProps): ReactN
         />
       }
     >
-      <View style={styles.introduction}>
-        <Icon name="design-layer" size={height < MIN_HEIGHT_FOR_LARGE_ICON ? 48 : 96} />
-        <Text variant="subheading" align="center">
-          {t('heading')}
-        </Text>
-        <Text variant="small" color="secondaryText" align="center">
-          {t('introduction')}
-        </Text>
-      </View>
+      {!isLargeText && <Introduction />}
       <SecretField
         label={t('key')}
         hasPrompt
@@ -72,6 +89,7 @@ export function PassphraseScreen({ unlockLayer }: PassphraseScreenProps): ReactN
         errorMessage={wasSubmitted && isTooShort ? t('keyTooShort', LENGTH_VALUES) : undefined}
       />
       <Notice message={t('recoveryWarning')} />
+      {isLargeText && <Introduction />}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { sizes, spacing } from '../../theme';
 import { Button } from '../controls/Button';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useIsLargeText } from '../useFontScale';
 
 interface MessageStateProps {
   icon: IconName;
@@ -17,7 +18,7 @@ interface MessageStateProps {
 export function MessageState({ icon, message, children }: MessageStateProps): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.root} keyboardShouldPersistTaps="handled">
-      <Icon name={icon} size={96} />
+      <Icon name={icon} size={useIsLargeText() ? 48 : 96} />
       <Text align="center" style={styles.message}>
         {message}
       </Text>

@@ -28,7 +28,7 @@ export function Notice({
   const color = isError ? 'danger' : 'text';
   return (
     <View style={[styles.root, action && !isLargeText && styles.rootWithAction]}>
-      <Icon name={isError ? 'warning-box' : icon} color={color} />
+      {!isLargeText && <Icon name={isError ? 'warning-box' : icon} color={color} />}
       <View style={styles.content}>
         <Text variant="small" color={color} role="alert" aria-live="polite" style={styles.message}>
           {message}
