@@ -64,4 +64,14 @@ test('empty', async ({ page }) => {
   await pressButton(page, 'Save');
   await pressControl(page, 'checkbox', /set 1, done/);
   await takeScreenshot(page, 'workout-session-denied');
+  await pressButton(page, 'More');
+  await pressButton(page, /^Rest timer/);
+  await takeScreenshot(page, 'workout-rest-options');
+  await pressControl(page, 'radio', '2:00');
+  await page.clock.setFixedTime('2027-01-08T09:09:20Z');
+  await pressButton(page, 'Finish');
+  await page.getByText('Edit sets').waitFor();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Year');
+  await takeScreenshot(page, 'workout-year-first-session');
 });

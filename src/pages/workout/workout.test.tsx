@@ -63,6 +63,16 @@ it('shows an edited duration in Year', async () => {
   expect(await screen.findByLabelText(/January: 45 min/)).toBeOnTheScreen();
 });
 
+it('shows a session of seconds in Year without rounding it to zero', async () => {
+  const { clock } = await startSquats();
+  clock.advanceTime(20_000);
+  await finishSquats('60');
+  await screen.findByText('Edit sets');
+  await pressButton('Back');
+  await pressButton('Year');
+  expect(await screen.findByLabelText(/January: 20 s/)).toHaveTextContent(/^<1/);
+});
+
 it('removes a deleted workout from Results', async () => {
   await startSquats();
   await finishSquats('0');

@@ -41,16 +41,19 @@ async function listRouteBests(database: SqlExecutor, kind: RouteKind): Promise<P
 
 /** Lists each exercise's heaviest set, heaviest first. More reps, then the earlier set, win a tie. */
 function listSetBests(database: SqlExecutor): Promise<PersonalBest[]> {
+  // CROSS JOIN keeps workout_sets_by_weight as the outer loop, so only the heaviest sets are read.
   return database.query(
-    `SELECT id, kind, workoutId, date, exerciseId, weightKg, repCount FROM (
-       SELECT sets.id, kind, workout_id AS workoutId, date, exercise_id AS exerciseId,
-         weight_kg AS weightKg, rep_count AS repCount,
-         row_number() OVER (
-           PARTITION BY exercise_id ORDER BY weight_kg DESC, rep_count DESC, started_at, set_index
-         ) AS rank
-       FROM workout_sets AS sets JOIN workouts ON workouts.id = workout_id
-       WHERE status = 'finished' AND is_done)
-     WHERE rank = 1 ORDER BY weightKg DESC, repCount DESC`,
+    `SELECT sets.id, kind, workout_id AS workoutId, date, exercise_id AS exerciseId,
+       weight_kg AS weightKg, rep_count AS repCount
+     FROM workout_sets AS sets JOIN workouts ON workouts.id = workout_id
+     WHERE sets.id IN (
+       SELECT (
+         SELECT candidates.id
+         FROM workout_sets AS candidates CROSS JOIN workouts ON workouts.id = workout_id
+         WHERE candidates.exercise_id = exercises.exercise_id AND status = 'finished' AND is_done
+         ORDER BY weight_kg DESC, rep_count DESC, started_at, set_index LIMIT 1)
+       FROM (SELECT DISTINCT exercise_id FROM workout_sets) AS exercises)
+     ORDER BY weightKg DESC, repCount DESC, exerciseId`,
   );
 }
 

@@ -43,3 +43,7 @@ it('leaves out a marker that would cover another', () => {
   );
   expect(layout?.markers.map(({ distance }) => distance)).toEqual([1, 2]);
 });
+
+it('leaves out a marker under the end of the route', () => {
+  expect(layoutRoute(CORNER, VIEWPORT, 'km')?.markers.map(({ distance }) => distance)).toEqual([1]);
+});

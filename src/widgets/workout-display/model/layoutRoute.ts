@@ -62,9 +62,10 @@ function measureAxis(values: number[]): { center: number; span: number } {
   return { center: (minimum + maximum) / 2, span: Math.max(maximum - minimum, MIN_SPAN_METERS) };
 }
 
-/** On laps and return legs, a marker that would cover an earlier one is left out. */
+/** Leaves out a marker that would overlap `end` or, on laps and return legs, an earlier one. */
 function layoutMarkers(
   marks: PlanePoint[],
+  end: PlanePoint,
   transformPoint: (point: PlanePoint) => PlanePoint,
 ): Marker[] {
   const interval = MARKER_INTERVALS.find(value => marks.length / value <= MAX_MARKER_COUNT);
@@ -72,7 +73,7 @@ function layoutMarkers(
   const markers: Marker[] = [];
   for (const distance of range(interval, marks.length + 1, interval)) {
     const { x, y } = transformPoint(marks[distance - 1]);
-    const isClear = markers.every(
+    const isClear = [end, ...markers].every(
       marker => Math.hypot(marker.x - x, marker.y - y) >= MIN_MARKER_SPACING_PIXELS,
     );
     if (isClear) markers.push({ x, y, distance });
@@ -101,6 +102,7 @@ export function layoutRoute(
   });
   const formatVertex = ({ x, y }: PlanePoint): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
+  const end = transformPoint(vertices[vertices.length - 1]);
   const lengths = SCALE_LENGTHS[unit];
   const length =
     findLast(lengths, ({ meters }) => meters * pixelsPerMeter <= MAX_SCALE_BAR_PIXELS) ??
@@ -111,8 +113,8 @@ export function layoutRoute(
       .map(line => `M${line.map(transformPoint).map(formatVertex).join('L')}`)
       .join(''),
     start: transformPoint(vertices[0]),
-    end: transformPoint(vertices[vertices.length - 1]),
-    markers: layoutMarkers(route.marks[unit], transformPoint),
+    end,
+    markers: layoutMarkers(route.marks[unit], end, transformPoint),
     scaleBar: { ...length, width: length.meters * pixelsPerMeter },
   };
 }

@@ -24,7 +24,7 @@ export interface WorkoutFormatter {
   /** The pace of a run, or the speed of a ride. */
   formatRate(kind: RouteKind, split: Split | null): string;
   formatWeight(kilograms: number, maxFractionDigitCount?: number): string;
-  /** Rounded, with its unit: "45 min" or "3.5 h". */
+  /** Rounded, with its unit: "20 s", "45 min" or "3.5 h". */
   formatTotalTime(durationMs: number): string;
 }
 
@@ -63,6 +63,9 @@ export function createWorkoutFormatter(
     formatWeight: (kilograms, maxDigitCount = 2) =>
       formatNumber(kilograms / KILOGRAMS_PER_UNIT[units.weight], maxDigitCount),
     formatTotalTime(durationMs) {
+      if (durationMs > 0 && durationMs < millisecondsInMinute) {
+        return t('seconds', { value: Math.floor(durationMs / 1000) });
+      }
       const hours = durationMs / millisecondsInHour;
       if (hours < 1)
         return t('minutes', { value: formatNumber(durationMs / millisecondsInMinute) });

@@ -17,14 +17,20 @@ interface BlockColumn {
 
 interface BlockColumnsProps {
   columns: BlockColumn[];
-  /** The height of the tallest column. */
+  /** The maximum height of a column. */
   blockCount: number;
+  /** The least that a block stands for, so that a tiny value does not fill its column. */
+  minBlockValue?: number;
 }
 
 /** A bar chart of stacked blocks. Its labels keep their size, since columns cannot widen. */
-export function BlockColumns({ columns, blockCount }: BlockColumnsProps): ReactNode {
+export function BlockColumns({
+  columns,
+  blockCount,
+  minBlockValue = 0,
+}: BlockColumnsProps): ReactNode {
   const styles = useStyles();
-  const maxValue = Math.max(...columns.map(({ value }) => value));
+  const maxValue = Math.max(minBlockValue * blockCount, ...columns.map(({ value }) => value));
   const summary = columns.map(column => column.summary).join('; ');
   return (
     <View accessible role="img" aria-label={summary} style={styles.root}>

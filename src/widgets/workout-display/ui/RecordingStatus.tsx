@@ -13,6 +13,8 @@ import { Icon, Notice, Text } from '../../../shared/ui';
 import { displayLocales } from '../locales';
 
 const SIGNAL_TIMEOUT_MS = 15_000;
+// A larger badge would cover the top of the route.
+const MAX_BADGE_FONT_SCALE = 1.4;
 
 /** A lost signal causes no event, so it shows as the absence of recent fixes. */
 function useGpsStatus(): GpsStatus {
@@ -34,7 +36,7 @@ export function MapStatus({
     <>
       <View aria-live="polite" style={[styles.badge, isPaused && styles.pausedBadge]}>
         <Icon name={isPaused ? 'pause' : 'gps'} size={18} color={color} />
-        <Text variant="caption" color={color}>
+        <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE}>
           {isPaused ? t('paused') : statusLabel}
         </Text>
       </View>

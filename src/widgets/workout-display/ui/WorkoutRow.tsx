@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ICON_BY_KIND, type WorkoutSummary } from '../../../entities/workout';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { parseLocalDate } from '../../../shared/lib';
 import { useAppNavigation } from '../../../shared/navigation';
-import { createStyleHook, spacing } from '../../../shared/theme';
 import {
   AdaptiveRow,
   ClampedText,
   Icon,
   Text,
-  Touchable,
+  TouchableRow,
   useIsLargeText,
 } from '../../../shared/ui';
 import { displayLocales } from '../locales';
@@ -35,7 +34,6 @@ interface RowFiguresProps {
 }
 
 function RowFigures({ mainFigure, secondFigure }: RowFiguresProps): ReactNode {
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const align = isLargeText ? 'left' : 'right';
   return (
@@ -51,7 +49,6 @@ function RowFigures({ mainFigure, secondFigure }: RowFiguresProps): ReactNode {
 }
 
 export function WorkoutRow({ workout }: { workout: WorkoutSummary }): ReactNode {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const { formatDate } = useFormatter();
   const { formatTotalTime, getName } = useWorkoutFormatter();
@@ -61,11 +58,10 @@ export function WorkoutRow({ workout }: { workout: WorkoutSummary }): ReactNode 
   const detail = `${day} · ${formatTotalTime(workout.durationMs)}`;
 
   return (
-    <Touchable
+    <TouchableRow
       label={[name, detail, mainFigure, secondFigure].join(', ')}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
       style={styles.root}
-      pressedStyle={styles.pressed}
     >
       <Icon name={ICON_BY_KIND[workout.kind]} size={32} />
       <AdaptiveRow
@@ -79,20 +75,12 @@ export function WorkoutRow({ workout }: { workout: WorkoutSummary }): ReactNode 
           {detail}
         </Text>
       </AdaptiveRow>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  root: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: -spacing.gutter,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 10,
-  },
-  pressed: { backgroundColor: colors.fill },
+const styles = StyleSheet.create({
+  root: { alignItems: 'center' },
   description: { flex: 1 },
   figures: { maxWidth: '40%' },
-}));
+});

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { deleteWorkout, type Workout } from '../../../../entities/workout';
-import { commonLocales, useFormatter, useTranslate } from '../../../../shared/i18n';
-import { parseLocalDate } from '../../../../shared/lib';
+import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation, type ScreenProps } from '../../../../shared/navigation';
-import { IconButton, QueryScreen, Screen, Section, Text, useConfirm } from '../../../../shared/ui';
+import { IconButton, QueryScreen, Screen, useConfirm } from '../../../../shared/ui';
 import { useWorkoutFormatter } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
 import { useSession, useWorkoutWrite, type Session } from '../../model/queries';
-import { ExportButton, RouteDetail } from './RouteDetail';
+import { ExportButton } from './ExportButton';
+import { RouteDetail } from './RouteDetail';
 import { StrengthActions, StrengthDetail } from './StrengthDetail';
 
 function HeaderActions({ workout }: { workout: Workout }): ReactNode {
@@ -40,8 +40,6 @@ function HeaderActions({ workout }: { workout: Workout }): ReactNode {
 }
 
 function DetailContent({ session }: { session: Session }): ReactNode {
-  const t = useTranslate(workoutLocales);
-  const { formatDate, formatTime } = useFormatter();
   const { getName } = useWorkoutFormatter();
   const { workout } = session;
   const { kind } = workout;
@@ -49,6 +47,7 @@ function DetailContent({ session }: { session: Session }): ReactNode {
     <Screen
       title={getName(workout)}
       isUserTitle={workout.name !== ''}
+      layout="fullBleed"
       actions={<HeaderActions workout={workout} />}
       footer={
         kind === 'strength' ? (
@@ -58,18 +57,10 @@ function DetailContent({ session }: { session: Session }): ReactNode {
         )
       }
     >
-      <Text variant="small" color="secondaryText">
-        {`${formatDate(parseLocalDate(workout.date), 'full')} [${formatTime(workout.startedAt)}]`}
-      </Text>
       {kind === 'strength' ? (
         <StrengthDetail session={session} />
       ) : (
         <RouteDetail workout={{ ...workout, kind }} />
-      )}
-      {workout.note !== '' && (
-        <Section title={t('note')}>
-          <Text selectable>{workout.note}</Text>
-        </Section>
       )}
     </Screen>
   );

@@ -76,7 +76,7 @@ function EditorForm({ workout }: { workout: Workout }): ReactNode {
       <FormField
         control={control}
         name="name"
-        label={tCommon('name')}
+        label={t('name')}
         placeholder={getName({ kind: workout.kind, name: '' })}
         maxLength={MAX_NAME_LENGTH}
       />

@@ -1,31 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
-  buildGpx,
   ICON_BY_KIND,
-  listRoutePoints,
+  listSplits,
   useRoute,
+  type Route,
   type RouteKind,
+  type Split,
   type Workout,
 } from '../../../../entities/workout';
 import { useTranslate } from '../../../../shared/i18n';
-import { buildFileName, encodeUtf8, formatDuration } from '../../../../shared/lib';
-import { useServices } from '../../../../shared/services';
-import { createTemporaryDirectory, useDataStore } from '../../../../shared/storage';
+import { formatDuration } from '../../../../shared/lib';
+import { spacing } from '../../../../shared/theme';
 import {
-  Button,
   ChipGroup,
   MessageState,
   QueryContent,
   Statistic,
   StatisticRow,
+  VirtualList,
 } from '../../../../shared/ui';
 import { RouteMap, useWorkoutFormatter } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
 import { usePersonalBests } from '../../model/queries';
+import { ListHeading } from '../ListHeading';
 import { BestBadge } from './BestBadge';
-import { SplitTable } from './SplitTable';
+import { DetailHeader } from './DetailHeader';
+import { SplitRow } from './SplitRow';
+
+interface RouteDetailProps {
+  workout: Workout<RouteKind>;
+}
 
 function RouteBests({ workoutId }: { workoutId: string }): ReactNode {
   const t = useTranslate(workoutLocales);
@@ -44,8 +49,7 @@ function RouteBests({ workoutId }: { workoutId: string }): ReactNode {
   );
 }
 
-export function RouteDetail({ workout }: { workout: Workout<RouteKind> }): ReactNode {
-  const t = useTranslate(workoutLocales);
+function RouteStatistics({ workout }: RouteDetailProps): ReactNode {
   const formatter = useWorkoutFormatter();
   const { id, kind, distanceMeters, durationMs } = workout;
   return (
@@ -62,52 +66,78 @@ export function RouteDetail({ workout }: { workout: Workout<RouteKind> }): React
         />
       </StatisticRow>
       <RouteBests workoutId={id} />
-      <QueryContent query={useRoute(id)}>
-        {route =>
-          route.lastPoint ? (
-            <>
-              <RouteMap route={route} style={styles.map} />
-              <SplitTable route={route} kind={kind} />
-            </>
-          ) : (
-            <MessageState
-              icon={ICON_BY_KIND[kind]}
-              message={t(distanceMeters > 0 ? 'noRoute' : 'noDistance')}
-            />
-          )
-        }
-      </QueryContent>
     </>
   );
 }
 
-export function ExportButton({ workout }: { workout: Workout }): ReactNode {
+function getSpeed({ distanceMeters, durationMs }: Split): number {
+  return distanceMeters / Math.max(durationMs, 1);
+}
+
+function RecordedDetail({ workout, route }: RouteDetailProps & { route: Route }): ReactNode {
   const t = useTranslate(workoutLocales);
-  const { fileSystem, sharing } = useServices();
-  const { database } = useDataStore();
-  const name = useWorkoutFormatter().getName(workout);
-  const { data: route } = useRoute(workout.id);
+  const { distanceLabel, formatDistance, formatRate, getRateLabel, units } = useWorkoutFormatter();
+  const splits = listSplits(route, units.distance);
+  const maxSpeed = Math.max(...splits.map(getSpeed));
+  const wholeSplitCount = route.marks[units.distance].length;
+  const totalDistance = formatDistance(route.lastPoint?.distanceMeters ?? 0);
 
-  const { mutate: exportGpx, isPending } = useMutation({
-    async mutationFn() {
-      const gpxText = buildGpx(name, workout.kind, await listRoutePoints(database, workout.id));
-      const fileName = buildFileName(`${name} ${workout.date}`, '.gpx');
-      const path = `${await createTemporaryDirectory(fileSystem)}/${fileName}`;
-      await fileSystem.writeFile(path, encodeUtf8(gpxText));
-      await sharing.shareFiles([path]);
-    },
-  });
+  const renderSplit = (index: number): ReactNode => (
+    <>
+      {index === 0 && <ListHeading>{t('splits')}</ListHeading>}
+      <SplitRow
+        distanceText={`${index < wholeSplitCount ? index + 1 : totalDistance} ${distanceLabel}`}
+        rateText={`${formatRate(workout.kind, splits[index])} ${getRateLabel(workout.kind)}`}
+        speedRatio={getSpeed(splits[index]) / maxSpeed}
+      />
+    </>
+  );
 
-  if (!route?.lastPoint) return null;
   return (
-    <Button
-      variant="secondary"
-      icon="share"
-      label={t('exportGpx')}
-      isDisabled={isPending}
-      onPress={() => exportGpx()}
+    <VirtualList
+      items={[...splits.keys()]}
+      getKey={String}
+      renderItem={renderSplit}
+      ListHeaderComponent={
+        <DetailHeader workout={workout}>
+          <RouteStatistics workout={workout} />
+          <RouteMap route={route} style={styles.map} />
+        </DetailHeader>
+      }
     />
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 300 } });
+function TimeOnlyDetail({ workout }: RouteDetailProps): ReactNode {
+  const t = useTranslate(workoutLocales);
+  return (
+    <ScrollView contentContainerStyle={styles.timeOnly}>
+      <DetailHeader workout={workout}>
+        <RouteStatistics workout={workout} />
+      </DetailHeader>
+      <MessageState
+        icon={ICON_BY_KIND[workout.kind]}
+        message={t(workout.distanceMeters > 0 ? 'noRoute' : 'noDistance')}
+      />
+    </ScrollView>
+  );
+}
+
+export function RouteDetail({ workout }: RouteDetailProps): ReactNode {
+  return (
+    <QueryContent query={useRoute(workout.id)}>
+      {route =>
+        route.lastPoint ? (
+          <RecordedDetail workout={workout} route={route} />
+        ) : (
+          <TimeOnlyDetail workout={workout} />
+        )
+      }
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { width: '100%', aspectRatio: 7 / 6 },
+  timeOnly: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+});

@@ -3,51 +3,56 @@ import { StyleSheet, View } from 'react-native';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation } from '../../../../shared/navigation';
 import { spacing } from '../../../../shared/theme';
-import { Button, ButtonRow, Section, Text, useToast } from '../../../../shared/ui';
+import { Button, ButtonRow, Text, useToast, VirtualList } from '../../../../shared/ui';
 import { workoutLocales } from '../../locales';
+import { listSetItems, type SetItem } from '../../model/listSetItems';
 import {
   useActiveSession,
   useExerciseName,
   usePersonalBests,
   type Session,
 } from '../../model/queries';
-import type { SessionExercise } from '../../model/setRepository';
+import { ListHeading } from '../ListHeading';
 import { StrengthStatistics } from '../StrengthStatistics';
 import { useFormatSet } from '../useFormatSet';
 import { useStartSession } from '../useStartSession';
 import { BestBadge } from './BestBadge';
-
-function CompletedSets({ exercise }: { exercise: SessionExercise }): ReactNode {
-  const t = useTranslate(workoutLocales);
-  const formatSet = useFormatSet();
-  const name = useExerciseName()(exercise.exerciseId);
-  const { data: bests } = usePersonalBests();
-  const sets = exercise.sets.filter(({ isDone }) => isDone);
-  if (sets.length === 0) return null;
-
-  return (
-    <Section title={name}>
-      {sets.map((set, index) => (
-        <View key={set.id} accessible style={styles.row}>
-          <Text variant="metadata" color="secondaryText">
-            {index + 1}
-          </Text>
-          <Text style={styles.values}>{formatSet(set)}</Text>
-          {bests?.some(({ id }) => id === set.id) && <BestBadge label={t('personalBest')} />}
-        </View>
-      ))}
-    </Section>
-  );
-}
+import { DetailHeader } from './DetailHeader';
 
 export function StrengthDetail({ session }: { session: Session }): ReactNode {
+  const t = useTranslate(workoutLocales);
+  const formatSet = useFormatSet();
+  const getExerciseName = useExerciseName();
+  const { data: bests } = usePersonalBests();
+  const completedExercises = session.exercises.map(exercise => ({
+    ...exercise,
+    sets: exercise.sets.filter(({ isDone }) => isDone),
+  }));
+
+  const renderSet = ({ exercise, set, setNumber }: SetItem): ReactNode => (
+    <View style={setNumber === exercise.sets.length && styles.lastSet}>
+      {setNumber === 1 && <ListHeading>{getExerciseName(set.exerciseId)}</ListHeading>}
+      <View accessible style={styles.row}>
+        <Text variant="metadata" color="secondaryText">
+          {setNumber}
+        </Text>
+        <Text style={styles.values}>{formatSet(set)}</Text>
+        {bests?.some(({ id }) => id === set.id) && <BestBadge label={t('personalBest')} />}
+      </View>
+    </View>
+  );
+
   return (
-    <>
-      <StrengthStatistics {...session.workout} />
-      {session.exercises.map(exercise => (
-        <CompletedSets key={exercise.exerciseId} exercise={exercise} />
-      ))}
-    </>
+    <VirtualList
+      items={listSetItems(completedExercises)}
+      getKey={({ set }) => set.id}
+      renderItem={renderSet}
+      ListHeaderComponent={
+        <DetailHeader workout={session.workout}>
+          <StrengthStatistics {...session.workout} />
+        </DetailHeader>
+      }
+    />
   );
 }
 
@@ -56,7 +61,8 @@ export function StrengthActions({ workoutId }: { workoutId: string }): ReactNode
   const tCommon = useTranslate(commonLocales);
   const navigation = useAppNavigation();
   const { showToast } = useToast();
-  const startSession = useStartSession();
+  // Otherwise, Back from the new workout's result would show the repeated workout.
+  const startSession = useStartSession('replace');
   const { data: activeSession } = useActiveSession();
 
   function repeatWorkout(): void {
@@ -72,7 +78,7 @@ export function StrengthActions({ workoutId }: { workoutId: string }): ReactNode
         label={t('editSets')}
         onPress={() => navigation.navigate('WorkoutSession', { workoutId })}
       />
-      <Button icon="repeat" label={t('repeat')} onPress={repeatWorkout} />
+      <Button label={t('repeat')} onPress={repeatWorkout} />
     </ButtonRow>
   );
 }
@@ -86,5 +92,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     minHeight: 30,
   },
+  lastSet: { paddingBottom: spacing.lg },
   values: { flexGrow: 1 },
 });

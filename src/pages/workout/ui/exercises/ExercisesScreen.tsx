@@ -11,6 +11,7 @@ import {
   QueryContent,
   Screen,
   SearchField,
+  useIsLargeText,
   VirtualList,
 } from '../../../../shared/ui';
 import { workoutLocales } from '../../locales';
@@ -32,6 +33,7 @@ export default function ExercisesScreen({
   route,
 }: ScreenProps<'WorkoutExercises'>): ReactNode {
   const t = useTranslate(workoutLocales);
+  const isLargeText = useIsLargeText();
   const { workoutId } = route.params;
   const addedIds = useSession(workoutId).data?.exercises.map(({ exerciseId }) => exerciseId);
   const runWrite = useWorkoutWrite(() => navigation.popTo('WorkoutSession', { workoutId }));
@@ -45,26 +47,32 @@ export default function ExercisesScreen({
     );
   }
 
-  const renderExercise = (exercise: Exercise): ReactNode => (
-    <View style={styles.row}>
-      <View style={styles.name}>
-        <ListRow
-          icon={addedIds?.includes(exercise.id) ? 'check' : 'plus'}
-          title={exercise.name}
-          value={addedIds?.includes(exercise.id) ? t('alreadyAdded') : undefined}
-          accessory={null}
-          onPress={() => runWrite(transaction => addExercise(transaction, workoutId, exercise.id))}
-        />
+  function renderExercise(exercise: Exercise): ReactNode {
+    const isAdded = addedIds?.includes(exercise.id);
+    const icon = isAdded ? 'check' : 'plus';
+    return (
+      <View style={styles.row}>
+        <View style={styles.name}>
+          <ListRow
+            icon={isLargeText ? undefined : icon}
+            title={exercise.name}
+            value={isAdded ? t('alreadyAdded') : undefined}
+            accessory={null}
+            onPress={() =>
+              runWrite(transaction => addExercise(transaction, workoutId, exercise.id))
+            }
+          />
+        </View>
+        {exercise.group === 'custom' && (
+          <IconButton
+            icon="more-vertical"
+            label={t('editExercise', { exercise: exercise.name })}
+            onPress={() => setMenuExercise(exercise)}
+          />
+        )}
       </View>
-      {exercise.group === 'custom' && (
-        <IconButton
-          icon="more-vertical"
-          label={t('editExercise', { exercise: exercise.name })}
-          onPress={() => setMenuExercise(exercise)}
-        />
-      )}
-    </View>
-  );
+    );
+  }
 
   return (
     <Screen

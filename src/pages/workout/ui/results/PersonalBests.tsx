@@ -1,23 +1,14 @@
 import uniqBy from 'lodash-es/uniqBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { WorkoutFilter } from '../../../../entities/workout';
 import { useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation } from '../../../../shared/navigation';
 import { sizes, spacing } from '../../../../shared/theme';
-import {
-  Icon,
-  Panel,
-  QueryContent,
-  Text,
-  TextButton,
-  Touchable,
-  useIsLargeText,
-} from '../../../../shared/ui';
+import { AdaptiveRow, Icon, Panel, Text, TextButton, Touchable } from '../../../../shared/ui';
 import { useWorkoutFormatter } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
 import type { PersonalBest } from '../../model/personalBests';
-import { useExerciseName, usePersonalBests } from '../../model/queries';
+import { useExerciseName } from '../../model/queries';
 import { useFormatSet } from '../useFormatSet';
 
 const COLLAPSED_BEST_COUNT = 3;
@@ -40,20 +31,20 @@ function useBestText(best: PersonalBest): { title: string; value: string } {
 function BestRow({ best }: { best: PersonalBest }): ReactNode {
   const navigation = useAppNavigation();
   const { title, value } = useBestText(best);
-  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={`${title}, ${value}`}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: best.workoutId })}
-      style={[styles.row, isLargeText && styles.largeTextRow]}
+      style={styles.row}
     >
-      <Text style={styles.title}>{title}</Text>
-      <Text variant="button">{value}</Text>
+      <AdaptiveRow trailingContent={<Text variant="button">{value}</Text>}>
+        <Text>{title}</Text>
+      </AdaptiveRow>
     </Touchable>
   );
 }
 
-function BestsPanel({ bests }: { bests: PersonalBest[] }): ReactNode {
+export function PersonalBests({ bests }: { bests: PersonalBest[] }): ReactNode {
   const t = useTranslate(workoutLocales);
   const [isExpanded, setIsExpanded] = useState(false);
   if (bests.length === 0) return null;
@@ -84,27 +75,9 @@ function BestsPanel({ bests }: { bests: PersonalBest[] }): ReactNode {
   );
 }
 
-export function PersonalBests({ filter }: { filter: WorkoutFilter }): ReactNode {
-  return (
-    <QueryContent query={usePersonalBests()}>
-      {bests => (
-        <BestsPanel bests={bests.filter(({ kind }) => filter === 'all' || kind === filter)} />
-      )}
-    </QueryContent>
-  );
-}
-
 const styles = StyleSheet.create({
   panel: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  largeTextRow: { paddingVertical: spacing.sm },
+  row: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: 6 },
   title: { flexShrink: 1 },
 });

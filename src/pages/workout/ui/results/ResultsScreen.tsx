@@ -4,27 +4,51 @@ import { useWorkouts, type WorkoutFilter } from '../../../../entities/workout';
 import { useFormatter, useTranslate } from '../../../../shared/i18n';
 import { parseLocalDate } from '../../../../shared/lib';
 import { spacing } from '../../../../shared/theme';
-import { MessageState, PagedList, QueryContent, Screen } from '../../../../shared/ui';
+import { LoadingState, MessageState, PagedList, QueryContent, Screen } from '../../../../shared/ui';
 import { TotalsRow, WorkoutRow } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
-import { useTotals } from '../../model/queries';
+import { usePersonalBests, useTotals } from '../../model/queries';
 import { KindFilter } from '../KindFilter';
 import { PersonalBests } from './PersonalBests';
 
-function ResultsSummary({ filter }: { filter: WorkoutFilter }): ReactNode {
-  return (
+function ResultList({ filter }: { filter: WorkoutFilter }): ReactNode {
+  const t = useTranslate(workoutLocales);
+  const { formatDate } = useFormatter();
+  const workoutsQuery = useWorkouts(filter);
+  const totalsQuery = useTotals(filter);
+  const bestsQuery = usePersonalBests();
+  // A summary that loaded after the rows would push them down.
+  if (totalsQuery.isPending || bestsQuery.isPending) return <LoadingState />;
+
+  const summary = (
     <View style={styles.summary}>
-      <QueryContent query={useTotals(filter)}>
+      <QueryContent query={totalsQuery}>
         {totals => <TotalsRow totals={totals} filter={filter} />}
       </QueryContent>
-      <PersonalBests filter={filter} />
+      <QueryContent query={bestsQuery}>
+        {bests => (
+          <PersonalBests bests={bests.filter(({ kind }) => filter === 'all' || kind === filter)} />
+        )}
+      </QueryContent>
     </View>
+  );
+
+  return (
+    <PagedList
+      query={workoutsQuery}
+      emptyState={
+        <MessageState icon="interface-essential-trophy" message={t(`resultsEmpty.${filter}`)} />
+      }
+      ListHeaderComponent={summary}
+      getKey={({ id }) => id}
+      getGroupTitle={({ date }) => formatDate(parseLocalDate(date), 'monthYear')}
+      renderItem={workout => <WorkoutRow workout={workout} />}
+    />
   );
 }
 
 export default function ResultsScreen(): ReactNode {
   const t = useTranslate(workoutLocales);
-  const { formatDate } = useFormatter();
   const [filter, setFilter] = useState<WorkoutFilter>('all');
   return (
     <Screen
@@ -32,16 +56,7 @@ export default function ResultsScreen(): ReactNode {
       layout="fullBleed"
       subheader={<KindFilter filter={filter} onChange={setFilter} />}
     >
-      <PagedList
-        query={useWorkouts(filter)}
-        emptyState={
-          <MessageState icon="interface-essential-trophy" message={t(`resultsEmpty.${filter}`)} />
-        }
-        ListHeaderComponent={<ResultsSummary filter={filter} />}
-        getKey={({ id }) => id}
-        getGroupTitle={({ date }) => formatDate(parseLocalDate(date), 'monthYear')}
-        renderItem={workout => <WorkoutRow workout={workout} />}
-      />
+      <ResultList filter={filter} />
     </Screen>
   );
 }

@@ -1,17 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyleHook, radii, sizes, spacing, typography } from '../../../../shared/theme';
-import { Text, useFontScale, useInputAppearance } from '../../../../shared/ui';
+import { Text, useFontScale, useInputAppearance, useIsLargeText } from '../../../../shared/ui';
 import type { NumberDraft } from './useNumberDraft';
 
 const MAX_TEXT_LENGTH = 12;
 // JetBrains Mono's advance width at the metadata size.
 const AFFIX_CHARACTER_WIDTH = 7.2;
+// A larger affix would take the room of a digit.
+const MAX_AFFIX_FONT_SCALE = 1.3;
 
 interface NumberCellProps extends NumberDraft, Pick<TextInputProps, 'inputMode'> {
   label: string;
   /** At the default text size. */
   width: number;
+  /** Of a long value. At a large text size, cells share their line's spare width by it. */
+  characterCount: number;
   prefix?: string;
   suffix?: string;
 }
@@ -20,6 +24,7 @@ interface NumberCellProps extends NumberDraft, Pick<TextInputProps, 'inputMode'>
 export function NumberCell({
   label,
   width,
+  characterCount,
   prefix = '',
   suffix = '',
   isInvalid,
@@ -28,22 +33,29 @@ export function NumberCell({
 }: NumberCellProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   const scale = useFontScale();
+  const affixScale = Math.min(scale, MAX_AFFIX_FONT_SCALE);
   const getPadding = (affix: string): number =>
-    affix === '' ? 0 : spacing.sm + affix.length * AFFIX_CHARACTER_WIDTH * scale;
+    affix === '' ? 0 : spacing.sm + affix.length * AFFIX_CHARACTER_WIDTH * affixScale;
 
   return (
     <View
       style={[
         styles.root,
-        { width: width * scale },
+        isLargeText ? { width, flexGrow: characterCount } : { width: width * scale },
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}
     >
       <View aria-hidden style={styles.affixes}>
         {[prefix, suffix].map((affix, index) => (
-          <Text key={index} variant="metadata" color="secondaryText">
+          <Text
+            key={index}
+            variant="metadata"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_AFFIX_FONT_SCALE}
+          >
             {affix}
           </Text>
         ))}

@@ -6,7 +6,14 @@ import { formatDuration } from '../../../../shared/lib';
 import { useWakeLock } from '../../../../shared/navigation';
 import { useCurrentTime } from '../../../../shared/services';
 import { spacing } from '../../../../shared/theme';
-import { BlockMeter, Text, TextButton } from '../../../../shared/ui';
+import {
+  BlockMeter,
+  Icon,
+  IconButton,
+  Text,
+  TextButton,
+  useIsLargeText,
+} from '../../../../shared/ui';
 import { workoutLocales } from '../../locales';
 import { useWorkoutWrite } from '../../model/queries';
 import { extendRest, getRest, skipRest } from '../../model/session';
@@ -16,22 +23,28 @@ const EXTENSION_SECONDS = 30;
 export function RestTimer({ workout }: { workout: Workout }): ReactNode {
   const t = useTranslate(workoutLocales);
   const runWrite = useWorkoutWrite();
+  const isLargeText = useIsLargeText();
   const rest = getRest(workout, useCurrentTime(500));
   useWakeLock(rest !== null);
   if (!rest) return null;
 
+  const time = formatDuration(rest.remainingSeconds);
+  const label = t('restRemaining', { time });
+  const skipAction = { label: t('skip'), onPress: () => runWrite(skipRest) };
+  // At a large text size, icons replace two words so that the timer stays on one line.
   return (
     <View style={styles.root}>
       <View style={styles.row}>
-        <Text variant="button" role="timer" style={styles.time}>
-          {t('restRemaining', { time: formatDuration(rest.remainingSeconds) })}
+        {isLargeText && <Icon name="clock" />}
+        <Text variant="button" role="timer" aria-label={label} style={styles.time}>
+          {isLargeText ? time : label}
         </Text>
         <TextButton
           label={t('extendRest', { seconds: EXTENSION_SECONDS })}
           accessibilityLabel={t('extendRestLabel', { seconds: EXTENSION_SECONDS })}
           onPress={() => runWrite(transaction => extendRest(transaction, EXTENSION_SECONDS))}
         />
-        <TextButton label={t('skip')} onPress={() => runWrite(skipRest)} />
+        {isLargeText ? <IconButton icon="next" {...skipAction} /> : <TextButton {...skipAction} />}
       </View>
       <BlockMeter fraction={rest.progress} blockHeight={8} />
     </View>

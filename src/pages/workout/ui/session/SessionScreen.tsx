@@ -1,17 +1,25 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getElapsedMs, ICON_BY_KIND } from '../../../../entities/workout';
 import { ReminderPermissionNotice } from '../../../../features/schedule-reminders';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation, type ScreenProps } from '../../../../shared/navigation';
 import { useCurrentTime } from '../../../../shared/services';
-import { Button, ButtonRow, MessageState, QueryScreen, Screen } from '../../../../shared/ui';
+import { spacing } from '../../../../shared/theme';
+import {
+  Button,
+  ButtonRow,
+  MessageState,
+  QueryScreen,
+  Screen,
+  useIsLargeText,
+} from '../../../../shared/ui';
 import { workoutLocales } from '../../locales';
 import { useSession, type Session } from '../../model/queries';
 import { StrengthStatistics } from '../StrengthStatistics';
-import { ExerciseSection } from './ExerciseSection';
 import { RestTimer } from './RestTimer';
 import { SessionMenu } from './SessionMenu';
+import { SetList } from './SetList';
 import { useEndSession } from './useEndSession';
 
 function LiveStatistics({ workout }: Pick<Session, 'workout'>): ReactNode {
@@ -25,46 +33,70 @@ function SessionContent({ session }: { session: Session }): ReactNode {
   const t = useTranslate(workoutLocales);
   const tCommon = useTranslate(commonLocales);
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { confirmFinish, confirmDiscard } = useEndSession(session);
   const { workout, exercises } = session;
   const isActive = workout.status === 'active';
+  const hasRestTimer = workout.restEndsAt !== null;
+  const addExercise = (): void =>
+    navigation.navigate('WorkoutExercises', { workoutId: workout.id });
+  const headerProps = {
+    title: t(isActive ? 'title' : 'editSets'),
+    actions: isActive && <SessionMenu onDiscard={confirmDiscard} />,
+  };
 
-  const footer = (
-    <>
-      {workout.restEndsAt !== null && <RestTimer workout={workout} />}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={`+ ${t('exercise')}`}
-          accessibilityLabel={t('addExercise')}
-          onPress={() => navigation.navigate('WorkoutExercises', { workoutId: workout.id })}
-        />
-        {isActive ? (
-          <Button label={t('finish')} onPress={confirmFinish} />
-        ) : (
-          <Button label={tCommon('done')} onPress={navigation.goBack} />
-        )}
-      </ButtonRow>
-    </>
+  if (exercises.length === 0) {
+    const addButton = <Button icon="plus" label={t('addExercise')} onPress={addExercise} />;
+    return (
+      <Screen {...headerProps} footer={addButton}>
+        <LiveStatistics workout={workout} />
+        <MessageState icon={ICON_BY_KIND.strength} message={t('sessionEmpty')} />
+      </Screen>
+    );
+  }
+
+  const buttons = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={`+ ${t('exercise')}`}
+        accessibilityLabel={t('addExercise')}
+        onPress={addExercise}
+      />
+      {isActive ? (
+        <Button label={t('finish')} onPress={confirmFinish} />
+      ) : (
+        <Button label={tCommon('done')} onPress={navigation.goBack} />
+      )}
+    </ButtonRow>
   );
 
+  // At a large text size, fixed buttons would leave no room for a field above the keyboard.
   return (
     <Screen
-      title={t(isActive ? 'title' : 'editSets')}
-      actions={isActive && <SessionMenu onDiscard={confirmDiscard} />}
-      footer={footer}
+      {...headerProps}
+      layout="formList"
+      footer={
+        <>
+          {hasRestTimer && <RestTimer workout={workout} />}
+          {!isLargeText && buttons}
+        </>
+      }
     >
-      <LiveStatistics workout={workout} />
-      {exercises.length === 0 ? (
-        <MessageState icon={ICON_BY_KIND.strength} message={t('sessionEmpty')} />
-      ) : (
-        <View>
-          {exercises.map(exercise => (
-            <ExerciseSection key={exercise.exerciseId} workout={workout} exercise={exercise} />
-          ))}
-        </View>
-      )}
-      {workout.restEndsAt !== null && <ReminderPermissionNotice />}
+      <SetList
+        session={session}
+        header={
+          <View style={styles.listHeader}>
+            <LiveStatistics workout={workout} />
+          </View>
+        }
+        footer={
+          <View style={styles.listFooter}>
+            {hasRestTimer && <ReminderPermissionNotice />}
+            {isLargeText && buttons}
+          </View>
+        }
+      />
     </Screen>
   );
 }
@@ -77,3 +109,8 @@ export default function SessionScreen({ route }: ScreenProps<'WorkoutSession'>):
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  listFooter: { gap: spacing.lg, paddingTop: spacing.lg },
+});

@@ -15,13 +15,14 @@ import {
 } from '../../model/numberInput';
 import type { SetValues, WorkoutSet } from '../../model/setRepository';
 import { NumberCell } from './NumberCell';
-import { useNumberDraft } from './useNumberDraft';
+import { useNumberDraft, type DraftStore } from './useNumberDraft';
 
 interface SetRowProps {
   set: WorkoutSet;
   setNumber: number;
   exerciseName: string;
   previousSet: SetValues | undefined;
+  draftStore: DraftStore;
   onChange: (values: Partial<SetValues>) => void;
   onToggle: () => void;
 }
@@ -39,6 +40,7 @@ export function SetRow({
   setNumber,
   exerciseName,
   previousSet,
+  draftStore,
   onChange,
   onToggle,
 }: SetRowProps): ReactNode {
@@ -50,12 +52,16 @@ export function SetRow({
   const labelValues = { exercise: exerciseName, number: setNumber, unit: weightLabel };
 
   const weight = useNumberDraft({
+    draftStore,
+    fieldId: `${set.id}/weight`,
     value: set.weightKg,
     formatValue: weightKg => formatWeightInput(weightKg, units.weight, decimalSeparator),
     parseText: text => parseWeightKg(text, units.weight),
     onChange: weightKg => onChange({ weightKg }),
   });
   const reps = useNumberDraft({
+    draftStore,
+    fieldId: `${set.id}/reps`,
     value: set.repCount,
     formatValue: String,
     parseText: parseRepCount,
@@ -83,6 +89,7 @@ export function SetRow({
           inputMode="decimal"
           suffix={weightLabel}
           width={82}
+          characterCount={6}
         />
         <NumberCell
           {...reps}
@@ -90,6 +97,7 @@ export function SetRow({
           inputMode="numeric"
           prefix="×"
           width={52}
+          characterCount={3}
         />
         <Touchable
           role="checkbox"
@@ -114,7 +122,7 @@ export function SetRow({
 }
 
 const useStyles = createStyleHook(colors => ({
-  root: { gap: spacing.xs },
+  root: { gap: spacing.xs, paddingBottom: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,20 @@
-import { useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+interface Draft {
+  text: string;
+  initialValue: number;
+}
+
+/** Holds typed text by field id, because a field unmounts when it scrolls out of view. */
+export type DraftStore = StoreApi<Partial<Record<string, Draft>>>;
+
+export function createDraftStore(): DraftStore {
+  return createStore(() => ({}));
+}
 
 interface NumberDraftOptions {
+  draftStore: DraftStore;
+  fieldId: string;
   value: number;
   formatValue: (value: number) => string;
   parseText: (text: string) => number | null;
@@ -19,15 +33,18 @@ export interface NumberDraft {
  * a valid prefix of it, such as the 655 of 6555, is not left stored.
  */
 export function useNumberDraft({
+  draftStore,
+  fieldId,
   value,
   formatValue,
   parseText,
   onChange,
 }: NumberDraftOptions): NumberDraft {
-  const [draft, setDraft] = useState<{ text: string; initialValue: number } | null>(null);
+  const draft = useStore(draftStore, drafts => drafts[fieldId]);
+  const setDraft = (newDraft: Draft): void => draftStore.setState({ [fieldId]: newDraft });
   return {
     value: draft?.text ?? formatValue(value),
-    isInvalid: draft !== null && parseText(draft.text) === null,
+    isInvalid: draft !== undefined && parseText(draft.text) === null,
     onChangeText(text) {
       const initialValue = draft?.initialValue ?? value;
       setDraft({ text, initialValue });

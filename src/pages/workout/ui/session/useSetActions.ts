@@ -13,7 +13,7 @@ import {
   type WorkoutSet,
 } from '../../model/setRepository';
 
-interface SetActions {
+export interface SetActions {
   addSet: (exerciseId: string) => void;
   changeSet: (set: WorkoutSet, values: Partial<SetValues>) => void;
   toggleSet: (set: WorkoutSet) => void;
