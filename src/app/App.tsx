@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { VaultSessionProvider } from '../features/unlock-vault';
+import { VaultSessionProvider } from '../entities/vault';
 import { ToolsContext, type ToolDefinition } from '../shared/navigation';
 import { ServicesContext, type Services } from '../shared/services';
 import { ThemeContext } from '../shared/theme';

@@ -12,7 +12,11 @@ const LARGE_PACKAGES = [
   'music-metadata',
   'linkedom',
 ];
-const TOOL_DIRECTORIES = [...TOOLS.map(tool => `src/pages/${tool.id}/`), 'src/widgets/'];
+const TOOL_DIRECTORIES = [
+  ...TOOLS.map(tool => `src/pages/${tool.id}/`),
+  'src/widgets/',
+  'src/features/',
+];
 // Their size does not depend on how long the app has been used.
 const BOUNDED_TABLES = [
   'alarms',
