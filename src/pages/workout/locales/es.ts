@@ -37,7 +37,7 @@ export default {
   discardEmptyMessage: 'No hay series marcadas, así que no hay nada que guardar.',
   restTimer: 'Tiempo de descanso',
   restTimerValue: 'Tiempo de descanso: {{value}}',
-  restOff: 'No',
+  restOff: 'Desactivado',
   rest: 'Descanso',
   restRemaining: 'Descanso {{time}}',
   extendRest: '+{{seconds}} s',

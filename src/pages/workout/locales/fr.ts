@@ -37,7 +37,7 @@ export default {
   discardEmptyMessage: 'Aucune série n’est cochée : il n’y a rien à enregistrer.',
   restTimer: 'Minuteur de repos',
   restTimerValue: 'Minuteur de repos : {{value}}',
-  restOff: 'Non',
+  restOff: 'Désactivé',
   rest: 'Repos',
   restRemaining: 'Repos {{time}}',
   extendRest: '+{{seconds}} s',

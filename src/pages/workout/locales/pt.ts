@@ -37,7 +37,7 @@ export default {
   discardEmptyMessage: 'Nenhuma série está marcada, então não há o que salvar.',
   restTimer: 'Timer de descanso',
   restTimerValue: 'Timer de descanso: {{value}}',
-  restOff: 'Não',
+  restOff: 'Desativado',
   rest: 'Descanso',
   restRemaining: 'Descanso {{time}}',
   extendRest: '+{{seconds}} s',

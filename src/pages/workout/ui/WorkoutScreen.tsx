@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ICON_BY_KIND, useWorkouts, type WorkoutSummary } from '../../../entities/workout';
 import { useTranslate } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
+import { spacing } from '../../../shared/theme';
 import {
   Button,
   ButtonRow,
@@ -27,7 +29,9 @@ function Overview({ workouts }: { workouts: WorkoutSummary[] }): ReactNode {
   return (
     <>
       {isEmpty ? (
-        <MessageState icon={ICON_BY_KIND.strength} message={t('empty')} />
+        <View style={styles.emptyState}>
+          <MessageState icon={ICON_BY_KIND.strength} message={t('empty')} />
+        </View>
       ) : (
         <WeekPanel {...weekTotals} />
       )}
@@ -72,3 +76,8 @@ export default function WorkoutScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // `MessageState` has a gutter of its own.
+  emptyState: { flexGrow: 1, marginHorizontal: -spacing.gutter },
+});

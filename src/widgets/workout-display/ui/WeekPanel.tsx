@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { sumTotals } from '../../../entities/workout';
@@ -10,6 +11,8 @@ import { BlockColumns } from './BlockColumns';
 import { TotalsRow } from './TotalsRow';
 import type { WeekTotals } from './useWeekTotals';
 import { useWorkoutFormatter } from './useWorkoutFormatter';
+
+const MIN_BLOCK_DURATION_MS = 4 * millisecondsInMinute;
 
 export function WeekPanel({ filter, dates, currentDate, query }: WeekTotals): ReactNode {
   const t = useTranslate(displayLocales);
@@ -35,7 +38,7 @@ export function WeekPanel({ filter, dates, currentDate, query }: WeekTotals): Re
             {t('thisWeek')}
           </Text>
           <TotalsRow totals={sumTotals(dailyTotals)} filter={filter} />
-          <BlockColumns columns={columns} blockCount={5} />
+          <BlockColumns columns={columns} blockCount={5} minBlockValue={MIN_BLOCK_DURATION_MS} />
         </Panel>
       )}
     </QueryContent>
