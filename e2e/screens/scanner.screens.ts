@@ -22,6 +22,9 @@ test('scan to PDF', async ({ page }) => {
   await takeScreenshot(page, 'scanner-capture');
   await pressButton(page, /^Review \d pages/);
   await takeScreenshot(page, 'scanner-review');
+  await page.getByRole('slider').dblclick({ delay: 20 });
+  await takeScreenshot(page, 'scanner-review-zoomed');
+  await page.getByRole('slider').dblclick({ delay: 20 });
 
   await pressButton(page, 'Crop');
   const handle = page.getByTestId('crop-handle-2');
@@ -61,6 +64,11 @@ test('camera denied', async ({ page }) => {
   await takeScreenshot(page, 'scanner-leave');
   await pressButton(page, 'Keep for later');
   await takeScreenshot(page, 'scanner-resume');
+  await pressButton(page, /^Scanner/);
+  await pressButton(page, 'Delete');
+  await takeScreenshot(page, 'scanner-delete-page');
+  await getButton(page, 'Delete').last().click();
+  await takeScreenshot(page, 'scanner-no-pages');
 });
 
 test('ID card', async ({ page }) => {

@@ -90,6 +90,18 @@ describe('capture', () => {
     expect(await findHeading('Page 1/1')).toBeVisible();
   });
 
+  it('reviews the added page after a return to the camera', async () => {
+    await openScanner();
+    await takePhoto('table');
+    await pressButton('Done');
+    await pressButton('Review 1 page');
+    await pressButton('Add page');
+    await takePhoto('table');
+    await pressButton('Done');
+    await pressButton('Review 2 pages');
+    expect(await findHeading('Page 2/2')).toBeVisible();
+  });
+
   it('remembers the Manual choice', async () => {
     await openScanner();
     await pressControl('radio', 'Manual');
@@ -132,6 +144,15 @@ describe('capture', () => {
     await takePhoto('letter');
     await pressButton('Review 1 page');
     expect(await screen.findByRole('radio', { name: 'Original' })).toBeChecked();
+  });
+
+  it('counts both sides of an ID card as one page of the PDF', async () => {
+    await openScanner();
+    await pressControl('checkbox', 'ID card');
+    device.photoPicker.nextPhotos = Array(2).fill(await loadTestPhoto('letter'));
+    await pressButton('Import photos');
+    await pressButton('Save PDF');
+    expect(await screen.findByText(/^1 page · about/)).toBeVisible();
   });
 
   it('reports a full disk', async () => {
@@ -252,6 +273,12 @@ describe('saving', () => {
     await findHeading('Holdall');
     await pressButton('Saved to Files, Open');
     expect(await findHeading('Gas bill + fee 1/2')).toBeVisible();
+  });
+
+  it('keeps the typed name while the sheet is closed', async () => {
+    await act(async () => fireEvent(screen.getByText('Save to Files'), 'accessibilityEscape'));
+    await pressButton('Save PDF');
+    expect(await screen.findByDisplayValue('Gas bill + fee 1/2')).toBeVisible();
   });
 
   it('shares the pages as numbered JPEGs', async () => {

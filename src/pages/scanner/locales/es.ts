@@ -3,7 +3,7 @@ import type en from './en';
 
 export default {
   title: 'Escáner',
-  tagline: 'Del papel al PDF',
+  tagline: 'De papel a PDF',
   scan: 'Escanear',
   unlock: 'Desbloquear',
   resume: 'Continuar',
@@ -35,8 +35,8 @@ export default {
   pageCaptured: 'Página capturada',
   pageLimit: 'Un escaneo admite hasta {{limit}} páginas. Guarda este y empieza otro.',
   crop: 'Recortar',
-  findEdges: 'Bordes',
-  wholePhoto: 'Completa',
+  findEdges: 'Buscar bordes',
+  wholePhoto: 'Foto entera',
   rotate: 'Girar',
   noEdgesFound: 'No se encontraron bordes. Arrastra las esquinas hasta la página.',
   pageTitle: 'Pág. {{number}}/{{total}}',

@@ -36,8 +36,8 @@ export default {
   pageLimit:
     'Un scan compte jusqu’à {{limit}} pages. Enregistrez celui-ci, puis commencez-en un autre.',
   crop: 'Recadrer',
-  findEdges: 'Bords',
-  wholePhoto: 'Tout',
+  findEdges: 'Bords auto',
+  wholePhoto: 'Photo entière',
   rotate: 'Pivoter',
   noEdgesFound: 'Aucun bord détecté. Faites glisser les coins sur la page.',
   pageTitle: 'Page {{number}}/{{total}}',

@@ -6,7 +6,7 @@ import { useServices } from '../../../shared/services';
 import { useDataStore } from '../../../shared/storage';
 import { getPageEdits, type ScanPage } from './scan';
 
-const PIXEL_COUNT_BY_SIZE = { full: 1_300_000, thumbnail: 110_000, swatch: 35_000 };
+const PIXEL_COUNT_BY_SIZE = { full: 1_300_000, thumbnail: 200_000, swatch: 35_000 };
 const JPEG_QUALITY = 80;
 // Long enough to swipe back to a page, or undo a filter, without rendering it again.
 const IMAGE_CACHE_MS = 30_000;

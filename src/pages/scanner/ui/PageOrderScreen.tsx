@@ -13,7 +13,8 @@ import { useChangeDraft, useDraft } from '../model/scanQueries';
 import { PagePreview } from './PagePreview';
 import { withDraftGate } from './withDraftGate';
 
-const COLUMN_COUNT = 3;
+// Two rows of two pages fill the screen.
+const MAX_TWO_COLUMN_PAGE_COUNT = 4;
 
 interface PageCellProps {
   pages: ScanPage[];
@@ -76,16 +77,14 @@ function PageOrderScreen({ navigation }: ScreenProps<'ScannerPages'>): ReactNode
     <Screen
       title={t('pages')}
       layout="fullBleed"
-      subheader={
-        <Text variant="small" color="secondaryText">
-          {t('reorderHint')}
-        </Text>
-      }
       footer={<Button label={tCommon('done')} onPress={() => navigation.goBack()} />}
     >
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.grid}>
+        <Text variant="small" color="secondaryText">
+          {t('reorderHint')}
+        </Text>
         <Sortable.Grid
-          columns={COLUMN_COUNT}
+          columns={pages.length <= MAX_TWO_COLUMN_PAGE_COUNT ? 2 : 3}
           columnGap={spacing.md}
           rowGap={spacing.md}
           scrollableRef={scrollRef}
@@ -109,7 +108,7 @@ function PageOrderScreen({ navigation }: ScreenProps<'ScannerPages'>): ReactNode
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  grid: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   cell: { gap: spacing.xs },
   preview: { aspectRatio: 1 / Math.SQRT2 },
 });

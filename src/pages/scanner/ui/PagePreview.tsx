@@ -20,7 +20,11 @@ export function PagePreview({ page, size, isEmphasized = false }: PagePreviewPro
   const image = images?.at(0);
   return (
     <View onLayout={handleLayout} style={styles.root}>
-      {isPending && <LoadingState />}
+      {isPending && (
+        <View style={StyleSheet.absoluteFill}>
+          <LoadingState />
+        </View>
+      )}
       {isError && <Icon name="interface-essential-file-error" size={32} />}
       {image && (
         <View style={[styles.sheet, isEmphasized && styles.shadow, fitSize(image, bounds)]}>

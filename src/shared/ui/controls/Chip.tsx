@@ -13,6 +13,8 @@ interface ChipProps {
   icon?: IconName;
   role?: 'button' | 'checkbox' | 'radio';
   accessibilityLabel?: string;
+  /** Shows `icon` alone, and keeps `label` for screen readers. */
+  isLabelHidden?: boolean;
   isSelected?: boolean;
 }
 
@@ -22,6 +24,7 @@ export function Chip({
   icon,
   role = 'button',
   accessibilityLabel = label,
+  isLabelHidden = false,
   isSelected = false,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -36,9 +39,11 @@ export function Chip({
     >
       <View style={[styles.face, isSelected && styles.selectedFace]}>
         {icon && <Icon name={icon} size={ICON_SIZE} color={color} />}
-        <Text variant="chip" color={color} style={styles.label}>
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text variant="chip" color={color} style={styles.label}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
-// Five labels share one line, so they cannot grow as far as body text does.
-const MAX_LABEL_FONT_SCALE = 1.3;
+// Five labels at the default text size fill a window of this width. They grow no further than fits.
+const FULL_TOOLBAR_WIDTH = 320;
 
 export function Toolbar({ children }: PropsWithChildren): ReactNode {
   return (
@@ -24,6 +24,7 @@ interface ToolbarButtonProps {
 }
 
 export function ToolbarButton({ icon, ...touchableProps }: ToolbarButtonProps): ReactNode {
+  const maxFontScale = Math.max(1, useWindowDimensions().width / FULL_TOOLBAR_WIDTH);
   const color = touchableProps.isDisabled ? 'decoration' : 'text';
   return (
     <Touchable {...touchableProps} style={styles.button}>
@@ -32,7 +33,7 @@ export function ToolbarButton({ icon, ...touchableProps }: ToolbarButtonProps): 
         variant="caption"
         color={color}
         align="center"
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {touchableProps.label}

@@ -24,14 +24,15 @@ export function ZoomableImage({ path, label, onZoomChange }: ZoomableImageProps)
 
   if (isError) return <LoadErrorState />;
   return (
-    <View accessible role="img" aria-label={label} style={styles.fill}>
+    <View accessible role="img" aria-label={label} style={styles.root}>
       <ZoomableView isZoomed={isZoomed} onZoomChange={handleZoomChange}>
-        {uri !== undefined && <Image source={{ uri }} resizeMode="contain" style={styles.fill} />}
+        {uri !== undefined && <Image source={{ uri }} resizeMode="contain" style={styles.image} />}
       </ZoomableView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  root: { flex: 1, overflow: 'hidden' },
+  image: { flex: 1 },
 });

@@ -16,7 +16,7 @@ interface ZoomableViewProps {
   children: ReactNode;
 }
 
-/** Fills its parent, and gives `children` pinch, pan and double-tap zoom. */
+/** Fills its parent, and gives `children` pinch, pan and double-tap zoom. An ancestor must clip it. */
 export function ZoomableView({ isZoomed, onZoomChange, children }: ZoomableViewProps): ReactNode {
   const [view, handleLayout] = useLayoutSize();
   const transform = useSharedValue(IDENTITY_TRANSFORM);
@@ -52,14 +52,13 @@ export function ZoomableView({ isZoomed, onZoomChange, children }: ZoomableViewP
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View onLayout={handleLayout} style={styles.root}>
-        <Animated.View style={[styles.content, transformStyle]}>{children}</Animated.View>
+      <View onLayout={handleLayout} style={styles.fill}>
+        <Animated.View style={[styles.fill, transformStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1 },
+  fill: { flex: 1 },
 });

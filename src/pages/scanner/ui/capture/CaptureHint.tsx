@@ -7,6 +7,9 @@ import { BlockMeter, Text } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
 import type { TrackerStore } from './useCameraCapture';
 
+// Larger labels would hide the page that they refer to.
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 /** Text over the camera picture. */
 export function ViewfinderLabel({
   text,
@@ -17,7 +20,12 @@ export function ViewfinderLabel({
 }): ReactNode {
   return (
     <View style={styles.label}>
-      <Text variant="smallStrong" aria-live="polite" style={styles.text}>
+      <Text
+        variant="smallStrong"
+        aria-live="polite"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
       {children}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useTranslate } from '../../../../shared/i18n';
 import { defineSetting, useSetting } from '../../../../shared/storage';
 import { spacing } from '../../../../shared/theme';
-import { Chip, SegmentedControl } from '../../../../shared/ui';
+import { Chip, SegmentedControl, useIsLargeText } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
 import { useChangeDraft, useDraft } from '../../model/scanQueries';
 import { setDraftLayout } from '../../model/scanRepository';
@@ -19,6 +19,7 @@ export const captureModeSetting = defineSetting(
 
 function IdCardChip(): ReactNode {
   const t = useTranslate(scannerLocales);
+  const isLargeText = useIsLargeText();
   const isIdCard = useDraft().data?.layout === 'idCard';
   const { mutate: changeDraft } = useChangeDraft();
   const nextLayout = isIdCard ? 'document' : 'idCard';
@@ -27,6 +28,8 @@ function IdCardChip(): ReactNode {
       role="checkbox"
       icon="card-id"
       label={t('idCard')}
+      // A second row would take its height from the viewfinder.
+      isLabelHidden={isLargeText}
       isSelected={isIdCard}
       onPress={() => changeDraft(transaction => setDraftLayout(transaction, nextLayout))}
     />
@@ -58,7 +61,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
   },
-  modeControl: { minWidth: 160 },
+  // Leaves room for the longest translation of "ID card" in a window of 320 points.
+  modeControl: { minWidth: '50%' },
 });

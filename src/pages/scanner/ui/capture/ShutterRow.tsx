@@ -77,7 +77,12 @@ const useStyles = createStyleHook(colors => ({
   shutterFace: { flex: 1, borderRadius: radii.round, backgroundColor: colors.text },
   disabledFace: { backgroundColor: colors.decoration },
   stack: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  thumbnail: { width: 42, height: 58 },
+  thumbnail: {
+    width: 42,
+    height: 58,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.strongFill,
+  },
   badge: {
     position: 'absolute',
     top: -spacing.sm,

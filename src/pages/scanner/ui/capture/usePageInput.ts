@@ -45,6 +45,7 @@ export function usePageInput(retakePageId: string | undefined): PageInput {
   }
 
   function openReview(pageId: string | undefined): void {
+    setFirstAddedPageId(undefined);
     navigation.navigate('ScannerReview', { pageId }, { pop: true });
   }
 

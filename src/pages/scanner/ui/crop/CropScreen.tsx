@@ -10,6 +10,9 @@ import { withDraftGate } from '../withDraftGate';
 import { CropCanvas } from './CropCanvas';
 import { useCropEditor } from './useCropEditor';
 
+// A larger hint would leave the photo too small to place its corners.
+const MAX_HINT_FONT_SCALE = 1.3;
+
 function CropEditor({ page, onSaved }: { page: ScanPage; onSaved: () => void }): ReactNode {
   const t = useTranslate(scannerLocales);
   const tCommon = useTranslate(commonLocales);
@@ -21,7 +24,7 @@ function CropEditor({ page, onSaved }: { page: ScanPage; onSaved: () => void }):
       layout="fullBleed"
       subheader={
         page.corners === null && (
-          <Text variant="small" color="secondaryText">
+          <Text variant="small" color="secondaryText" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}>
             {t('noEdgesFound')}
           </Text>
         )

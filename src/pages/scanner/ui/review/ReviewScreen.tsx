@@ -1,33 +1,19 @@
 import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { commonLocales, useTranslate } from '../../../../shared/i18n';
+import { useTranslate } from '../../../../shared/i18n';
 import type { ScreenProps } from '../../../../shared/navigation';
-import { spacing } from '../../../../shared/theme';
-import {
-  Button,
-  ButtonRow,
-  EmptyState,
-  IconButton,
-  LoadingState,
-  Pager,
-  QueryContent,
-  Screen,
-} from '../../../../shared/ui';
+import { EmptyState, IconButton, LoadingState, QueryContent, Screen } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
 import type { Scan } from '../../model/scan';
 import { useDraft } from '../../model/scanQueries';
 import { LeaveScanGuard } from '../LeaveScanGuard';
-import { PagePreview } from '../PagePreview';
 import { withDraftGate } from '../withDraftGate';
 import { FilterPicker } from './FilterPicker';
 import { PageToolbar } from './PageToolbar';
+import { ReviewButtons } from './ReviewButtons';
+import { ReviewPager } from './ReviewPager';
 import { SaveSheet } from './SaveSheet';
 import { useScanOutput, type ScanOutput } from './useScanOutput';
-
-const NEIGHBOR_PAGE_WIDTH = 38;
-// In a narrower window, a translation of "Save PDF" would push its button onto a second row.
-const MIN_WIDTH_FOR_FULL_LABEL = 375;
 
 interface PageReviewProps extends ScreenProps<'ScannerReview'> {
   draft: Scan;
@@ -37,21 +23,17 @@ interface PageReviewProps extends ScreenProps<'ScannerReview'> {
 
 function PageReview({ draft, output, onAddPage, navigation, route }: PageReviewProps): ReactNode {
   const t = useTranslate(scannerLocales);
-  const tCommon = useTranslate(commonLocales);
-  const { width } = useWindowDimensions();
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   const { pages } = draft;
   const pageIndex = Math.max(
     0,
     pages.findIndex(({ id }) => id === route.params?.pageId),
   );
-  const position = { number: pageIndex + 1, total: pages.length };
-  const saveLabel = width < MIN_WIDTH_FOR_FULL_LABEL ? tCommon('save') : t('savePdf');
   const showPage = (index: number): void => navigation.setParams({ pageId: pages.at(index)?.id });
 
   return (
     <Screen
-      title={t('pageTitle', position)}
+      title={t('pageTitle', { number: pageIndex + 1, total: pages.length })}
       layout="fullBleed"
       actions={
         <IconButton
@@ -64,37 +46,17 @@ function PageReview({ draft, output, onAddPage, navigation, route }: PageReviewP
         <>
           <FilterPicker key={pages[pageIndex].id} page={pages[pageIndex]} />
           <PageToolbar pages={pages} pageIndex={pageIndex} onShowPage={showPage} />
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              icon="plus"
-              label={t('page')}
-              accessibilityLabel={t('addPage')}
-              onPress={onAddPage}
-            />
-            <Button label={saveLabel} onPress={() => setIsSaveSheetOpen(true)} />
-          </ButtonRow>
+          <ReviewButtons onAddPage={onAddPage} onSave={() => setIsSaveSheetOpen(true)} />
         </>
       }
     >
-      <Pager
-        label={t('pagePosition', position)}
-        pageCount={pages.length}
-        pageIndex={pageIndex}
-        onPageChange={showPage}
-        sideInset={NEIGHBOR_PAGE_WIDTH}
-        renderPage={index => (
-          <View
-            key={pages[index].id}
-            style={[styles.page, index !== pageIndex && styles.neighborPage]}
-          >
-            <PagePreview page={pages[index]} size="full" isEmphasized={index === pageIndex} />
-          </View>
-        )}
+      <ReviewPager pages={pages} pageIndex={pageIndex} onShowPage={showPage} />
+      <SaveSheet
+        isOpen={isSaveSheetOpen}
+        draft={draft}
+        output={output}
+        onClose={() => setIsSaveSheetOpen(false)}
       />
-      {isSaveSheetOpen && (
-        <SaveSheet draft={draft} output={output} onClose={() => setIsSaveSheetOpen(false)} />
-      )}
     </Screen>
   );
 }
@@ -128,10 +90,5 @@ function ReviewScreen(props: ScreenProps<'ScannerReview'>): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1, paddingHorizontal: 10, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  neighborPage: { opacity: 0.6 },
-});
 
 export default withDraftGate(ReviewScreen);

@@ -1,61 +1,76 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { commonLocales, useFormatter, useTranslate } from '../../../../shared/i18n';
 import { removeExtension } from '../../../../shared/lib';
 import { useServices } from '../../../../shared/services';
 import { spacing } from '../../../../shared/theme';
 import {
   Button,
-  MAX_NAME_LENGTH,
   Section,
   SegmentedControl,
   Sheet,
   SwitchRow,
   Text,
   TextButton,
-  TextField,
 } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
-import { getDefaultPageSize, PAGE_SIZES, PDF_QUALITIES } from '../../model/pdf/pdfOptions';
+import { IMAGES_PER_SHEET } from '../../model/pdf/layOutSheet';
+import {
+  getDefaultPageSize,
+  PAGE_SIZES,
+  PDF_QUALITIES,
+  type PageSize,
+  type PdfQuality,
+} from '../../model/pdf/pdfOptions';
 import type { Scan } from '../../model/scan';
+import { NameField } from './NameField';
 import { SizeEstimate } from './SizeEstimate';
 import type { ScanOutput } from './useScanOutput';
+
+/** The fields that the user has changed. */
+interface FormEdits {
+  typedName?: string;
+  pageSize?: PageSize;
+  quality?: PdfQuality;
+}
 
 interface SaveFormProps {
   draft: Scan;
   output: ScanOutput;
+  editsStore: StoreApi<FormEdits>;
 }
 
-function SaveForm({ draft, output }: SaveFormProps): ReactNode {
+interface SaveSheetProps extends Omit<SaveFormProps, 'editsStore'> {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function SaveForm({ draft, output, editsStore }: SaveFormProps): ReactNode {
   const t = useTranslate(scannerLocales);
   const tCommon = useTranslate(commonLocales);
   const { formatDate } = useFormatter();
   const { clock, region } = useServices();
-  const defaultName =
-    draft.documentName ?? t('defaultName', { date: formatDate(clock.getTime(), 'dayMonthYear') });
-  const [typedName, setTypedName] = useState(defaultName);
+  // A Russian date ends with a full stop, which the extension would repeat.
+  const date = formatDate(clock.getTime(), 'dayMonthYear').replace(/\.$/, '');
+  const defaultName = draft.documentName ?? t('defaultName', { date });
+  const {
+    typedName = defaultName,
+    pageSize = draft.pageSize ?? getDefaultPageSize(region.getSettings().countryCode),
+    quality = draft.quality ?? 'standard',
+  } = useStore(editsStore);
   const [layout, setLayout] = useState(draft.layout);
-  const [quality, setQuality] = useState(draft.quality ?? 'standard');
-  const [pageSize, setPageSize] = useState(
-    draft.pageSize ?? getDefaultPageSize(region.getSettings().countryCode),
-  );
   const options = { layout, pageSize, quality };
   const request = { name: removeExtension(typedName.trim(), '.pdf') || defaultName, options };
+  const sheetCount = Math.ceil(draft.pages.length / IMAGES_PER_SHEET[layout]);
 
   return (
     <>
       <Section title={tCommon('name')}>
-        <TextField
-          label={tCommon('name')}
-          isLabelHidden
-          hasPrompt
-          suffix=".pdf"
-          selectTextOnFocus
-          enterKeyHint="done"
-          maxLength={MAX_NAME_LENGTH}
+        <NameField
           placeholder={defaultName}
           value={typedName}
-          onChangeText={setTypedName}
+          onChange={text => editsStore.setState({ typedName: text })}
         />
       </Section>
       {draft.layout === 'idCard' && (
@@ -72,7 +87,7 @@ function SaveForm({ draft, output }: SaveFormProps): ReactNode {
           values={PAGE_SIZES}
           selectedValue={pageSize}
           getLabel={value => t(`pageSize.${value}`)}
-          onChange={setPageSize}
+          onChange={value => editsStore.setState({ pageSize: value })}
         />
       </Section>
       <Section title={t('quality')} gap={spacing.md}>
@@ -81,10 +96,10 @@ function SaveForm({ draft, output }: SaveFormProps): ReactNode {
           values={PDF_QUALITIES}
           selectedValue={quality}
           getLabel={value => t(`quality.${value}`)}
-          onChange={setQuality}
+          onChange={value => editsStore.setState({ quality: value })}
         />
         <Text variant="metadata" color="secondaryText" aria-live="polite">
-          {t('pageCount', { count: draft.pages.length })}
+          {t('pageCount', { count: sheetCount })}
           {!output.isBusy && <SizeEstimate draft={draft} options={options} />}
         </Text>
       </Section>
@@ -99,14 +114,14 @@ function SaveForm({ draft, output }: SaveFormProps): ReactNode {
   );
 }
 
-export function SaveSheet({
-  onClose,
-  ...formProps
-}: SaveFormProps & { onClose: () => void }): ReactNode {
+/** Keeps the form's edits while closed, so that checking a page does not lose a typed name. */
+export function SaveSheet({ isOpen, onClose, ...formProps }: SaveSheetProps): ReactNode {
   const t = useTranslate(scannerLocales);
+  const [editsStore] = useState(() => createStore<FormEdits>(() => ({})));
+  if (!isOpen) return null;
   return (
     <Sheet title={t('savePdf')} onClose={onClose}>
-      <SaveForm {...formProps} />
+      <SaveForm {...formProps} editsStore={editsStore} />
     </Sheet>
   );
 }
