@@ -23,6 +23,14 @@ test('store unavailable', async ({ page }) => {
   await takeScreenshot(page, 'shell-lifetime-unavailable');
 });
 
+test('payment pending', async ({ page }) => {
+  await openApp(page, { purchasedAt: null, storeOutcome: 'pending' });
+  await pressButton(page, /^Scanner/);
+  await pressButton(page, /^Buy/);
+  await expect(page.getByText(/waiting for approval/)).toBeVisible();
+  await takeScreenshot(page, 'shell-lifetime-pending');
+});
+
 test('settings', async ({ page }) => {
   await openApp(page);
   await takeScreenshot(page, 'shell-home');
@@ -37,4 +45,15 @@ test('settings', async ({ page }) => {
   await takeScreenshot(page, 'settings-licenses');
   await pressButton(page, /^JetBrains Mono/);
   await takeScreenshot(page, 'settings-license');
+});
+
+test('a chosen theme', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'tab', 'Settings');
+  await pressButton(page, /^Theme/);
+  await pressControl(page, 'radio', 'Phosphor');
+  await takeScreenshot(page, 'settings-theme-chosen');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Language/);
+  await takeScreenshot(page, 'settings-language');
 });

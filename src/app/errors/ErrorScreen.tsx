@@ -13,13 +13,16 @@ export function ErrorScreen({ message, onRetry }: ErrorScreenProps): ReactNode {
   const t = useTranslate(appLocales);
   const tCommon = useTranslate(commonLocales);
   return (
-    <Screen title={t('errorTitle')} backButton="none" layout="fullBleed">
+    <Screen
+      title={t('errorTitle')}
+      backButton="none"
+      layout="fullBleed"
+      footer={<Button label={tCommon('tryAgain')} onPress={onRetry} />}
+    >
       <MessageState
         icon="interface-essential-alert-triangle-1"
         message={message ?? t('crashMessage')}
-      >
-        <Button label={tCommon('tryAgain')} onPress={onRetry} />
-      </MessageState>
+      />
     </Screen>
   );
 }

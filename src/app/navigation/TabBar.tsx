@@ -7,7 +7,7 @@ import { Icon, Text, Touchable } from '../../shared/ui';
 import { appLocales } from '../locales';
 import { TABS } from './tabs';
 
-const MAX_LABEL_FONT_SCALE = 1.2;
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useTranslate(appLocales);

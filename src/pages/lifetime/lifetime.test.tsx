@@ -51,6 +51,14 @@ it('refuses an unknown code', async () => {
   expect(await screen.findByText(/No code was redeemed/)).toBeVisible();
 });
 
+it('keeps a refused code for correction', async () => {
+  await openLockedFiles();
+  await redeemCode('UNKNOWN');
+  await screen.findByText(/No code was redeemed/);
+  await pressButton('Redeem code');
+  expect(await screen.findByDisplayValue('UNKNOWN')).toBeVisible();
+});
+
 it('opens a paid tool offline from the cache', async () => {
   const device = await renderApp();
   device.storeAccount.outcome = 'unavailable';

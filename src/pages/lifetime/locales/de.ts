@@ -4,7 +4,7 @@ import type en from './en';
 export default {
   title: 'Lifetime',
   offerHeading: 'Einmal zahlen.\nAlle Tools behalten.',
-  ownedHeading: 'Alle Tools gehören dir.\nDanke.',
+  ownedHeading: 'Alles gehört dir.\nDanke.',
   ownedSince: 'Gehört dir seit {{date}}',
   noSubscription: 'Kein Abo, keine Werbung',
   worksOffline: 'Funktioniert im Flugmodus',
@@ -18,7 +18,7 @@ export default {
   code: 'Code',
   unlocked: 'Lifetime gehört dir',
   cancelled: 'Abgebrochen. Dir wurde nichts berechnet.',
-  pending: 'Deine Zahlung wartet auf Freigabe. Danach werden die Tools sofort freigeschaltet.',
+  pending: 'Deine Zahlung wartet auf Freigabe. Danach kannst du alle Tools sofort nutzen.',
   notFound:
     'Mit diesem Store-Konto wurde Lifetime nicht gekauft. Prüfe, welches Konto angemeldet ist.',
   invalid: 'Es wurde kein Code eingelöst. Prüfe ihn und versuche es erneut.',

@@ -3,7 +3,7 @@ import type en from './en';
 
 export default {
   title: 'Lifetime',
-  offerHeading: 'Payez une fois.\nGardez tous les outils.',
+  offerHeading: 'Payez une fois.\nGardez tout, à vie.',
   ownedHeading: 'Tout est à vous.\nMerci.',
   ownedSince: 'À vous depuis le {{date}}',
   noSubscription: 'Sans abonnement ni publicité',

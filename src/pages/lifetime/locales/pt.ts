@@ -3,7 +3,7 @@ import type en from './en';
 
 export default {
   title: 'Lifetime',
-  offerHeading: 'Pague uma vez.\nTenha tudo para sempre.',
+  offerHeading: 'Pague uma vez.\nTudo para sempre.',
   ownedHeading: 'Agora é tudo seu.\nObrigado.',
   ownedSince: 'Seu desde {{date}}',
   noSubscription: 'Sem assinatura, sem anúncios',

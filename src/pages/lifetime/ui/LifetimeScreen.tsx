@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useEntitlement } from '../../../entities/entitlement';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
-import { spacing } from '../../../shared/theme';
-import { Icon, Panel, QueryScreen, Screen, Text } from '../../../shared/ui';
+import { QueryScreen, Screen, SummaryPanel } from '../../../shared/ui';
 import { lifetimeLocales } from '../locales';
 import { LifetimeSummary } from './LifetimeSummary';
 import { OfferScreen } from './OfferScreen';
@@ -16,26 +14,15 @@ export default function LifetimeScreen(): ReactNode {
   return (
     <QueryScreen title={t('title')} query={entitlement}>
       {({ since }) => (
-        <Screen
-          title={t('title')}
-          backButton="close"
-          footer={
-            <Panel style={styles.receipt}>
-              <Icon name="interface-essential-crown" size={32} />
-              <Text variant="rowTitle" style={styles.receiptText}>
-                {t('ownedSince', { date: formatDate(new Date(since), 'dayMonthYear') })}
-              </Text>
-            </Panel>
-          }
-        >
-          <LifetimeSummary heading={t('ownedHeading')} />
+        <Screen title={t('title')} backButton="close">
+          <LifetimeSummary heading={t('ownedHeading')}>
+            <SummaryPanel
+              icon="interface-essential-crown"
+              title={t('ownedSince', { date: formatDate(new Date(since), 'dayMonthYear') })}
+            />
+          </LifetimeSummary>
         </Screen>
       )}
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  receipt: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  receiptText: { flex: 1 },
-});

@@ -7,20 +7,29 @@ import { Icon, Text, ToolCell, ToolGrid } from '../../../shared/ui';
 import { lifetimeLocales } from '../locales';
 
 const BENEFIT_KEYS = ['noSubscription', 'worksOffline', 'otherPhones'] as const;
+// At this scale, the heading is still larger than the largest body text.
+const MAX_HEADING_FONT_SCALE = 1.4;
 
 interface LifetimeSummaryProps {
   heading: string;
   highlightedToolId?: string;
+  /** Shown under the heading. */
+  children?: ReactNode;
 }
 
-export function LifetimeSummary({ heading, highlightedToolId }: LifetimeSummaryProps): ReactNode {
+export function LifetimeSummary({
+  heading,
+  highlightedToolId,
+  children,
+}: LifetimeSummaryProps): ReactNode {
   const t = useTranslate(lifetimeLocales);
   const paidTools = useTools().filter(tool => tool.isPaid);
   return (
     <View style={styles.root}>
-      <Text variant="heading" style={styles.heading}>
+      <Text variant="heading" maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE} style={styles.heading}>
         {heading}
       </Text>
+      {children}
       <ToolGrid>
         {paidTools.map(tool => (
           <ToolCell key={tool.id} tool={tool} isHighlighted={tool.id === highlightedToolId} />

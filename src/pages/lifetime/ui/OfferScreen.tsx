@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { useServices } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
-import { Button, Notice, Screen, TextButton, useToast } from '../../../shared/ui';
+import { Button, Notice, Screen, TextButton, useIsLargeText, useToast } from '../../../shared/ui';
 import { lifetimeLocales } from '../locales';
 import { usePurchase } from '../model/usePurchase';
 import { LifetimeSummary } from './LifetimeSummary';
@@ -13,6 +13,8 @@ export function OfferScreen({ highlightedToolId }: { highlightedToolId?: string 
   const t = useTranslate(lifetimeLocales);
   const { billing } = useServices();
   const { showToast } = useToast();
+  const isLargeText = useIsLargeText();
+  const [submittedCode, setSubmittedCode] = useState('');
   const [isRedeemSheetOpen, setIsRedeemSheetOpen] = useState(false);
   const { price, isWaiting, refusal, buyLifetime, restoreLifetime, redeemCode } = usePurchase(() =>
     showToast({ message: t('unlocked') }),
@@ -24,39 +26,47 @@ export function OfferScreen({ highlightedToolId }: { highlightedToolId?: string 
     else redeemCode('');
   }
 
+  function submitCode(code: string): void {
+    setSubmittedCode(code);
+    redeemCode(code);
+  }
+
+  const actions = (
+    <View style={styles.actions}>
+      {refusal && (
+        <Notice message={t(refusal)} isError={refusal !== 'cancelled' && refusal !== 'pending'} />
+      )}
+      <Button
+        label={isWaiting ? t('waitingForStore') : buyLabel}
+        isDisabled={isWaiting}
+        onPress={buyLifetime}
+      />
+      <View style={styles.links}>
+        <TextButton label={t('restore')} isDisabled={isWaiting} onPress={restoreLifetime} />
+        <TextButton label={t('redeemCode')} isDisabled={isWaiting} onPress={startRedemption} />
+      </View>
+    </View>
+  );
+
+  // At a large text size the actions can be taller than the screen, so they scroll.
   return (
-    <Screen
-      title={t('title')}
-      backButton="close"
-      footer={
-        <>
-          {refusal && (
-            <Notice
-              message={t(refusal)}
-              isError={refusal !== 'cancelled' && refusal !== 'pending'}
-            />
-          )}
-          <Button
-            label={isWaiting ? t('waitingForStore') : buyLabel}
-            isDisabled={isWaiting}
-            onPress={buyLifetime}
-          />
-          <View style={styles.links}>
-            <TextButton label={t('restore')} isDisabled={isWaiting} onPress={restoreLifetime} />
-            <TextButton label={t('redeemCode')} isDisabled={isWaiting} onPress={startRedemption} />
-          </View>
-        </>
-      }
-    >
-      <LifetimeSummary heading={t('offerHeading')} highlightedToolId={highlightedToolId} />
+    <Screen title={t('title')} backButton="close" footer={!isLargeText && actions}>
+      <LifetimeSummary heading={t('offerHeading')} highlightedToolId={highlightedToolId}>
+        {isLargeText && actions}
+      </LifetimeSummary>
       {isRedeemSheetOpen && (
-        <RedeemSheet onRedeem={redeemCode} onClose={() => setIsRedeemSheetOpen(false)} />
+        <RedeemSheet
+          initialCode={submittedCode}
+          onRedeem={submitCode}
+          onClose={() => setIsRedeemSheetOpen(false)}
+        />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.md },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,9 +5,14 @@ import { lifetimeLocales } from '../locales';
 
 const MAX_CODE_LENGTH = 100;
 
-function RedeemForm({ onSubmit }: { onSubmit: (code: string) => void }): ReactNode {
+interface RedeemFormProps {
+  initialCode: string;
+  onSubmit: (code: string) => void;
+}
+
+function RedeemForm({ initialCode, onSubmit }: RedeemFormProps): ReactNode {
   const t = useTranslate(lifetimeLocales);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialCode);
   const code = text.replace(/\s/g, '').toUpperCase();
   return (
     <>
@@ -20,6 +25,8 @@ function RedeemForm({ onSubmit }: { onSubmit: (code: string) => void }): ReactNo
         maxLength={MAX_CODE_LENGTH}
         value={text}
         onChangeText={setText}
+        enterKeyHint="done"
+        onSubmitEditing={() => code !== '' && onSubmit(code)}
       />
       <Button label={t('redeem')} isDisabled={code === ''} onPress={() => onSubmit(code)} />
     </>
@@ -27,15 +34,18 @@ function RedeemForm({ onSubmit }: { onSubmit: (code: string) => void }): ReactNo
 }
 
 interface RedeemSheetProps {
+  /** A refused code, so that the user can correct it. */
+  initialCode: string;
   onRedeem: (code: string) => void;
   onClose: () => void;
 }
 
-export function RedeemSheet({ onRedeem, onClose }: RedeemSheetProps): ReactNode {
+export function RedeemSheet({ initialCode, onRedeem, onClose }: RedeemSheetProps): ReactNode {
   const t = useTranslate(lifetimeLocales);
   return (
     <Sheet title={t('redeemCode')} onClose={onClose}>
       <RedeemForm
+        initialCode={initialCode}
         onSubmit={code => {
           onClose();
           onRedeem(code);

@@ -1,25 +1,14 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOpenRoute } from '../../../shared/navigation';
-import { createStyleHook, sizes, spacing } from '../../../shared/theme';
-import { ClampedText, Icon, Touchable } from '../../../shared/ui';
+import { spacing } from '../../../shared/theme';
+import { ClampedText, HighlightedText, Icon, TouchableRow } from '../../../shared/ui';
 import type { SearchRow } from '../model/searchTools';
-import { splitMatches } from '../model/splitMatches';
-
-function HighlightedText({ text, searchText }: { text: string; searchText: string }): ReactNode {
-  const styles = useStyles();
-  return splitMatches(text, searchText).map((segment, index) => (
-    <NativeText key={index} style={segment.isMatch && styles.match}>
-      {segment.text}
-    </NativeText>
-  ));
-}
 
 export function ResultRow({ row, searchText }: { row: SearchRow; searchText: string }): ReactNode {
-  const styles = useStyles();
   const openRoute = useOpenRoute();
   return (
-    <Touchable
+    <TouchableRow
       label={[row.title, row.detail].filter(Boolean).join(', ')}
       onPress={() => openRoute(row.target)}
       style={styles.root}
@@ -35,18 +24,11 @@ export function ResultRow({ row, searchText }: { row: SearchRow; searchText: str
           </ClampedText>
         )}
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  root: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    minHeight: sizes.row,
-    paddingVertical: spacing.sm,
-  },
+const styles = StyleSheet.create({
+  root: { alignItems: 'center', columnGap: spacing.lg, paddingVertical: spacing.sm },
   labels: { flex: 1 },
-  match: { color: colors.background, backgroundColor: colors.text },
-}));
+});

@@ -3,7 +3,7 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useEntitlement } from '../../../entities/entitlement';
 import { useIsPinLocked } from '../../../features/unlock-vault';
-import { useFormatter } from '../../../shared/i18n';
+import { useFormatter, useLanguage } from '../../../shared/i18n';
 import { useTools, type ToolDefinition } from '../../../shared/navigation';
 import { useStoreQuery } from '../../../shared/storage';
 import { findRecords, findToolsByName, type SearchRow } from '../model/searchTools';
@@ -20,6 +20,7 @@ interface Search {
 export function useSearch(searchText: string): Search {
   const tools = useTools();
   const formatter = useFormatter();
+  const language = useLanguage();
   const isFocused = useIsFocused();
   const isPinLocked = useIsPinLocked();
   const ownsLifetime = Boolean(useEntitlement().data);
@@ -30,7 +31,7 @@ export function useSearch(searchText: string): Search {
     (ownsLifetime || !tool.isPaid) && !(isPinLocked && tool.isPinProtected);
 
   const rows = useStoreQuery(
-    ['search', searchText, limitsByTool],
+    ['search', language, searchText, limitsByTool],
     async ({ database }, { signal }) => [
       ...findToolsByName(tools, searchText),
       ...(await findRecords(database, tools, { searchText, getLimit, formatter, signal })),

@@ -13,7 +13,7 @@ export default {
   version: 'Holdall {{version}}',
   backup: 'Backup',
   backUp: 'Backup erstellen',
-  restore: 'Wiederherstellen',
+  restore: 'Backup einspielen',
   noBackup: 'Noch kein Backup',
   lastBackupToday: 'Letztes Backup heute',
   lastBackupAge_one: 'Letztes Backup vor {{count}} Tag',

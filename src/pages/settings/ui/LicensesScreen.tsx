@@ -1,29 +1,31 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { ListRow, Screen, Text, VirtualList } from '../../../shared/ui';
+import { spacing } from '../../../shared/theme';
+import { ListRow, Screen, Text, useIsLargeText, VirtualList } from '../../../shared/ui';
 import { settingsLocales } from '../locales';
+import { addBreakOpportunities } from '../model/addBreakOpportunities';
 import licenses from '../model/licenses.generated.json';
 
 export default function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNode {
   const t = useTranslate(settingsLocales);
+  const isLargeText = useIsLargeText();
   return (
-    <Screen
-      title={t('licenses')}
-      layout="fullBleed"
-      subheader={
-        <Text variant="small" color="secondaryText">
-          {t('licensesIntro')}
-        </Text>
-      }
-    >
+    <Screen title={t('licenses')} layout="fullBleed">
       <VirtualList
+        ListHeaderComponent={
+          <Text variant="small" color="secondaryText" style={styles.introduction}>
+            {t('licensesIntro')}
+          </Text>
+        }
         items={licenses}
         getKey={({ name }) => name}
         renderItem={({ name, license }) => (
           <ListRow
-            title={name}
+            title={addBreakOpportunities(name)}
             subtitle={license}
+            accessory={isLargeText ? null : undefined}
             onPress={() => navigation.navigate('License', { name })}
           />
         )}
@@ -31,3 +33,7 @@ export default function LicensesScreen({ navigation }: ScreenProps<'Licenses'>):
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { marginBottom: spacing.md },
+});

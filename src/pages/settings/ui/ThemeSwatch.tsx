@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, radii, sizes, spacing } from '../../../shared/theme';
-import { BlockMeter, Icon, Text, Touchable } from '../../../shared/ui';
+import { BlockMeter, Icon, Text, Touchable, useIsLargeText } from '../../../shared/ui';
 
 interface ThemeSwatchProps {
   name: string;
@@ -12,13 +12,14 @@ interface ThemeSwatchProps {
 /** A sample of the theme that the surrounding `ThemeContext` provides. */
 export function ThemeSwatch({ name, isSelected, onPress }: ThemeSwatchProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={name}
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.cell}
+      style={[styles.cell, isLargeText && styles.fullWidthCell]}
     >
       <View style={[styles.card, isSelected && styles.selectedCard]}>
         <View style={styles.sample}>
@@ -33,6 +34,7 @@ export function ThemeSwatch({ name, isSelected, onPress }: ThemeSwatchProps): Re
 
 const useStyles = createStyleHook(colors => ({
   cell: { width: '50%', padding: spacing.xs },
+  fullWidthCell: { width: '100%' },
   card: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   DISTANCE_UNITS,
   TEMPERATURE_UNITS,
@@ -6,7 +7,7 @@ import {
   WEIGHT_UNITS,
 } from '../../../entities/settings';
 import { useTranslate } from '../../../shared/i18n';
-import { Screen, Section, SegmentedControl, Text } from '../../../shared/ui';
+import { RadioRow, Screen, Section, Text } from '../../../shared/ui';
 import { settingsLocales } from '../locales';
 
 const UNIT_CHOICES = [
@@ -22,13 +23,16 @@ export default function UnitsScreen(): ReactNode {
     <Screen title={t('units')}>
       {UNIT_CHOICES.map(({ quantity, values }) => (
         <Section key={quantity} title={t(quantity)}>
-          <SegmentedControl
-            label={t(quantity)}
-            values={values}
-            selectedValue={units[quantity]}
-            getLabel={unit => t(`unit.${unit}`)}
-            onChange={unit => setUnits({ ...units, [quantity]: unit })}
-          />
+          <View role="radiogroup" aria-label={t(quantity)}>
+            {values.map(unit => (
+              <RadioRow
+                key={unit}
+                title={t(`unit.${unit}`)}
+                isSelected={unit === units[quantity]}
+                onPress={() => setUnits({ ...units, [quantity]: unit })}
+              />
+            ))}
+          </View>
         </Section>
       ))}
       <Text variant="small" color="secondaryText">

@@ -5,5 +5,5 @@ export default {
   tagline: 'Deine Tools für den Alltag.\nNur auf diesem Handy.',
   promises: 'ohne Konto · ohne Cloud · werbefrei',
   startFresh: 'Neu anfangen',
-  restoreBackup: 'Backup wiederherstellen',
+  restoreBackup: 'Backup einspielen',
 } satisfies Translation<typeof en>;

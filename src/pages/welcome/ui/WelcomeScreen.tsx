@@ -7,7 +7,15 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { useSetting } from '../../../shared/storage';
 import { spacing } from '../../../shared/theme';
-import { Button, PixelText, Screen, Text, ToolIcon, type IconName } from '../../../shared/ui';
+import {
+  Button,
+  PixelText,
+  Screen,
+  Text,
+  ToolIcon,
+  useIsLargeText,
+  type IconName,
+} from '../../../shared/ui';
 import { welcomeLocales } from '../locales';
 
 const ILLUSTRATION_ICONS: IconName[] = [
@@ -20,12 +28,14 @@ const ILLUSTRATION_ICONS: IconName[] = [
   'weather-cloud-sun-fine',
   'money-payments-accounting-calculator',
 ];
+const ICONS_PER_ROW = 4;
 
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const t = useTranslate(welcomeLocales);
   const tCommon = useTranslate(commonLocales);
   const { secureStorage } = useServices();
   const [, setIsSetUp] = useSetting(isSetUpSetting);
+  const icons = useIsLargeText() ? ILLUSTRATION_ICONS.slice(0, ICONS_PER_ROW) : ILLUSTRATION_ICONS;
   const startFresh = useMutation({
     mutationFn: () => secureStorage.deleteAllItems(),
     onSuccess: () => setIsSetUp(true),
@@ -46,7 +56,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
     >
       <View style={styles.content}>
         <View style={styles.illustration}>
-          {ILLUSTRATION_ICONS.map(icon => (
+          {icons.map(icon => (
             <ToolIcon key={icon} icon={icon} isHighlighted={icon === 'scanner'} />
           ))}
         </View>
