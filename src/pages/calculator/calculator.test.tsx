@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { openTool, pressButton, pressControl } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
 import { calculatorTool } from '.';
@@ -6,6 +7,8 @@ import { calculatorTool } from '.';
 async function pressButtons(...names) {
   for (const name of names) await pressButton(name);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('continues from the result after Equals', async () => {
   await openTool(calculatorTool);
@@ -19,6 +22,15 @@ it('keeps the expression beside its error message', async () => {
   await pressButtons('Square root', 'Minus', '1', 'Equals');
   expect(await screen.findByText('The result is not a real number')).toBeVisible();
   expect(screen.getByText('√−1')).toBeVisible();
+});
+
+it('offers the mode in the menu on a small screen with large text', async () => {
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 2 });
+  await openTool(calculatorTool);
+  await pressButtons('More', 'Scientific');
+  expect(await screen.findByRole('button', { name: 'Sine' })).toBeOnTheScreen();
 });
 
 it('inserts a result from the history after a restart', async () => {

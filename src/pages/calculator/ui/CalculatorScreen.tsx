@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useSetting } from '../../../shared/storage';
 import {
@@ -6,6 +7,7 @@ import {
   IconButton,
   Screen,
   SegmentedControl,
+  useIsLargeText,
   type SheetAction,
 } from '../../../shared/ui';
 import { useNumberClipboard } from '../../../widgets/number-entry';
@@ -18,6 +20,9 @@ import { CalculatorKeypad } from './CalculatorKeypad';
 import { HistoryList } from './HistoryList';
 import { RecentCalculations } from './RecentCalculations';
 import { useCalculator } from './useCalculator';
+
+// At large text, a shorter screen needs the mode control's space for the scientific keypad.
+const MIN_HEIGHT_WITH_LARGE_MODE_CONTROL = 700;
 
 export default function CalculatorScreen(): ReactNode {
   const t = useTranslate(calculatorLocales);
@@ -32,14 +37,27 @@ export default function CalculatorScreen(): ReactNode {
     invalidMessage: t('pasteInvalid'),
     onPaste: calculator.insertOperand,
   });
+  const { height } = useWindowDimensions();
+  const isModeInMenu = useIsLargeText() && height < MIN_HEIGHT_WITH_LARGE_MODE_CONTROL;
   const openMenu = (): void => setIsMenuOpen(true);
 
   function listMenuActions(): SheetAction[] {
     const result = calculator.evaluation?.result;
-    const pasteAction: SheetAction = { icon: 'clipboard', label: t('paste'), onPress: pasteText };
-    if (!result) return [pasteAction];
-    const copyResult = (): void => copyNumber(roundResult(result));
-    return [{ icon: 'copy', label: t('copyResult'), onPress: copyResult }, pasteAction];
+    const otherMode = mode === 'standard' ? 'scientific' : 'standard';
+    const actions: SheetAction[] = [];
+    if (result) {
+      const copyResult = (): void => copyNumber(roundResult(result));
+      actions.push({ icon: 'copy', label: t('copyResult'), onPress: copyResult });
+    }
+    actions.push({ icon: 'clipboard', label: t('paste'), onPress: pasteText });
+    if (isModeInMenu) {
+      actions.push({
+        icon: 'repeat',
+        label: t(`mode.${otherMode}`),
+        onPress: () => setMode(otherMode),
+      });
+    }
+    return actions;
   }
 
   if (isHistoryOpen) {
@@ -58,16 +76,18 @@ export default function CalculatorScreen(): ReactNode {
         </>
       }
       subheader={
-        <SegmentedControl
-          label={t('mode')}
-          values={CALCULATOR_MODES}
-          selectedValue={mode}
-          getLabel={value => t(`mode.${value}`)}
-          onChange={setMode}
-        />
+        !isModeInMenu && (
+          <SegmentedControl
+            label={t('mode')}
+            values={CALCULATOR_MODES}
+            selectedValue={mode}
+            getLabel={value => t(`mode.${value}`)}
+            onChange={setMode}
+          />
+        )
       }
     >
-      <RecentCalculations />
+      <RecentCalculations calculator={calculator} />
       <CalculatorDisplay calculator={calculator} onResultPress={openMenu} />
       <CalculatorKeypad calculator={calculator} isScientific={mode === 'scientific'} />
       {isMenuOpen && (

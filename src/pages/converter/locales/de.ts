@@ -25,7 +25,7 @@ export default {
   'category.temperature': 'Temperatur',
   'category.volume': 'Volumen',
   'category.area': 'Fläche',
-  'category.speed': 'Tempo',
+  'category.speed': 'Geschwindigkeit',
   'category.time': 'Zeit',
   'category.data': 'Daten',
   'category.energy': 'Energie',

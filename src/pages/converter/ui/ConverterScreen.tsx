@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { formatDecimalText, parseNumberText } from '../../../shared/numbers';
 import { useSetting } from '../../../shared/storage';
-import { spacing } from '../../../shared/theme';
-import { IconButton, Screen } from '../../../shared/ui';
+import { createStyleHook, spacing } from '../../../shared/theme';
+import { IconButton, Screen, useIsLargeText } from '../../../shared/ui';
 import { useNumberClipboard } from '../../../widgets/number-entry';
 import { converterLocales } from '../locales';
 import { convertValue } from '../model/convertValue';
@@ -15,11 +15,13 @@ import { ConverterKeypad } from './ConverterKeypad';
 import { OtherUnits } from './OtherUnits';
 import { useConverterInput } from './useConverterInput';
 
-// What the smallest screen has left above the keypad, whose keys must not move as a result grows.
-const MIN_RESULTS_HEIGHT = 216;
+// What the smallest screen has left above the smallest keypad, at the largest text size.
+const MIN_RESULTS_HEIGHT = 204;
 
 export default function ConverterScreen(): ReactNode {
   const t = useTranslate(converterLocales);
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [selection, setSelection] = useSetting(selectionSetting);
   const input = useConverterInput(selection.categoryId);
   const { copyNumber, pasteText, ambiguitySheet } = useNumberClipboard({
@@ -49,10 +51,18 @@ export default function ConverterScreen(): ReactNode {
         />
       }
     >
-      <View style={styles.results}>
-        <ConversionPanel pair={pair} input={input} conversion={conversion} onSwap={handleSwap} />
+      <ScrollView
+        key={pair.categoryId}
+        // At large text, a fixed panel would leave less than one row for the other units.
+        stickyHeaderIndices={isLargeText ? undefined : [0]}
+        persistentScrollbar
+        style={styles.results}
+      >
+        <View style={styles.panel}>
+          <ConversionPanel pair={pair} input={input} conversion={conversion} onSwap={handleSwap} />
+        </View>
         <OtherUnits pair={pair} inputText={input.inputText} />
-      </View>
+      </ScrollView>
       <ConverterKeypad
         input={input}
         hasResult={!conversion.failure}
@@ -64,6 +74,11 @@ export default function ConverterScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  results: { flex: 1, gap: spacing.md, minHeight: MIN_RESULTS_HEIGHT },
-});
+const useStyles = createStyleHook(colors => ({
+  results: { flex: 1, minHeight: MIN_RESULTS_HEIGHT, marginHorizontal: -spacing.gutter },
+  panel: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));

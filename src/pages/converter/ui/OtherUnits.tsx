@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../shared/i18n';
 import { formatDecimalText } from '../../../shared/numbers';
 import { spacing } from '../../../shared/theme';
@@ -21,7 +21,7 @@ export function OtherUnits({ pair, inputText }: { pair: UnitPair; inputText: str
   }
 
   return (
-    <ScrollView key={pair.categoryId} style={styles.root}>
+    <View style={styles.root}>
       {listOtherUnits(pair).map(unit => (
         <View key={unit.id} accessible style={styles.row}>
           <Text variant="small" color="secondaryText">
@@ -32,17 +32,16 @@ export function OtherUnits({ pair, inputText }: { pair: UnitPair; inputText: str
           </Text>
         </View>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
+  root: { gap: 6, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.md,
-    paddingVertical: spacing.xs,
   },
   value: { flexGrow: 1 },
 });
