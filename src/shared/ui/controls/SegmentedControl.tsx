@@ -6,7 +6,7 @@ import { useIsLargeText } from '../useFontScale';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
-// At a large text size, this many segments form two even rows.
+// At a large text size, this many segments form two rows of two.
 const GRID_SEGMENT_COUNT = 4;
 
 interface SegmentedControlProps<Value> {
@@ -79,6 +79,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.control,
   },
   largeTextSegment: { paddingHorizontal: spacing.md },
-  gridSegment: { minWidth: '50%' },
+  gridSegment: { minWidth: '40%' },
   selectedSegment: { backgroundColor: colors.text },
 }));
