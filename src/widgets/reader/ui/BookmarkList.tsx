@@ -7,15 +7,15 @@ import {
   type ReadingItem,
 } from '../../../entities/reading-item';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
-import { sizes, spacing } from '../../../shared/theme';
+import { spacing } from '../../../shared/theme';
 import {
+  ActionRow,
   ClampedText,
   Icon,
   IconButton,
   MessageState,
   QueryContent,
   Text,
-  Touchable,
   useToast,
   VirtualList,
 } from '../../../shared/ui';
@@ -31,29 +31,29 @@ interface BookmarkRowProps {
 function BookmarkRow({ position, excerpt, onPress, onRemove }: BookmarkRowProps): ReactNode {
   const t = useTranslate(readerLocales);
   return (
-    <View style={styles.row}>
-      <Touchable
-        label={[position, excerpt].filter(Boolean).join(', ')}
-        onPress={onPress}
-        style={styles.content}
-      >
-        <Icon name="bookmark" />
-        <View style={styles.labels}>
-          <Text variant="rowTitle">{position}</Text>
-          {excerpt !== '' && (
-            <ClampedText variant="small" color="secondaryText" numberOfLines={3}>
-              {excerpt}
-            </ClampedText>
-          )}
-        </View>
-      </Touchable>
-      <IconButton
-        icon="trash"
-        color="secondaryText"
-        label={t('removeBookmarkAt', { position })}
-        onPress={onRemove}
-      />
-    </View>
+    <ActionRow
+      label={[position, excerpt].filter(Boolean).join(', ')}
+      onPress={onPress}
+      action={
+        <IconButton
+          icon="trash"
+          color="secondaryText"
+          label={t('removeBookmarkAt', { position })}
+          onPress={onRemove}
+        />
+      }
+      style={styles.content}
+    >
+      <Icon name="bookmark" />
+      <View style={styles.labels}>
+        <Text variant="rowTitle">{position}</Text>
+        {excerpt !== '' && (
+          <ClampedText variant="small" color="secondaryText" numberOfLines={3}>
+            {excerpt}
+          </ClampedText>
+        )}
+      </View>
+    </ActionRow>
   );
 }
 
@@ -105,13 +105,6 @@ export function BookmarkList({ item, onSelect }: BookmarkListProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingVertical: spacing.md,
-  },
+  content: { alignItems: 'flex-start', paddingVertical: spacing.md },
   labels: { flex: 1 },
 });

@@ -40,6 +40,7 @@ const useStyles = createStyleHook(colors => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
   },
   label: { flexShrink: 1 },
 }));

@@ -10,6 +10,7 @@ import {
   Panel,
   Text,
   Touchable,
+  useIsLargeText,
   type IconName,
 } from '../../../shared/ui';
 import { readingListLocales } from '../locales';
@@ -23,6 +24,7 @@ interface KeepReadingPanelProps {
 
 export function KeepReadingPanel({ item, icon, onPress }: KeepReadingPanelProps): ReactNode {
   const t = useTranslate(readingListLocales);
+  const isLargeText = useIsLargeText();
   const status = useReadingStatus(item);
   return (
     <Touchable
@@ -31,10 +33,10 @@ export function KeepReadingPanel({ item, icon, onPress }: KeepReadingPanelProps)
       style={styles.root}
     >
       <Panel style={styles.panel}>
-        <Icon name={icon} size={48} />
+        {!isLargeText && <Icon name={icon} size={48} />}
         <View style={styles.labels}>
           <Text variant="sectionLabel" color="secondaryText">
-            {`${t('keepReading')} · ${status}`}
+            {`${t('keepReading')}\u00a0· ${status}`}
           </Text>
           <ClampedText variant="rowTitle" numberOfLines={2}>
             {item.title}

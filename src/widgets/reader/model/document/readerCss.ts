@@ -35,9 +35,10 @@ body {
 #holdall-content { display: block; overflow: hidden; }
 h1, h2, h3, h4, h5, h6 { margin: 1.2em 0 0.6em; font-size: 1em; line-height: 1.25; }
 :lang(ko) { word-break: keep-all; }
-h1 { margin-top: 0; font-size: 1.6em; }
-h2 { font-size: 1.35em; }
-h3 { font-size: 1.15em; }
+/* At a large text size, a full-sized heading would break inside its words. */
+h1 { margin-top: 0; font-size: clamp(1em, 12vw, 1.6em); }
+h2 { font-size: clamp(1em, 11vw, 1.35em); }
+h3 { font-size: clamp(1em, 10vw, 1.15em); }
 p { margin: 0 0 0.9em; -webkit-hyphens: auto; hyphens: auto; }
 [data-href] { text-decoration: underline; text-decoration-color: var(--decoration); text-underline-offset: 0.15em; cursor: pointer; }
 sup, sub { line-height: 0; }
