@@ -1,6 +1,10 @@
 import memoize from 'lodash-es/memoize';
 import { normalizeSearchText, splitSearchTerms } from './searchText';
 
+// A shorter term is marked only at the start of a word, because it occurs inside most words.
+const MIN_INFIX_LENGTH = 3;
+const CASED_LETTER = /\p{Ll}/u;
+
 // On a phone each normalisation is a call into the platform, and a list has thousands of characters.
 const normalizeCharacter = memoize((character: string) => normalizeSearchText(character));
 
@@ -15,7 +19,9 @@ function markMatches(normalizedText: string, terms: string[]): boolean[] {
   for (const term of terms) {
     let index = normalizedText.indexOf(term);
     while (index !== -1) {
-      marks.fill(true, index, index + term.length);
+      const isInsideWord = CASED_LETTER.test(normalizedText.charAt(index - 1));
+      if (!isInsideWord || term.length >= MIN_INFIX_LENGTH)
+        marks.fill(true, index, index + term.length);
       index = normalizedText.indexOf(term, index + term.length);
     }
   }
