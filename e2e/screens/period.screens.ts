@@ -60,7 +60,8 @@ for (const [state, instant] of [
   ['paused', '2027-06-01T09:41:00Z'],
 ]) {
   test(`${state} prediction`, async ({ page }) => {
-    await openApp(page, { samples: ['period'] });
+    // With permission, the reminders that the clock skips would show a banner.
+    await openApp(page, { samples: ['period'], notificationPermission: 'denied' });
     await page.clock.setFixedTime(instant);
     await pressButton(page, 'Period');
     await takeScreenshot(page, `period-${state}`);

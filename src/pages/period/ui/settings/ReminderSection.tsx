@@ -59,6 +59,7 @@ export function ReminderSection(): ReactNode {
           if (isOn) requestPermission();
         }}
       />
+      {(hasAdvanceReminder || reminderTimes.length > 0) && <ReminderPermissionNotice />}
       {reminderTimes.map(time => (
         <View key={time} style={styles.row}>
           <View style={styles.title}>
@@ -81,7 +82,6 @@ export function ReminderSection(): ReactNode {
           <TextButton variant="add" label={t('addReminder')} onPress={() => setPicker({})} />
         </View>
       )}
-      {(hasAdvanceReminder || reminderTimes.length > 0) && <ReminderPermissionNotice />}
       {picker && (
         <TimePicker
           title={t('dailyReminder')}

@@ -13,6 +13,7 @@ import { createPhaseLookup, type CycleHistory, type Phase } from '../../model/ph
 const RING_SIZE = 244;
 const RING_RADIUS = 108;
 const MAX_MARK_SIZE = 14;
+const DAY_NUMBER_SIZE_RATIO = 0.18;
 // The part of its share of the circumference that a mark fills.
 const MARK_FILL_RATIO = 0.6;
 // Leaves room for the flow chips on a short phone.
@@ -94,7 +95,7 @@ export const CycleRing = memo(function CycleRing({
           <Text variant="sectionLabel" {...labelProps}>
             {t('cycleDay')}
           </Text>
-          <PixelText size={44} align="center">
+          <PixelText size={Math.round(size * DAY_NUMBER_SIZE_RATIO)} align="center">
             {String(cycle.lengthDays)}
           </PixelText>
           <Text variant="metadata" {...labelProps}>

@@ -60,5 +60,5 @@ export function TodayTab({ history, onOpenCalendar }: TodayTabProps): ReactNode 
 
 const styles = StyleSheet.create({
   // One height for the button and the disclaimer, so that the first logged flow moves no control.
-  footnote: { minHeight: sizes.touchTarget, justifyContent: 'center', marginBottom: -spacing.md },
+  footnote: { minHeight: sizes.touchTarget, justifyContent: 'center', marginBottom: -spacing.sm },
 });
