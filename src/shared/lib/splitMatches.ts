@@ -1,8 +1,8 @@
 import memoize from 'lodash-es/memoize';
 import { normalizeSearchText, splitSearchTerms } from './searchText';
 
-// A shorter term is marked only at the start of a word, because it occurs inside most words.
-const MIN_INFIX_LENGTH = 3;
+// One or two letters occur inside most words, so they are marked only at the start of one.
+const SHORT_PREFIX = /^\p{Ll}{1,2}$/u;
 const CASED_LETTER = /\p{Ll}/u;
 
 // On a phone each normalisation is a call into the platform, and a list has thousands of characters.
@@ -20,8 +20,7 @@ function markMatches(normalizedText: string, terms: string[]): boolean[] {
     let index = normalizedText.indexOf(term);
     while (index !== -1) {
       const isInsideWord = CASED_LETTER.test(normalizedText.charAt(index - 1));
-      if (!isInsideWord || term.length >= MIN_INFIX_LENGTH)
-        marks.fill(true, index, index + term.length);
+      if (!isInsideWord || !SHORT_PREFIX.test(term)) marks.fill(true, index, index + term.length);
       index = normalizedText.indexOf(term, index + term.length);
     }
   }
