@@ -5,6 +5,7 @@ import { commonLocales, useTranslate } from '../../i18n';
 import { sizes } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useIsLargeText } from '../useFontScale';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
@@ -25,6 +26,7 @@ export function DateNavigator({
   isNextDisabled,
 }: DateNavigatorProps): ReactNode {
   const t = useTranslate(commonLocales);
+  const isLargeText = useIsLargeText();
   const titleText = (
     <Text variant="button" align="center" aria-live="polite" style={styles.titleText}>
       {upperFirst(title)}
@@ -36,7 +38,7 @@ export function DateNavigator({
       {onTitlePress ? (
         <Touchable label={title} onPress={onTitlePress} style={styles.title}>
           {titleText}
-          <Icon name="chevron-down" color="secondaryText" />
+          {!isLargeText && <Icon name="chevron-down" color="secondaryText" />}
         </Touchable>
       ) : (
         <View style={styles.title}>{titleText}</View>
