@@ -40,4 +40,6 @@ test('budget', async ({ page }) => {
   await page.getByText('December').scrollIntoViewIfNeeded();
   await page.getByText('Coffee').scrollIntoViewIfNeeded();
   await takeScreenshot(page, 'budget-year-categories');
+  for (const name of ['Back', /^Start from/]) await pressButton(page, name);
+  await takeScreenshot(page, 'budget-copy');
 });

@@ -30,6 +30,10 @@ test('importing music', async ({ page }) => {
   await pressButton(page, 'OK');
   await pressButton(page, /^Saved to Music/);
   await takeScreenshot(page, 'music-just-added');
+  for (const name of ['Add music', 'New folder']) await pressButton(page, name);
+  await page.getByLabel('Name').fill('Songs for the long drive north');
+  await pressButton(page, 'Save');
+  await takeScreenshot(page, 'music-empty-folder');
 });
 
 test('music library', async ({ page }) => {
@@ -56,7 +60,8 @@ test('music library', async ({ page }) => {
   await pressButton(page, 'Done');
   await takeScreenshot(page, 'music-folder');
   await pressButton(page, 'Actions for Audiobooks');
-  await pressButton(page, 'Delete');
+  await takeScreenshot(page, 'music-folder-menu');
+  await pressButton(page, 'Delete with its songs');
   await takeScreenshot(page, 'music-delete-folder');
   await pressButton(page, 'Delete');
   await expect(getButton(page, /^Branch Line/)).toBeVisible();

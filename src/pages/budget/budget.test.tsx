@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openTool, pressButton, pressControl, typeText } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
-import { openTestStore } from '../../../dev/testing/testStore';
+import { fillDisk, openTestStore } from '../../../dev/testing/testStore';
 import { decodeUtf8 } from '../../shared/lib';
 import { budgetTool } from '.';
 import { insertEntry, loadMonth } from './model/budgetRepository';
@@ -59,6 +59,13 @@ it('saves the amount being typed when the app goes to the background', async () 
   expect(await readStoredAmount()).toBe(1250);
 });
 
+it('keeps the typed amount in a red row when the disk is full', async () => {
+  fillDisk(device);
+  await typeText(FIELD_LABEL, '7');
+  await blurField(FIELD_LABEL);
+  await waitFor(() => expect(screen.getByDisplayValue('7')).toHaveStyle({ color: '#B3261E' }));
+});
+
 it('starts the next month from an amount that was still being typed', async () => {
   await typeText(FIELD_LABEL, '7');
   await pressButton('Next month');
@@ -88,7 +95,7 @@ it('shows the balance in the chosen currency', async () => {
   await pressButton('More');
   await pressButton('Currency: GBP');
   await typeText('Search currencies', 'euro');
-  await pressControl('radio', 'EUR, euros');
+  await pressControl('radio', 'EUR, euro');
   expect(await screen.findByText('-€5.00')).toBeVisible();
 });
 

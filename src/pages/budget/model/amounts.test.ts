@@ -77,6 +77,9 @@ it.each([
   expect(createMoneyFormatter(currencyCode, locale, separators).formatMoney(amount)).toBe(expected);
 });
 
-it('finds a currency by its name', () => {
-  expect(searchCurrencies('swiss', ['GBP'], 'en-GB')).toEqual(['CHF']);
+it.each([
+  ['swiss', 'en-GB', 'CHF'],
+  ['российский рубль', 'ru-RU', 'RUB'],
+])('finds a currency by the name "%s" in %s', (searchText, locale, expectedCode) => {
+  expect(searchCurrencies(searchText, ['GBP'], locale)).toEqual([expectedCode]);
 });

@@ -25,12 +25,18 @@ export const currencySetting = defineSetting(
   null,
 );
 
-/** Returns a plural such as "euros". Hermes has no `Intl.DisplayNames`. */
+/** Returns the name of one unit, which is the uninflected form. Hermes has no `Intl.DisplayNames`. */
 export const getCurrencyName = memoize(
   (currency: string, locale: string): string =>
-    new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay: 'name' })
-      .format(5)
-      .replace(/5([.,]0+)?/, '')
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'name',
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    })
+      .format(1)
+      .replace('1', '')
       .trim(),
   (currency, locale) => `${currency} ${locale}`,
 );

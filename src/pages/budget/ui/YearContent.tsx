@@ -1,3 +1,4 @@
+import upperFirst from 'lodash-es/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
@@ -51,7 +52,7 @@ function MonthRow({ totals }: { totals: MonthTotals }): ReactNode {
       onPress={() => navigation.popTo('Budget', { month: totals.month })}
       style={styles.row}
     >
-      <AmountLine title={values.month} amountText={values.balance} />
+      <AmountLine title={upperFirst(values.month)} amountText={values.balance} />
       <TypeTotals totals={totals} isCompact />
     </Touchable>
   );

@@ -27,7 +27,7 @@ export default {
   'failure.divisionByZero': 'Teilen durch null geht nicht',
   'failure.undefined': 'Das Ergebnis ist nicht definiert',
   'failure.notReal': 'Das Ergebnis ist keine reelle Zahl',
-  'failure.factorialDomain': 'Fakultät geht nur mit 0, 1, 2, 3…',
+  'failure.factorialDomain': 'Fakultät geht nur mit 0,\u00a01,\u00a02,\u00a03…',
   'failure.overflow': 'Das Ergebnis ist zu groß',
   'failure.underflow': 'Das Ergebnis ist zu nah an null',
   'failure.precisionLoss': 'Zu viele Stellen für ein genaues Ergebnis',

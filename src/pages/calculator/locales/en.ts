@@ -24,7 +24,7 @@ export default {
   'failure.divisionByZero': 'Can’t divide by zero',
   'failure.undefined': 'The result is undefined',
   'failure.notReal': 'The result is not a real number',
-  'failure.factorialDomain': 'Factorial works on 0, 1, 2, 3…',
+  'failure.factorialDomain': 'Factorial works on 0,\u00a01,\u00a02,\u00a03…',
   'failure.overflow': 'The result is too large',
   'failure.underflow': 'The result is too close to zero',
   'failure.precisionLoss': 'Too many digits to work out exactly',

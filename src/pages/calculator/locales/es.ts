@@ -27,7 +27,7 @@ export default {
   'failure.divisionByZero': 'No se puede dividir entre cero',
   'failure.undefined': 'El resultado no está definido',
   'failure.notReal': 'El resultado no es un número real',
-  'failure.factorialDomain': 'El factorial solo admite 0, 1, 2, 3…',
+  'failure.factorialDomain': 'El factorial solo admite 0,\u00a01,\u00a02,\u00a03…',
   'failure.overflow': 'El resultado es demasiado grande',
   'failure.underflow': 'El resultado es demasiado cercano a cero',
   'failure.precisionLoss': 'Demasiados dígitos para un resultado exacto',

@@ -27,7 +27,7 @@ export default {
   'failure.divisionByZero': 'Division par zéro impossible',
   'failure.undefined': 'Le résultat n’est pas défini',
   'failure.notReal': 'Le résultat n’est pas un nombre réel',
-  'failure.factorialDomain': 'La factorielle s’applique à 0, 1, 2, 3…',
+  'failure.factorialDomain': 'La factorielle s’applique à 0,\u00a01,\u00a02,\u00a03…',
   'failure.overflow': 'Le résultat est trop grand',
   'failure.underflow': 'Le résultat est trop proche de zéro',
   'failure.precisionLoss': 'Trop de chiffres pour un calcul exact',

@@ -27,7 +27,7 @@ export default {
   'failure.divisionByZero': 'Impossível dividir por zero',
   'failure.undefined': 'O resultado é indefinido',
   'failure.notReal': 'O resultado não é um número real',
-  'failure.factorialDomain': 'O fatorial só vale para 0, 1, 2, 3…',
+  'failure.factorialDomain': 'O fatorial só vale para 0,\u00a01,\u00a02,\u00a03…',
   'failure.overflow': 'O resultado é grande demais',
   'failure.underflow': 'O resultado é próximo demais de zero',
   'failure.precisionLoss': 'Dígitos demais para um cálculo exato',

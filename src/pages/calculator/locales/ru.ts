@@ -27,7 +27,7 @@ export default {
   'failure.divisionByZero': 'На ноль делить нельзя',
   'failure.undefined': 'Результат не определён',
   'failure.notReal': 'Результат — не действительное число',
-  'failure.factorialDomain': 'Факториал есть только у 0, 1, 2, 3…',
+  'failure.factorialDomain': 'Факториал есть только у 0,\u00a01,\u00a02,\u00a03…',
   'failure.overflow': 'Результат слишком велик',
   'failure.underflow': 'Результат слишком близок к нулю',
   'failure.precisionLoss': 'Слишком много цифр для точного расчёта',

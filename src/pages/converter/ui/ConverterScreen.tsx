@@ -4,7 +4,7 @@ import { useTranslate } from '../../../shared/i18n';
 import { formatDecimalText, parseNumberText } from '../../../shared/numbers';
 import { useSetting } from '../../../shared/storage';
 import { createStyleHook, spacing } from '../../../shared/theme';
-import { IconButton, Screen, useIsLargeText } from '../../../shared/ui';
+import { IconButton, Screen, useFontScale, useIsLargeText } from '../../../shared/ui';
 import { useNumberClipboard } from '../../../widgets/number-entry';
 import { converterLocales } from '../locales';
 import { convertValue } from '../model/convertValue';
@@ -15,13 +15,16 @@ import { ConverterKeypad } from './ConverterKeypad';
 import { OtherUnits } from './OtherUnits';
 import { useConverterInput } from './useConverterInput';
 
-// What the smallest screen has left above the smallest keypad, at the largest text size.
-const MIN_RESULTS_HEIGHT = 204;
+// What the smallest screen has left above the smallest keypad, at the default text size.
+const MIN_RESULTS_HEIGHT = 216;
+// What the category chips take from that height at twice the text size.
+const CHIP_HEIGHT_INCREASE = 12;
 
 export default function ConverterScreen(): ReactNode {
   const t = useTranslate(converterLocales);
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const minHeight = MIN_RESULTS_HEIGHT - CHIP_HEIGHT_INCREASE * Math.max(0, useFontScale() - 1);
   const [selection, setSelection] = useSetting(selectionSetting);
   const input = useConverterInput(selection.categoryId);
   const { copyNumber, pasteText, ambiguitySheet } = useNumberClipboard({
@@ -56,7 +59,7 @@ export default function ConverterScreen(): ReactNode {
         // At large text, a fixed panel would leave less than one row for the other units.
         stickyHeaderIndices={isLargeText ? undefined : [0]}
         persistentScrollbar
-        style={styles.results}
+        style={[styles.results, { minHeight }]}
       >
         <View style={styles.panel}>
           <ConversionPanel pair={pair} input={input} conversion={conversion} onSwap={handleSwap} />
@@ -75,7 +78,7 @@ export default function ConverterScreen(): ReactNode {
 }
 
 const useStyles = createStyleHook(colors => ({
-  results: { flex: 1, minHeight: MIN_RESULTS_HEIGHT, marginHorizontal: -spacing.gutter },
+  results: { flex: 1, marginHorizontal: -spacing.gutter },
   panel: {
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,

@@ -70,7 +70,7 @@ export default {
   sleep: 'Dormir',
   sleepTimer: 'Apagado automático',
   sleepTimerValue: 'Apagado automático: {{value}}',
-  sleepOff: 'No',
+  sleepOff: 'Desactivado',
   sleepMinutes: '{{minutes}} min',
   sleepAtEnd: 'Cuando termine esta',
   sleepAtEndShort: 'Al final',

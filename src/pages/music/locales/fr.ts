@@ -71,7 +71,7 @@ export default {
   sleep: 'Veille',
   sleepTimer: 'Minuteur de veille',
   sleepTimerValue: 'Minuteur de veille : {{value}}',
-  sleepOff: 'Non',
+  sleepOff: 'Désactivé',
   sleepMinutes: '{{minutes}} min',
   sleepAtEnd: 'À la fin de ce morceau',
   sleepAtEndShort: 'À la fin',

@@ -70,7 +70,7 @@ export default {
   sleep: 'Timer',
   sleepTimer: 'Timer para dormir',
   sleepTimerValue: 'Timer para dormir: {{value}}',
-  sleepOff: 'Não',
+  sleepOff: 'Desligado',
   sleepMinutes: '{{minutes}} min',
   sleepAtEnd: 'Quando esta terminar',
   sleepAtEndShort: 'No fim',

@@ -8,6 +8,6 @@ export default {
   copied: '{{number}} copié',
   clipboardEmpty: 'Il n’y a rien à coller.',
   clipboardTooLong: 'Le texte copié est trop long.',
-  ambiguousTitle: 'De quel nombre s’agit-il ?',
+  ambiguousTitle: 'Quel nombre ?',
   ambiguousMessage: '« {{text}} » désigne des nombres différents selon les pays.',
 } satisfies Translation<typeof en>;

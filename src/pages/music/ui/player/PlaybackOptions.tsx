@@ -9,7 +9,7 @@ import {
 import { useFormatter, useTranslate } from '../../../../shared/i18n';
 import { SKIP_BACK_SEC, SKIP_FORWARD_SEC, useCurrentTime } from '../../../../shared/services';
 import { spacing } from '../../../../shared/theme';
-import { Chip, OptionSheet } from '../../../../shared/ui';
+import { Chip, OptionSheet, useIsLargeText } from '../../../../shared/ui';
 import { musicLocales } from '../../locales';
 
 const RATES = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2];
@@ -94,8 +94,9 @@ function SleepTimerChip(): ReactNode {
 export function PlaybackOptions(): ReactNode {
   const t = useTranslate(musicLocales);
   const player = usePlayer();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.root}>
+    <View style={[styles.root, isLargeText && styles.wrappedRoot]}>
       <SpeedChip />
       <Chip
         label={t('skipBack', { seconds: SKIP_BACK_SEC })}
@@ -119,4 +120,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
+  wrappedRoot: { justifyContent: 'center', columnGap: spacing.sm },
 });
