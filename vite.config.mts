@@ -6,7 +6,8 @@ import { defineConfig, type Plugin } from 'vite';
 const EXTENSIONS = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const ANIMATION_IMPORT = /from 'react-native-(reanimated|gesture-handler)'/;
 // The other libraries list their worklets' dependencies themselves.
-const UNTRANSFORMED_LIBRARY = /node_modules\/(?!react-native-sortables)/;
+const UNTRANSFORMED_LIBRARY =
+  /node_modules\/(?!react-native-sortables|@gorhom\/.*\/BottomSheetBackdrop)/;
 
 /** Reanimated reads each worklet's dependencies from what its Babel plugin adds. */
 function createWorkletsPlugin(): Plugin {
