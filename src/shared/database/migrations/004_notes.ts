@@ -15,7 +15,7 @@ export default [
     body_html TEXT NOT NULL DEFAULT ''
   ) STRICT`,
   'CREATE INDEX notes_by_recency ON notes (is_pinned, updated_at)',
-  ...buildSearchIndex('notes', 'row_id'),
+  ...buildSearchIndex('notes', 'row_id', { hasLongText: true }),
   `CREATE TABLE note_photos (
     id INTEGER PRIMARY KEY,
     note_id TEXT NOT NULL REFERENCES notes (id) ON DELETE CASCADE,

@@ -9,5 +9,5 @@ export default [
     body TEXT NOT NULL,
     search_text TEXT NOT NULL
   ) STRICT`,
-  ...buildSearchIndex('journal_entries', 'id'),
+  ...buildSearchIndex('journal_entries', 'id', { hasLongText: true }),
 ];

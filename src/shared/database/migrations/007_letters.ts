@@ -28,5 +28,5 @@ export default [
   'CREATE UNIQUE INDEX letters_by_message ON letters (correspondent_id, direction, message_id)',
   `CREATE INDEX letters_by_date ON letters (direction, state = 'draft', sent_at)`,
   'CREATE INDEX letters_by_state ON letters (state)',
-  ...buildSearchIndex('letters', 'row_id'),
+  ...buildSearchIndex('letters', 'row_id', { hasLongText: true }),
 ];

@@ -4,16 +4,22 @@
  * `ON CONFLICT DO UPDATE`, because `INSERT OR REPLACE` fires no delete trigger.
  * Released migrations call this, so its output is frozen.
  */
-export function buildSearchIndex(table: string, rowIdColumn: string): string[] {
+export function buildSearchIndex(
+  table: string,
+  rowIdColumn: string,
+  { hasLongText = false }: { hasLongText?: boolean } = {},
+): string[] {
+  // In long texts, a search for one or two letters would merge the rows of thousands of words.
+  // In short ones, a prefix index would mostly slow down saving.
+  const prefixOption = hasLongText ? ", prefix = '1 2'" : '';
   const index = `${table}_search`;
   const insertNewRow = `INSERT INTO ${index} (rowid, search_text)
     VALUES (new.${rowIdColumn}, new.search_text);`;
   const deleteOldRow = `INSERT INTO ${index} (${index}, rowid, search_text)
     VALUES ('delete', old.${rowIdColumn}, old.search_text);`;
   return [
-    // Without `prefix`, a search for one or two letters merges the rows of thousands of words.
     `CREATE VIRTUAL TABLE ${index} USING fts5 (
-      search_text, content = '${table}', content_rowid = '${rowIdColumn}', prefix = '1 2'
+      search_text, content = '${table}', content_rowid = '${rowIdColumn}'${prefixOption}
     )`,
     // Without this option, a deleted row's words stay in the index until its segment is merged.
     `INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 1)`,
