@@ -6,4 +6,4 @@ export { PinGate, VaultGate } from './ui/PinGate';
 export { PinOffer } from './ui/PinOffer';
 export { PinPromptScreen } from './ui/PinPromptScreen';
 export { useRequestVault } from './ui/useRequestVault';
-export { useIsPinLocked, VaultSessionProvider } from '../../entities/vault';
+export { useIsPinLocked } from '../../entities/vault';
