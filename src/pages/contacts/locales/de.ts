@@ -58,7 +58,7 @@ export default {
   cardPosition: 'Karte {{number}} in {{fileName}}',
   'cardFailure.incomplete': 'Sie ist unvollständig.',
   'cardFailure.malformed': 'Eine Zeile ist nicht lesbar.',
-  'cardFailure.unknownCharset': 'Ihr Text hat eine unbekannte Kodierung.',
+  'cardFailure.unknownCharset': 'Ihr Text hat eine unbekannte Kodierung. Exportiere sie als UTF-8.',
   'cardFailure.empty': 'Name, Telefon und E-Mail fehlen.',
   'cardFailure.tooLong': 'Sie enthält zu viel Text.',
   'extra.address': 'Adresse',

@@ -58,7 +58,7 @@ export default {
   cardPosition: 'Card {{number}} in {{fileName}}',
   'cardFailure.incomplete': 'It is cut off.',
   'cardFailure.malformed': 'It has a line that cannot be read.',
-  'cardFailure.unknownCharset': 'Its text is in an unknown encoding.',
+  'cardFailure.unknownCharset': 'Its text is in an unknown encoding. Export it as UTF-8.',
   'cardFailure.empty': 'It has no name, phone or email.',
   'cardFailure.tooLong': 'It holds too much text.',
 

@@ -58,7 +58,7 @@ export default {
   cardPosition: 'Ficha {{number}} de {{fileName}}',
   'cardFailure.incomplete': 'Está incompleta.',
   'cardFailure.malformed': 'Tiene una línea ilegible.',
-  'cardFailure.unknownCharset': 'Su texto usa una codificación desconocida.',
+  'cardFailure.unknownCharset': 'Su texto usa una codificación desconocida. Expórtala como UTF-8.',
   'cardFailure.empty': 'No tiene nombre, teléfono ni correo.',
   'cardFailure.tooLong': 'Tiene demasiado texto.',
   'extra.address': 'Dirección',

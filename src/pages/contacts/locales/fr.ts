@@ -58,7 +58,7 @@ export default {
   cardPosition: 'Fiche {{number}} dans {{fileName}}',
   'cardFailure.incomplete': 'Elle est tronquée.',
   'cardFailure.malformed': 'Une de ses lignes est illisible.',
-  'cardFailure.unknownCharset': 'L’encodage de son texte est inconnu.',
+  'cardFailure.unknownCharset': 'L’encodage de son texte est inconnu. Exportez-la en UTF-8.',
   'cardFailure.empty': 'Elle n’a ni nom, ni téléphone, ni e-mail.',
   'cardFailure.tooLong': 'Elle contient trop de texte.',
   'extra.address': 'Adresse',

@@ -58,7 +58,7 @@ export default {
   cardPosition: 'Ficha {{number}} em {{fileName}}',
   'cardFailure.incomplete': 'Está incompleta.',
   'cardFailure.malformed': 'Tem uma linha ilegível.',
-  'cardFailure.unknownCharset': 'O texto usa uma codificação desconhecida.',
+  'cardFailure.unknownCharset': 'O texto usa uma codificação desconhecida. Exporte em UTF-8.',
   'cardFailure.empty': 'Não tem nome, telefone nem e-mail.',
   'cardFailure.tooLong': 'Tem texto demais.',
   'extra.address': 'Endereço',

@@ -64,7 +64,7 @@ export default {
   cardPosition: 'Карточка {{number}} в файле {{fileName}}',
   'cardFailure.incomplete': 'Она обрывается.',
   'cardFailure.malformed': 'В ней есть нечитаемая строка.',
-  'cardFailure.unknownCharset': 'У её текста неизвестная кодировка.',
+  'cardFailure.unknownCharset': 'У её текста неизвестная кодировка. Экспортируйте её в UTF-8.',
   'cardFailure.empty': 'В ней нет ни имени, ни телефона, ни почты.',
   'cardFailure.tooLong': 'В ней слишком много текста.',
   'extra.address': 'Адрес',

@@ -1,4 +1,5 @@
 import { isomorphicEncode, legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import { toByteArray } from 'base64-js';
 import startCase from 'lodash-es/startCase';
 import { decode as decodeQuotedPrintable } from 'quoted-printable';
@@ -48,11 +49,26 @@ function decodeTransferEncoding({ encoding, rawValue }: ContentLine): Uint8Array
   return isomorphicEncode(decodeQuotedPrintable(encodedValue.replace(/=[ \t]+$/gm, '=')));
 }
 
+function decodeDeclaredText(bytes: Uint8Array, charset: string): string {
+  const encoding = normalizeEncoding(charset);
+  if (encoding === null || encoding === 'replacement') throw new CardError('unknownCharset');
+  return legacyHookDecode(bytes, encoding);
+}
+
+/** Bytes that are not UTF-8 could be in any legacy encoding, so they are refused. */
+function decodeUndeclaredText(bytes: Uint8Array): string {
+  try {
+    return utf8toString(bytes);
+  } catch {
+    throw new CardError('unknownCharset');
+  }
+}
+
 function decodeValue(line: ContentLine, isUtf8: boolean): string {
-  const declaredCharset = CHARSET_PARAMETER.exec(line.parameterText)?.[1] ?? 'utf-8';
-  const charset = isUtf8 && line.encoding === 'none' ? 'utf-8' : normalizeEncoding(declaredCharset);
-  if (charset === null || charset === 'replacement') throw new CardError('unknownCharset');
-  const text = legacyHookDecode(decodeTransferEncoding(line), charset);
+  const bytes = decodeTransferEncoding(line);
+  const charset =
+    isUtf8 && line.encoding === 'none' ? 'utf-8' : CHARSET_PARAMETER.exec(line.parameterText)?.[1];
+  const text = charset ? decodeDeclaredText(bytes, charset) : decodeUndeclaredText(bytes);
   return text.replace(LINE_BREAK, '\n').replace(CONTROL_CHARACTER, '');
 }
 

@@ -100,6 +100,12 @@ it('keeps a backslash in version 2.1', () => {
   expect(parseCard('VERSION:2.1', 'FN:Ada', 'NOTE:C:\\new').note).toBe('C:\\new');
 });
 
+it('reports a card in a legacy encoding that it does not declare', () => {
+  expect(parseText(buildCard('FN:Jürgen Müller'), 'latin1')).toEqual([
+    { cardNumber: 1, reason: 'unknownCharset' },
+  ]);
+});
+
 it.each([
   ['incomplete', 'BEGIN:VCARD\r\nFN:Cut off\r\n'],
   ['incomplete', 'FN:No first line\r\nEND:VCARD\r\n'],
