@@ -9,14 +9,15 @@ import {
   pressControl,
   test,
 } from './support/app';
-import { buildCameraSource, setCameraSource, waitForText } from './support/letters';
+import { updatePreviewSettings } from './support/device';
+import { buildCameraSource, waitForText } from './support/letters';
 
 const BODY = 'The key is under the blue pot.';
 
 /** Points the camera of `scannerPage` at a screenshot of the card on `ownerPage`. */
 async function scanCard(scannerPage: Page, ownerPage: Page) {
   const codeImage = await ownerPage.getByRole('img', { name: 'Your card’s code' }).screenshot();
-  await setCameraSource(scannerPage, await buildCameraSource(codeImage));
+  await updatePreviewSettings(scannerPage, { cameraSource: await buildCameraSource(codeImage) });
   await pressButton(scannerPage, 'Scan their card');
   await expect(getHeading(scannerPage, 'Card saved')).toBeVisible();
   await pressButton(scannerPage, 'Show my card');

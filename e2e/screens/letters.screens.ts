@@ -1,5 +1,6 @@
 import { openApp, pickFiles, pressButton, pressControl, test } from '../support/app';
-import { buildCodeCameraSource, setCameraSource, waitForText } from '../support/letters';
+import { updatePreviewSettings } from '../support/device';
+import { buildCodeCameraSource, waitForText } from '../support/letters';
 import { takeScreenshot } from '../support/screenshots';
 
 const CARD = { v: 1, label: 'Mei’s phone', pk: 'fzqRwgtu1FiT0mYkq3XhF2Zt9cPdLw8uVbNs4eRjK1o=' };
@@ -63,7 +64,8 @@ test('cards', async ({ page }) => {
   await pressButton(page, 'Scan their card');
   await waitForText(page, 'That code is not a Holdall card.');
   await takeScreenshot(page, 'letters-scan-refused');
-  await setCameraSource(page, await buildCodeCameraSource(JSON.stringify(CARD)));
+  const cameraSource = await buildCodeCameraSource(JSON.stringify(CARD));
+  await updatePreviewSettings(page, { cameraSource });
   await waitForText(page, CARD.label);
   await takeScreenshot(page, 'letters-card-saved');
   await pressButton(page, `Rename ${CARD.label}`);

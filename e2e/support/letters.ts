@@ -19,16 +19,6 @@ export function buildCodeCameraSource(payload: string) {
   return buildCameraSource(encodeQR(payload, 'gif', { scale: 8, border: 4 }));
 }
 
-/** Changes what the camera of an open app shows. */
-export async function setCameraSource(page: Page, cameraSource: string) {
-  await page.evaluate(source => {
-    const settings = JSON.parse(localStorage.previewSettings);
-    settings.state.cameraSource = source;
-    localStorage.previewSettings = JSON.stringify(settings);
-    window.dispatchEvent(new Event('storage'));
-  }, cameraSource);
-}
-
 export function waitForText(page: Page, text: string | RegExp) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
