@@ -1,6 +1,6 @@
 /** By English title, a text on the tool's first screen once it has loaded with all sample sets. */
 export const SAMPLE_TEXT_BY_TOOL: Record<string, RegExp> = {
-  Scanner: /ID card/,
+  Scanner: /^Manual$/,
   Notes: /Coast weekend/,
   Journal: /Signed for the flat/,
   Letters: /The ferry was late/,

@@ -52,7 +52,7 @@ export default {
   'filter.grayscale': 'Grau',
   'filter.blackAndWhite': 'S/W',
   deletePageTitle: 'Seite {{number}} löschen?',
-  deletePageMessage: 'Die anderen Seiten bleiben.',
+  deletePageMessage: 'Sie wird aus diesem Scan entfernt.',
   noPages: 'Dieser Scan hat noch keine Seiten.',
   pages: 'Seiten',
   reorderPages: 'Seiten ordnen',

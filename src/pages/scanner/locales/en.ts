@@ -52,7 +52,7 @@ export default {
   'filter.grayscale': 'Grey',
   'filter.blackAndWhite': 'B&W',
   deletePageTitle: 'Delete page {{number}}?',
-  deletePageMessage: 'The other pages are kept.',
+  deletePageMessage: 'It is removed from this scan.',
   noPages: 'This scan has no pages yet.',
   pages: 'Pages',
   reorderPages: 'Reorder pages',

@@ -52,7 +52,7 @@ export default {
   'filter.grayscale': 'Gris',
   'filter.blackAndWhite': 'B/N',
   deletePageTitle: '¿Eliminar la página {{number}}?',
-  deletePageMessage: 'Las demás páginas se conservan.',
+  deletePageMessage: 'Se quitará de este escaneo.',
   noPages: 'Este escaneo aún no tiene páginas.',
   pages: 'Páginas',
   reorderPages: 'Ordenar páginas',

@@ -53,7 +53,7 @@ export default {
   'filter.grayscale': 'Gris',
   'filter.blackAndWhite': 'N&B',
   deletePageTitle: 'Supprimer la page {{number}} ?',
-  deletePageMessage: 'Les autres pages sont conservées.',
+  deletePageMessage: 'Elle sera retirée de ce scan.',
   noPages: 'Ce scan n’a pas encore de page.',
   pages: 'Pages',
   reorderPages: 'Réordonner les pages',

@@ -52,7 +52,7 @@ export default {
   'filter.grayscale': 'Cinza',
   'filter.blackAndWhite': 'P&B',
   deletePageTitle: 'Excluir a página {{number}}?',
-  deletePageMessage: 'As outras páginas são mantidas.',
+  deletePageMessage: 'Ela será removida desta digitalização.',
   noPages: 'Esta digitalização ainda não tem páginas.',
   pages: 'Páginas',
   reorderPages: 'Reordenar páginas',

@@ -58,7 +58,7 @@ export default {
   'filter.grayscale': 'Серый',
   'filter.blackAndWhite': 'Ч/Б',
   deletePageTitle: 'Удалить страницу {{number}}?',
-  deletePageMessage: 'Остальные страницы сохранятся.',
+  deletePageMessage: 'Она исчезнет из этого скана.',
   noPages: 'В этом скане пока нет страниц.',
   pages: 'Страницы',
   reorderPages: 'Изменить порядок',

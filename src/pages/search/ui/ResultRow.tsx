@@ -15,7 +15,7 @@ export function ResultRow({ row, searchText }: { row: SearchRow; searchText: str
     >
       <Icon name={row.tool.icon} size={32} />
       <View style={styles.labels}>
-        <ClampedText variant="rowTitle" numberOfLines={1}>
+        <ClampedText variant="rowTitle" numberOfLines={2}>
           <HighlightedText text={row.title} searchText={searchText} />
         </ClampedText>
         {row.detail !== '' && (

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useEntitlement } from '../../../entities/entitlement';
-import { useIsPinLocked } from '../../../features/unlock-vault';
+import { useIsPinLocked } from '../../../entities/vault';
 import { useFormatter, useLanguage } from '../../../shared/i18n';
 import { useTools, type ToolDefinition } from '../../../shared/navigation';
 import { useStoreQuery } from '../../../shared/storage';
