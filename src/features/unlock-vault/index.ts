@@ -6,4 +6,3 @@ export { PinGate, VaultGate } from './ui/PinGate';
 export { PinOffer } from './ui/PinOffer';
 export { PinPromptScreen } from './ui/PinPromptScreen';
 export { useRequestVault } from './ui/useRequestVault';
-export { useIsPinLocked } from '../../entities/vault';
