@@ -76,7 +76,6 @@ function trackScannedTables(device) {
   return tableNames;
 }
 
-// Jest evaluates every static import. Metro defers most of them further, until their first use.
 describe('reaching Home', () => {
   let modulesAtHome: string[];
   beforeAll(async () => {
@@ -109,6 +108,12 @@ it('scans no growing table at launch', async () => {
   // Reconciling the reminders is the last work of a launch, and ends with this table.
   await waitFor(() => expect(scannedTables).toContain('scheduled_alarms'));
   expect(BOUNDED_TABLES).toEqual(expect.arrayContaining([...scannedTables]));
+});
+
+it('imports the screens of tools only lazily from the release entry point', () => {
+  const paths = listStaticImports('index.js');
+  expect(paths).toContain('src/pages/home/ui/HomeScreen.tsx');
+  expect(paths.filter(isToolScreen)).toEqual([]);
 });
 
 it('imports the large packages only lazily from the release entry point', () => {
