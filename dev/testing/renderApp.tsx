@@ -47,8 +47,10 @@ export function findHeading(name: Name): Promise<Element> {
 
 /** Waits until the control is enabled, then presses it. */
 export async function pressControl(role: Role, name: Name): Promise<void> {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  const options = { name, disabled: false };
+  await screen.findByRole(role, options);
+  // An update can replace the control before this resumes, and an unmounted one ignores events.
+  await act(async () => fireEvent.press(screen.getByRole(role, options)));
 }
 
 export function pressButton(name: Name): Promise<void> {
@@ -57,6 +59,6 @@ export function pressButton(name: Name): Promise<void> {
 
 /** Replaces the text of the field labelled `label`. */
 export async function typeText(label: Name, text: string): Promise<void> {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }

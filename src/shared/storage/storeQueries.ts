@@ -36,6 +36,14 @@ export function useStoreQuery<Data>(
 
 export type PagedQueryResult<Row> = UseInfiniteQueryResult<Row[]>;
 
+/**
+ * Returns true if the list has no rows at all, as opposed to no matches. It is also true while the
+ * first page loads, so that an empty list never shows its controls and then removes them.
+ */
+export function isListEmpty(query: PagedQueryResult<unknown>, isFiltered: boolean): boolean {
+  return !isFiltered && !query.data?.length && !query.isPlaceholderData;
+}
+
 function flattenPages<Row>(data: InfiniteData<Row[]>): Row[] {
   return data.pages.flat();
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
+import { isListEmpty } from '../../../shared/storage';
 import {
   ActionSheet,
   Button,
@@ -28,8 +29,7 @@ export default function ContactsScreen({ navigation }: ScreenProps<'Contacts'>):
   const exportContacts = useContactExport();
 
   const openEditor = (): void => navigation.navigate('ContactEditor');
-  const hasNoContacts =
-    searchText === '' && contacts.data?.length === 0 && !contacts.isPlaceholderData;
+  const hasNoContacts = isListEmpty(contacts, searchText !== '');
   const listControls = {
     actions: (
       <IconButton

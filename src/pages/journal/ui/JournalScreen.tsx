@@ -4,6 +4,7 @@ import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n'
 import { parseLocalDate } from '../../../shared/lib';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useToday } from '../../../shared/services';
+import { isListEmpty } from '../../../shared/storage';
 import {
   EmptyState,
   IconButton,
@@ -26,8 +27,7 @@ export default function JournalScreen({ navigation }: ScreenProps<'Journal'>): R
   const [isSearching, setIsSearching] = useState(false);
   const [searchText, setSearchText] = useState('');
   const entries = useEntries(searchText);
-  const hasNoEntries =
-    searchText === '' && entries.data?.length === 0 && !entries.isPlaceholderData;
+  const hasNoEntries = isListEmpty(entries, searchText !== '');
   const openDay = useCallback(
     (date: string) => navigation.navigate('JournalEntry', { date }),
     [navigation],

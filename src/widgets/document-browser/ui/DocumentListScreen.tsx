@@ -12,7 +12,7 @@ import { useFileImport, useSavedToast } from '../../../features/import-files';
 import { useFormatter, useTranslate } from '../../../shared/i18n';
 import { useOpenRoute } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
-import { defineSetting, useSetting } from '../../../shared/storage';
+import { isListEmpty, defineSetting, useSetting } from '../../../shared/storage';
 import {
   ActionSheet,
   EmptyState,
@@ -78,8 +78,7 @@ export function DocumentListScreen({
   );
   const importFiles = (): void =>
     guardImport(() => startImport(() => services.filePicker.pickFiles({ allowsMultiple: true })));
-  // Also true while loading, so that an empty list never shows controls and then removes them.
-  const hasNoFiles = searchText === '' && !documents.data?.length && !documents.isPlaceholderData;
+  const hasNoFiles = isListEmpty(documents, searchText !== '');
   const isOrderedByDate = order === 'newest' || order === 'oldest';
   const listControls = {
     actions: (
@@ -92,12 +91,6 @@ export function DocumentListScreen({
         {actions}
       </>
     ),
-    subheader: (
-      <>
-        {subheader}
-        <SearchField label={t('searchFiles')} value={searchText} onChangeText={setSearchText} />
-      </>
-    ),
     floatingAction: (
       <IconButton variant="floating" icon="plus" label={t('importFiles')} onPress={importFiles} />
     ),
@@ -107,7 +100,15 @@ export function DocumentListScreen({
     <Screen
       title={title}
       layout="fullBleed"
-      {...(hasNoFiles ? { actions, subheader } : listControls)}
+      subheader={
+        <>
+          {subheader}
+          {!hasNoFiles && (
+            <SearchField label={t('searchFiles')} value={searchText} onChangeText={setSearchText} />
+          )}
+        </>
+      }
+      {...(hasNoFiles ? { actions } : listControls)}
       {...selectionProps}
     >
       <PagedList

@@ -3,6 +3,7 @@ import { useNotes, type NoteSummary } from '../../../entities/note';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
 import { generateId } from '../../../shared/lib';
 import { useOpenRoute, type RouteTarget } from '../../../shared/navigation';
+import { isListEmpty } from '../../../shared/storage';
 import {
   ActionSheet,
   EmptyState,
@@ -36,7 +37,7 @@ export function NoteListScreen({ title, tabs, getEditorRoute }: NoteListScreenPr
   const notes = useNotes(searchText);
   const { togglePin, shareNote, deleteWithUndo } = useNoteActions();
 
-  const hasNoNotes = searchText === '' && notes.data?.length === 0 && !notes.isPlaceholderData;
+  const hasNoNotes = isListEmpty(notes, searchText !== '');
   const openNote = useCallback(
     (noteId: string) => openRoute(getEditorRoute(noteId)),
     [getEditorRoute, openRoute],
@@ -52,20 +53,25 @@ export function NoteListScreen({ title, tabs, getEditorRoute }: NoteListScreenPr
       onPress: () => deleteWithUndo(note.id),
     },
   ];
-  const listControls = {
-    subheader: (
-      <>
-        {tabs}
-        <SearchField label={t('searchNotes')} value={searchText} onChangeText={setSearchText} />
-      </>
-    ),
-    floatingAction: (
-      <IconButton variant="floating" icon="plus" label={t('newNote')} onPress={addNote} />
-    ),
-  };
 
   return (
-    <Screen title={title} layout="fullBleed" {...(hasNoNotes ? { subheader: tabs } : listControls)}>
+    <Screen
+      title={title}
+      layout="fullBleed"
+      subheader={
+        <>
+          {tabs}
+          {!hasNoNotes && (
+            <SearchField label={t('searchNotes')} value={searchText} onChangeText={setSearchText} />
+          )}
+        </>
+      }
+      floatingAction={
+        !hasNoNotes && (
+          <IconButton variant="floating" icon="plus" label={t('newNote')} onPress={addNote} />
+        )
+      }
+    >
       <PagedList
         query={notes}
         getKey={note => note.id}

@@ -7,6 +7,7 @@ import {
 } from '../../../entities/reading-item';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useAppNavigation, useOpenRoute } from '../../../shared/navigation';
+import { isListEmpty } from '../../../shared/storage';
 import {
   Button,
   EmptyState,
@@ -70,7 +71,7 @@ export function ReadingListScreen({
   useBackHandler(searchText !== null, () => setSearchText(null));
 
   const isFiltered = filter.searchText !== '' || itemIds !== undefined;
-  const hasNoItems = !isFiltered && items.data?.length === 0 && !items.isPlaceholderData;
+  const hasNoItems = isListEmpty(items, isFiltered);
   const currentItem = isFiltered ? undefined : items.data?.find(isInProgress);
   const openItem = ({ id }: ReadingItem): void => openRoute(getReaderRoute(filter.kind, id));
   const showAll = (): void => navigation.setParams({ itemIds: undefined });
