@@ -90,3 +90,15 @@ test("the corners of the whole photo stay outside Android's Back gesture area", 
   await handle.hover();
   expect((await getCenter(handle)).x).toBeGreaterThan(30);
 });
+
+test('the page grid of a long scan renders only the nearby thumbnails', async ({ page }) => {
+  await openApp(page, { samples: ['fullScan'] });
+  await pressButton(page, /^Scanner/);
+  await pressButton(page, 'Reorder pages');
+  const firstThumbnail = getButton(page, 'Page 1 of 200').locator('img');
+  const lastCell = getButton(page, 'Page 200 of 200');
+  await expect(firstThumbnail).toBeAttached();
+  await lastCell.scrollIntoViewIfNeeded();
+  await expect(lastCell.locator('img')).toBeAttached();
+  await expect(firstThumbnail).not.toBeAttached();
+});

@@ -16,8 +16,8 @@ const PREVIEW_MEDIA: SampleMedia = {
 };
 
 const LOADERS_BY_PATH = import.meta.glob<AddSampleSet>('./sets/*.ts', { import: 'default' });
-// It tests a limit, and does not resemble a user's data.
-const PATHS_EXCLUDED_FROM_ALL = ['./sets/fullBudgetMonth.ts'];
+// They test limits, and do not resemble a user's data.
+const PATHS_EXCLUDED_FROM_ALL = ['./sets/fullBudgetMonth.ts', './sets/fullScan.ts'];
 
 /** Completes the first launch, and adds the sets in `setNames`, or every set for 'all'. */
 export async function addSampleData(services: Services, setNames: string[]): Promise<void> {

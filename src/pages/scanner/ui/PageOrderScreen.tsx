@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -11,6 +11,7 @@ import { setPageOrder } from '../model/pageRepository';
 import type { ScanPage } from '../model/scan';
 import { useChangeDraft, useDraft } from '../model/scanQueries';
 import { PagePreview } from './PagePreview';
+import { useThumbnailWindow } from './useThumbnailWindow';
 import { withDraftGate } from './withDraftGate';
 
 // Two rows of two pages fill the screen.
@@ -19,11 +20,12 @@ const MAX_TWO_COLUMN_PAGE_COUNT = 4;
 interface PageCellProps {
   pages: ScanPage[];
   page: ScanPage;
+  hasThumbnail: boolean;
   onOpen: () => void;
   onReorder: (pages: ScanPage[]) => void;
 }
 
-function PageCell({ pages, page, onOpen, onReorder }: PageCellProps): ReactNode {
+function PageCell({ pages, page, hasThumbnail, onOpen, onReorder }: PageCellProps): ReactNode {
   const t = useTranslate(scannerLocales);
   const pageIndex = pages.findIndex(({ id }) => id === page.id);
 
@@ -51,7 +53,7 @@ function PageCell({ pages, page, onOpen, onReorder }: PageCellProps): ReactNode 
         style={styles.cell}
       >
         <View style={styles.preview}>
-          <PagePreview page={page} size="thumbnail" />
+          {hasThumbnail && <PagePreview page={page} size="thumbnail" />}
         </View>
         <Text variant="caption" align="center">
           {pageIndex + 1}
@@ -68,6 +70,8 @@ function PageOrderScreen({ navigation }: ScreenProps<'ScannerPages'>): ReactNode
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const pages = useDraft().data?.pages ?? [];
   const { mutate: changeDraft } = useChangeDraft();
+  const { isInWindow, handleScroll } = useThumbnailWindow(pages.length);
+  const [draggedPageId, setDraggedPageId] = useState<string | null>(null);
 
   function saveOrder(orderedPages: ScanPage[]): void {
     changeDraft(transaction => setPageOrder(transaction, orderedPages));
@@ -79,7 +83,12 @@ function PageOrderScreen({ navigation }: ScreenProps<'ScannerPages'>): ReactNode
       layout="fullBleed"
       footer={<Button label={tCommon('done')} onPress={() => navigation.goBack()} />}
     >
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.grid}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.grid}
+      >
         <Text variant="small" color="secondaryText">
           {t('reorderHint')}
         </Text>
@@ -91,12 +100,16 @@ function PageOrderScreen({ navigation }: ScreenProps<'ScannerPages'>): ReactNode
           data={pages}
           itemEntering={null}
           itemExiting={null}
-          onDragStart={() => playHaptic('impact')}
+          onDragStart={({ key }) => {
+            playHaptic('impact');
+            setDraggedPageId(key);
+          }}
           onDragEnd={({ data }) => saveOrder(data)}
-          renderItem={({ item }) => (
+          renderItem={({ item, index }) => (
             <PageCell
               pages={pages}
               page={item}
+              hasThumbnail={isInWindow(index) || item.id === draggedPageId}
               onOpen={() => navigation.popTo('ScannerReview', { pageId: item.id })}
               onReorder={saveOrder}
             />
