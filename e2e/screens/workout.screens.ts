@@ -1,4 +1,4 @@
-import { openApp, pressButton, pressControl, test } from '../support/app';
+import { getButton, openApp, pressButton, pressControl, test } from '../support/app';
 import { takeScreenshot } from '../support/screenshots';
 
 test.beforeEach(({ page }) => page.clock.setFixedTime('2027-01-08T09:09:00Z'));
@@ -41,6 +41,9 @@ test('results', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Results');
   await takeScreenshot(page, 'workout-results');
+  await pressButton(page, /^Show all/);
+  await takeScreenshot(page, 'workout-bests');
+  await getButton(page, 'Close').click({ position: { x: 5, y: 5 } });
   await pressControl(page, 'tab', 'Run');
   await pressButton(page, /^Run, 5 Jan/);
   await pressButton(page, 'Edit');

@@ -103,7 +103,6 @@ export default {
   'resultsEmpty.cycling': 'Beendete Fahrten erscheinen hier.',
   personalBests: 'Bestleistungen',
   showAllBests: 'Alle {{total}} zeigen',
-  showFewerBests: 'Weniger zeigen',
   'best.distance.run': 'Längster Lauf',
   'best.distance.cycling': 'Längste Fahrt',
   'best.speed.run': 'Schnellster Lauf',

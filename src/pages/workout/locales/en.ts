@@ -103,7 +103,6 @@ export default {
   'resultsEmpty.cycling': 'Finished rides appear here.',
   personalBests: 'Personal bests',
   showAllBests: 'Show all {{total}}',
-  showFewerBests: 'Show fewer',
   'best.distance.run': 'Longest run',
   'best.distance.cycling': 'Longest ride',
   'best.speed.run': 'Fastest run',

@@ -103,7 +103,6 @@ export default {
   'resultsEmpty.cycling': 'Aquí verás tus salidas terminadas.',
   personalBests: 'Récords personales',
   showAllBests: 'Ver los {{total}}',
-  showFewerBests: 'Ver menos',
   'best.distance.run': 'Carrera más larga',
   'best.distance.cycling': 'Salida más larga',
   'best.speed.run': 'Carrera más rápida',

@@ -103,7 +103,6 @@ export default {
   'resultsEmpty.cycling': 'Les sorties terminées s’affichent ici.',
   personalBests: 'Records personnels',
   showAllBests: 'Afficher les {{total}}',
-  showFewerBests: 'Afficher moins',
   'best.distance.run': 'Plus longue course',
   'best.distance.cycling': 'Plus longue sortie',
   'best.speed.run': 'Course la plus rapide',

@@ -103,7 +103,6 @@ export default {
   'resultsEmpty.cycling': 'As pedaladas concluídas aparecem aqui.',
   personalBests: 'Recordes pessoais',
   showAllBests: 'Ver todos os {{total}}',
-  showFewerBests: 'Ver menos',
   'best.distance.run': 'Corrida mais longa',
   'best.distance.cycling': 'Pedalada mais longa',
   'best.speed.run': 'Corrida mais rápida',

@@ -107,7 +107,6 @@ export default {
   'resultsEmpty.cycling': 'Здесь появятся завершённые заезды.',
   personalBests: 'Личные рекорды',
   showAllBests: 'Показать все ({{total}})',
-  showFewerBests: 'Свернуть',
   'best.distance.run': 'Самая длинная пробежка',
   'best.distance.cycling': 'Самый длинный заезд',
   'best.speed.run': 'Самая быстрая пробежка',

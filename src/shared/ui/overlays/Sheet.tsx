@@ -104,14 +104,14 @@ export function Sheet({ onClose, children, ...titleProps }: SheetProps): ReactNo
 }
 
 interface ListSheetProps<Item> extends Pick<SheetProps, 'title' | 'onClose'> {
-  /** 'radiogroup' for `RadioRow`s, and 'group' for checkboxes. */
+  /** 'radiogroup' for `RadioRow`s, and 'group' for other controls. */
   role?: 'radiogroup' | 'group';
   items: Item[];
   renderItem: (item: Item, index: number) => ReactElement;
   footer?: ReactElement;
 }
 
-/** A `Sheet` of any number of options. It renders only those near the visible range. */
+/** A `Sheet` of any number of rows. It renders only those near the visible range. */
 export function ListSheet<Item>({
   title,
   onClose,

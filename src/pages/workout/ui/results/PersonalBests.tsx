@@ -4,7 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation } from '../../../../shared/navigation';
 import { sizes, spacing } from '../../../../shared/theme';
-import { AdaptiveRow, Icon, Panel, Text, TextButton, Touchable } from '../../../../shared/ui';
+import {
+  AdaptiveRow,
+  Icon,
+  ListSheet,
+  Panel,
+  Text,
+  TextButton,
+  Touchable,
+} from '../../../../shared/ui';
 import { useWorkoutFormatter } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
 import type { PersonalBest } from '../../model/personalBests';
@@ -46,7 +54,7 @@ function BestRow({ best }: { best: PersonalBest }): ReactNode {
 
 export function PersonalBests({ bests }: { bests: PersonalBest[] }): ReactNode {
   const t = useTranslate(workoutLocales);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (bests.length === 0) return null;
 
   // Each kind gets a row before any kind gets a second one.
@@ -62,13 +70,22 @@ export function PersonalBests({ bests }: { bests: PersonalBest[] }): ReactNode {
           {t('personalBests')}
         </Text>
       </View>
-      {(isExpanded ? bests : collapsedBests).map(best => (
+      {collapsedBests.map(best => (
         <BestRow key={best.id} best={best} />
       ))}
       {bests.length > COLLAPSED_BEST_COUNT && (
         <TextButton
-          label={isExpanded ? t('showFewerBests') : t('showAllBests', { total: bests.length })}
-          onPress={() => setIsExpanded(!isExpanded)}
+          label={t('showAllBests', { total: bests.length })}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <ListSheet
+          title={t('personalBests')}
+          role="group"
+          items={bests}
+          renderItem={best => <BestRow best={best} />}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </Panel>
