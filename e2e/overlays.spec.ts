@@ -1,5 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
-import { getHeading, openApp, pressButton, test } from './support/app';
+import { getButton, getHeading, openApp, pressButton, pressControl, test } from './support/app';
 
 const TAP_INTERVAL_MS = 150;
 
@@ -26,4 +26,13 @@ test('a double tap that closes a sheet does not press the row under it', async (
   await pressButton(page, 'Sort');
   await doubleTap(page.getByRole('radio', { name: 'Newest first' }));
   await expect(getHeading(page, 'Files')).toBeVisible();
+});
+
+test('a tap outside a sheet closes it', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'tab', 'Settings');
+  await pressButton(page, /^Language/);
+  await page.getByRole('radio', { name: 'English' }).hover();
+  await getButton(page, 'Close').click({ position: { x: 160, y: 10 } });
+  await expect(getHeading(page, 'Language')).toBeHidden();
 });
