@@ -77,6 +77,7 @@ export default defineConfig(
           paths: [
             { name: 'lodash-es', message: 'Import by subpath: Metro does not tree-shake.' },
             { name: 'date-fns', message: 'Import by subpath: Metro does not tree-shake.' },
+            { name: 'react', importNames: ['Suspense'], message: 'Use LoadingBoundary.' },
           ],
           patterns: [
             { regex: '/(dev|bench|e2e)/', message: 'The release must build without dev tooling.' },

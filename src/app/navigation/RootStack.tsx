@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ComponentType, type ReactNode } from 'react';
+import { type ComponentType, type ReactNode } from 'react';
 import { isSetUpSetting } from '../../entities/settings';
 import { backupScreens } from '../../pages/backup';
 import { LifetimeGate, lifetimeScreens } from '../../pages/lifetime';
@@ -8,6 +8,7 @@ import { settingsScreens } from '../../pages/settings';
 import { welcomeScreens } from '../../pages/welcome';
 import { useTools, type ScreenMap, type ToolDefinition } from '../../shared/navigation';
 import { useSetting } from '../../shared/storage';
+import { LoadingBoundary } from '../../shared/ui';
 import { LoadingScreen } from '../LoadingScreen';
 import { MainTabs } from './MainTabs';
 
@@ -23,9 +24,9 @@ function renderScreens(screens: ScreenMap, tool?: ToolDefinition): ReactNode {
       name={name}
       component={component}
       layout={({ children }) => (
-        <Suspense fallback={<LoadingScreen />}>
+        <LoadingBoundary fallback={<LoadingScreen />}>
           {tool?.isPaid ? <LifetimeGate tool={tool}>{children}</LifetimeGate> : children}
-        </Suspense>
+        </LoadingBoundary>
       )}
     />
   ));

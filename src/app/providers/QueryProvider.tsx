@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { getErrorMessage } from '../../shared/i18n';
-import { ToastContext, type ToastStore } from '../../shared/ui';
+import { LoadingBoundary, ToastContext, type ToastStore } from '../../shared/ui';
 import { LoadingScreen } from '../LoadingScreen';
 
 function createQueryClient(toastStore: ToastStore): QueryClient {
@@ -26,7 +26,7 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const [queryClient] = useState(() => createQueryClient(toastStore));
   return (
     <QueryClientProvider client={queryClient}>
-      <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+      <LoadingBoundary fallback={<LoadingScreen />}>{children}</LoadingBoundary>
     </QueryClientProvider>
   );
 }

@@ -55,6 +55,7 @@ export * from './overlays/Sheet';
 export * from './overlays/toastStore';
 export * from './overlays/useProgressTask';
 export * from './PixelText';
+export * from './states/LoadingBoundary';
 export * from './states/LoadingState';
 export * from './states/MessageState';
 export * from './states/Notice';

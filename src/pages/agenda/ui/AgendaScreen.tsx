@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { Suspense, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReminderPermissionNotice } from '../../../features/schedule-reminders';
 import { commonLocales, useFormatter, useTranslate } from '../../../shared/i18n';
@@ -9,6 +9,7 @@ import { useCurrentTime } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
 import {
   Button,
+  LoadingBoundary,
   MessageState,
   Notice,
   QueryContent,
@@ -99,7 +100,7 @@ export function AgendaScreen(): ReactNode {
   const activitiesQuery = useActivities(tools, isVisible);
   return (
     <Screen title={t('title')} backButton="none" layout="fullBleed">
-      <Suspense>
+      <LoadingBoundary>
         <QueryContent query={activitiesQuery}>
           {activities => (
             <QueryContent query={scheduleQuery}>
@@ -107,7 +108,7 @@ export function AgendaScreen(): ReactNode {
             </QueryContent>
           )}
         </QueryContent>
-      </Suspense>
+      </LoadingBoundary>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Suspense, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   useSaveReadingPosition,
   type ReadingItem,
@@ -6,7 +6,7 @@ import {
 } from '../../../entities/reading-item';
 import { useTranslate } from '../../../shared/i18n';
 import type { PdfViewHandle } from '../../../shared/services';
-import { LoadingState, PdfReader } from '../../../shared/ui';
+import { LoadingBoundary, LoadingState, PdfReader } from '../../../shared/ui';
 import { readerLocales } from '../locales';
 import { ReaderFooter } from './ReaderFooter';
 import { ReaderScreen } from './ReaderScreen';
@@ -67,14 +67,14 @@ export function PagedReader({ item }: { item: ReadingItem }): ReactNode {
       }}
       footer={position && <PageFooter position={position} onSelectPage={showPage} />}
     >
-      <Suspense fallback={<LoadingState />}>
+      <LoadingBoundary fallback={<LoadingState />}>
         <PdfReader
           ref={viewRef}
           path={item.path}
           initialPageNumber={initialPageNumber}
           onPageChange={updatePosition}
         />
-      </Suspense>
+      </LoadingBoundary>
     </ReaderScreen>
   );
 }

@@ -1,8 +1,8 @@
-import { Suspense, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { commonLocales, useTranslate } from '../../../shared/i18n';
 import { useServices } from '../../../shared/services';
 import { useColors } from '../../../shared/theme';
-import { Button, LoadingState, MessageState } from '../../../shared/ui';
+import { Button, LoadingBoundary, LoadingState, MessageState } from '../../../shared/ui';
 import { readerLocales } from '../locales';
 import { findContentsIndex, locateProgress } from '../model/outlinePositions';
 import { useSectionDocument, type TextSource } from '../model/useSectionDocument';
@@ -98,7 +98,7 @@ export function TextReader(source: TextSource): ReactNode {
         />
       )}
       {document.isSuccess && (
-        <Suspense fallback={<LoadingState />}>
+        <LoadingBoundary fallback={<LoadingState />}>
           <HtmlView
             key={sectionIndex}
             ref={navigation.viewRef}
@@ -107,7 +107,7 @@ export function TextReader(source: TextSource): ReactNode {
             backgroundColor={colors.background}
             onMessage={navigation.handleMessage}
           />
-        </Suspense>
+        </LoadingBoundary>
       )}
     </ReaderScreen>
   );
