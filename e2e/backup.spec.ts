@@ -3,7 +3,7 @@ import { TEST_PIN } from '../dev/testSecrets';
 import {
   downloadFile,
   getHeading,
-  openApp,
+  openAppWithAllSamples,
   pickFiles,
   pressButton,
   pressControl,
@@ -27,7 +27,7 @@ async function createBackup(page: Page) {
 }
 
 test("restores a backup of every tool's sample data after a reinstall", async ({ page }) => {
-  await openApp(page, { samples: ['all'] });
+  await openAppWithAllSamples(page);
   const backupPath = await createBackup(page);
 
   await page.goto('/app.html?reinstall');

@@ -1,7 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 import { SAMPLE_TEXT_BY_TOOL } from '../dev/samples/sampleTextByTool';
 import { TEST_LAYER_KEY, TEST_PIN } from '../dev/testSecrets';
-import { getButton, getHeading, openApp, pressButton, pressControl, test } from './support/app';
+import {
+  getButton,
+  getHeading,
+  openAppWithAllSamples,
+  pressButton,
+  pressControl,
+  test,
+} from './support/app';
 
 // Opening a record runs the viewers, which handle content that could refer to a server.
 const RECORD_NAME_BY_TOOL: Record<string, RegExp> = {
@@ -65,7 +72,7 @@ test('a tour of all 23 tools requests only the files of the preview', async ({
   context.on('request', request => requestLines.push(`${request.method()} ${request.url()}`));
   page.on('websocket', socket => requestLines.push(`WebSocket ${socket.url()}`));
 
-  await openApp(page, { samples: ['all'] });
+  await openAppWithAllSamples(page);
   const titles = Object.keys(SAMPLE_TEXT_BY_TOOL);
   expect(titles).toHaveLength(23);
   for (const title of titles) await test.step(title, () => visitTool(page, title));

@@ -30,6 +30,12 @@ export async function openApp(page: Page, { samples = [], ...settings }: OpenApp
   await expect(getHeading(page, 'Holdall')).toBeVisible({ timeout: 120_000 });
 }
 
+/** Opens Home with every tool's sample data, at a time when no sample alarm is about to ring. */
+export async function openAppWithAllSamples(page: Page) {
+  await page.clock.install({ time: '2027-01-08T09:41:00Z' });
+  await openApp(page, { samples: ['all'] });
+}
+
 export function getHeading(page: Page, name: string | RegExp) {
   return page.getByRole('heading', { name, exact: true });
 }
