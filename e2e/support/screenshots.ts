@@ -42,7 +42,7 @@ async function writeClippedTextReport(page: Page, screenshotPath: string) {
 }
 
 /** Writes the current state in each variant, once loading indicators and animations have ended. */
-export async function takeScreenshot(page: Page, name: string) {
+export async function takeScreenshot(page: Page, name: string, { isCrashExpected = false } = {}) {
   for (const variant of VARIANTS) {
     const path = getScreenshotPath(name, variant);
     await applyVariant(page, variant);
@@ -51,5 +51,5 @@ export async function takeScreenshot(page: Page, name: string) {
     await writeClippedTextReport(page, path);
   }
   await applyVariant(page, BASE_VARIANT);
-  await expect(page.getByText(appStrings.crashMessage)).toBeHidden();
+  await expect(page.getByText(appStrings.crashMessage)).toBeVisible({ visible: isCrashExpected });
 }
