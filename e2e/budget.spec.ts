@@ -28,13 +28,18 @@ test('invalid text stays with its row while the row is recycled', async ({ page 
   await expect(getField(page, 1)).toHaveValue('12.345');
 });
 
-test('a recycled row saves its amount and takes no more keys', async ({ page }) => {
+test('a recycled row saves its amount', async ({ page }) => {
+  await page.keyboard.type('7');
+  await scrollToField(page, 200, 4000);
+  await expect(page.getByText('-£7.00')).toBeVisible();
+});
+
+test('a recycled row takes no more keys', async ({ page }) => {
   await page.keyboard.type('7');
   await scrollToField(page, 200, 4000);
   await page.keyboard.type('9');
   await scrollToField(page, 1, -4000);
   await expect(getField(page, 1)).toHaveValue('7.00');
-  await expect(page.getByText('-£7.00')).toBeVisible();
 });
 
 test('a field keeps the focus while the previous one is saved', async ({ page }) => {
