@@ -11,7 +11,7 @@ import { Text } from './Text';
 const REFERENCE_YEAR = 2023;
 const MAX_WEEK_COUNT = 6;
 
-function useFirstWeekday(): number {
+export function useFirstWeekday(): number {
   const { region } = useServices();
   return useMemo(() => getFirstWeekday(region.getSettings().countryCode), [region]);
 }

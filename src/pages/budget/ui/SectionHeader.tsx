@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../shared/theme';
-import { Text } from '../../../shared/ui';
+import { SectionTitle } from '../../../shared/ui';
 
-/** A `Section`'s title, for rows that a virtualised list renders one by one. */
+/** A `SectionTitle` that includes the space after the previous section. */
 export function SectionHeader({ title }: { title: string }): ReactNode {
-  return (
-    <Text variant="sectionLabel" color="secondaryText" role="heading" style={styles.root}>
-      {title}
-    </Text>
-  );
+  return <SectionTitle style={styles.root}>{title}</SectionTitle>;
 }
 
 const styles = StyleSheet.create({

@@ -3,13 +3,9 @@ import { addDays } from 'date-fns/addDays';
 import { millisecondsInMinute } from 'date-fns/constants';
 import range from 'lodash-es/range';
 import { useDailyTotals, type DailyTotals, type WorkoutFilter } from '../../../entities/workout';
-import {
-  DAYS_PER_WEEK,
-  formatLocalDate,
-  getFirstWeekday,
-  getWeekdayIndex,
-} from '../../../shared/lib';
-import { useCurrentTime, useServices } from '../../../shared/services';
+import { DAYS_PER_WEEK, formatLocalDate, getWeekdayIndex } from '../../../shared/lib';
+import { useCurrentTime } from '../../../shared/services';
+import { useFirstWeekday } from '../../../shared/ui';
 
 export interface WeekTotals {
   filter: WorkoutFilter;
@@ -20,9 +16,8 @@ export interface WeekTotals {
 
 /** Loads the current week. A screen waits for `query`, so that `WeekPanel` displaces no control. */
 export function useWeekTotals(filter: WorkoutFilter): WeekTotals {
-  const { region } = useServices();
   const now = useCurrentTime(millisecondsInMinute);
-  const firstWeekday = getFirstWeekday(region.getSettings().countryCode);
+  const firstWeekday = useFirstWeekday();
   const currentIndex = getWeekdayIndex(new Date(now), firstWeekday);
   const dates = range(DAYS_PER_WEEK).map(index =>
     formatLocalDate(addDays(now, index - currentIndex)),

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
-import { MAX_NAME_LENGTH, TextField, useFontScale, useIsLargeText } from '../../../../shared/ui';
+import {
+  MAX_NAME_LENGTH,
+  TextField,
+  useIsLargeText,
+  useTextScaledWidth,
+} from '../../../../shared/ui';
 
 // The window width, at the default text size, that fits every default name beside the extension.
 const MIN_WIDTH_FOR_EXTENSION = 340;
@@ -15,7 +19,7 @@ interface NameFieldProps {
 export function NameField({ onChange, ...inputProps }: NameFieldProps): ReactNode {
   const t = useTranslate(commonLocales);
   const isLargeText = useIsLargeText();
-  const scaledWidth = useWindowDimensions().width / useFontScale();
+  const scaledWidth = useTextScaledWidth();
   return (
     <TextField
       {...inputProps}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { spacing } from '../../../../shared/theme';
-import { Button, IconButton, useFontScale } from '../../../../shared/ui';
+import { Button, IconButton, useTextScaledWidth } from '../../../../shared/ui';
 import { scannerLocales } from '../../locales';
 
 // Window widths, at the default text size, at which every translation fits on one row. A second
@@ -18,7 +18,7 @@ interface ReviewButtonsProps {
 export function ReviewButtons({ onAddPage, onSave }: ReviewButtonsProps): ReactNode {
   const t = useTranslate(scannerLocales);
   const tCommon = useTranslate(commonLocales);
-  const scaledWidth = useWindowDimensions().width / useFontScale();
+  const scaledWidth = useTextScaledWidth();
   const saveLabel = scaledWidth < MIN_WIDTH_FOR_FULL_SAVE_LABEL ? tCommon('save') : t('savePdf');
   return (
     <View style={styles.root}>

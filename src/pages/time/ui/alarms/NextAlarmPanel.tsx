@@ -1,10 +1,10 @@
 import upperFirst from 'lodash-es/upperFirst';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatTimeUntil } from '../../../../entities/reminder';
 import { useFormatter, useTranslate } from '../../../../shared/i18n';
 import { spacing } from '../../../../shared/theme';
-import { Icon, Panel, Text, useFontScale, useIsLargeText } from '../../../../shared/ui';
+import { Icon, Panel, Text, useIsLargeText, useTextScaledWidth } from '../../../../shared/ui';
 import { timeLocales } from '../../locales';
 import { getNextRingTime, type Alarm } from '../../model/alarm';
 
@@ -15,7 +15,7 @@ const MIN_WINDOW_WIDTH_WITH_ICON = 360;
 export function NextAlarmPanel({ alarms, now }: { alarms: Alarm[]; now: number }): ReactNode {
   const t = useTranslate(timeLocales);
   const { formatDate, formatTime } = useFormatter();
-  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_ICON * useFontScale();
+  const hasIcon = useTextScaledWidth() >= MIN_WINDOW_WIDTH_WITH_ICON;
   const isLargeText = useIsLargeText();
   const ringTime = getNextRingTime(alarms, now);
   return (

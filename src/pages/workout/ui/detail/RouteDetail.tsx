@@ -16,6 +16,7 @@ import {
   ChipGroup,
   MessageState,
   QueryContent,
+  SectionTitle,
   Statistic,
   StatisticRow,
   VirtualList,
@@ -23,7 +24,6 @@ import {
 import { RouteMap, useWorkoutFormatter } from '../../../../widgets/workout-display';
 import { workoutLocales } from '../../locales';
 import { usePersonalBests } from '../../model/queries';
-import { ListHeading } from '../ListHeading';
 import { BestBadge } from './BestBadge';
 import { DetailHeader } from './DetailHeader';
 import { SplitRow } from './SplitRow';
@@ -84,7 +84,7 @@ function RecordedDetail({ workout, route }: RouteDetailProps & { route: Route })
 
   const renderSplit = (index: number): ReactNode => (
     <>
-      {index === 0 && <ListHeading>{t('splits')}</ListHeading>}
+      {index === 0 && <SectionTitle>{t('splits')}</SectionTitle>}
       <SplitRow
         distanceText={`${index < wholeSplitCount ? index + 1 : totalDistance} ${distanceLabel}`}
         rateText={`${formatRate(workout.kind, splits[index])} ${getRateLabel(workout.kind)}`}

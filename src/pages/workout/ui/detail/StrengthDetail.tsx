@@ -3,7 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { commonLocales, useTranslate } from '../../../../shared/i18n';
 import { useAppNavigation } from '../../../../shared/navigation';
 import { spacing } from '../../../../shared/theme';
-import { Button, ButtonRow, Text, useToast, VirtualList } from '../../../../shared/ui';
+import {
+  Button,
+  ButtonRow,
+  SectionTitle,
+  Text,
+  useToast,
+  VirtualList,
+} from '../../../../shared/ui';
 import { workoutLocales } from '../../locales';
 import { listSetItems, type SetItem } from '../../model/listSetItems';
 import {
@@ -12,7 +19,6 @@ import {
   usePersonalBests,
   type Session,
 } from '../../model/queries';
-import { ListHeading } from '../ListHeading';
 import { StrengthStatistics } from '../StrengthStatistics';
 import { useFormatSet } from '../useFormatSet';
 import { useStartSession } from '../useStartSession';
@@ -31,7 +37,7 @@ export function StrengthDetail({ session }: { session: Session }): ReactNode {
 
   const renderSet = ({ exercise, set, setNumber }: SetItem): ReactNode => (
     <View style={setNumber === exercise.sets.length && styles.lastSet}>
-      {setNumber === 1 && <ListHeading>{getExerciseName(set.exerciseId)}</ListHeading>}
+      {setNumber === 1 && <SectionTitle>{getExerciseName(set.exerciseId)}</SectionTitle>}
       <View accessible style={styles.row}>
         <Text variant="metadata" color="secondaryText">
           {setNumber}

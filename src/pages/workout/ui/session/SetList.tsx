@@ -9,11 +9,10 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { FormList } from '../../../../shared/ui';
+import { FormList, SectionTitle } from '../../../../shared/ui';
 import { listSetItems, type SetItem } from '../../model/listSetItems';
 import { useExerciseName, type Session } from '../../model/queries';
 import type { SessionExercise } from '../../model/setRepository';
-import { ListHeading } from '../ListHeading';
 import { ExerciseActions } from './ExerciseActions';
 import { SetRow } from './SetRow';
 import { createDraftStore } from './useNumberDraft';
@@ -51,7 +50,7 @@ export function SetList({ session, header, footer }: SetListProps): ReactNode {
     // The key stops a recycled cell from handing its focused field to another set.
     return (
       <Fragment key={set.id}>
-        {setNumber === 1 && <ListHeading>{name}</ListHeading>}
+        {setNumber === 1 && <SectionTitle>{name}</SectionTitle>}
         <SetRow
           set={set}
           setNumber={setNumber}
