@@ -5,6 +5,12 @@ function getField(page: Page, number: number) {
   return page.getByLabel(`Amount for Expense ${number}`, { exact: true });
 }
 
+async function focusField(page: Page, number: number) {
+  await getField(page, number).click();
+  // react-native-web selects the text in a zero-delay timer, which would select an earlier key too.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve, 0)));
+}
+
 async function scrollToField(page: Page, number: number, deltaY: number) {
   await expect(async () => {
     await page.mouse.wheel(0, deltaY);
@@ -16,7 +22,7 @@ test.beforeEach(async ({ page }) => {
   await openApp(page, { samples: ['fullBudgetMonth'] });
   await pressButton(page, 'Budget');
   await pressButton(page, 'Next month');
-  await getField(page, 1).click();
+  await focusField(page, 1);
 });
 
 test('invalid text stays with its row while the row is recycled', async ({ page }) => {
@@ -44,7 +50,7 @@ test('a recycled row takes no more keys', async ({ page }) => {
 
 test('a field keeps the focus while the previous one is saved', async ({ page }) => {
   await page.keyboard.type('7');
-  await getField(page, 2).click();
+  await focusField(page, 2);
   await page.keyboard.type('1');
   await expect(page.getByText('-£7.00')).toBeVisible();
   await page.keyboard.type('5');

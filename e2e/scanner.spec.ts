@@ -49,9 +49,15 @@ test('three scanned pages become a PDF in the chosen order', async ({ page }) =>
   await pressButton(page, 'Done');
 
   await pressButton(page, 'Reorder pages');
-  await getButton(page, 'Page 1 of 3').hover();
-  const firstPosition = await getCenter(getButton(page, 'Page 1 of 3'));
+  await expect(getButton(page, /^Page \d of 3$/).locator('img')).toHaveCount(3);
+  const firstCell = getButton(page, 'Page 1 of 3');
+  await firstCell.hover();
+  const firstPosition = await getCenter(firstCell);
   await startDrag(getButton(page, 'Page 3 of 3'), firstPosition, DRAG_ACTIVATION_MS);
+  // The grid reorders on a later frame, so the release waits until the first cell has moved.
+  await expect
+    .poll(async () => (await getCenter(firstCell)).x)
+    .toBeGreaterThan(firstPosition.x + 50);
   await page.mouse.up();
   await pressButton(page, 'Done');
 
